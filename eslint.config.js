@@ -1,0 +1,104 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const PHONE_FILES = ['index.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
+
+/** For each directory in `src`, the other directories that it may import. */
+const ALLOWED_LAYER_IMPORTS = {
+  navigation: ['features', 'ui', 'sync', 'data', 'formats', 'domain', 'services'],
+  features: ['ui', 'sync', 'data', 'formats', 'domain', 'services'],
+  ui: ['domain', 'services'],
+  sync: ['data', 'domain', 'services'],
+  data: ['formats', 'domain', 'services'],
+  formats: ['domain', 'services'],
+  domain: [],
+  services: ['domain'],
+  platform: ['services', 'domain'],
+};
+
+const layerZones = Object.entries(ALLOWED_LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowedLayers].map((name) => `./${name}`),
+}));
+
+const featureZones = fs.readdirSync(path.join(__dirname, 'src/features')).map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [...new Set([`./${feature}`, './common'])],
+  message: 'Features do not import each other. Move the code to ui, data or features/common.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  expoConfig,
+  {
+    files: ['**/*.{js,cjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommended],
+    // The compiler checks imported names; these rules would parse every dependency again.
+    rules: {
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: [...PHONE_FILES, 'dev/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    files: PHONE_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            { target: './src/*.tsx', from: './src/platform' },
+            { target: ['./src', './modules', './index.tsx'], from: ['./dev', './test'] },
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import lucide-react-native/icons/<name>; Metro bundles the whole index.',
+            },
+            { name: 'date-fns', message: 'Import date-fns/<name>; Metro bundles the whole index.' },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', 'document', 'window', 'localStorage', 'Buffer'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted. Use [...array].sort().' },
+      ],
+    },
+  },
+]);

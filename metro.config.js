@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./scripts/create-metro-config.cjs');
+
+module.exports = createMetroConfig(__dirname);
