@@ -1,0 +1,59 @@
+import type { Result } from './result';
+
+export const MAX_NAME_LENGTH = 80;
+const PADDED_NUMBER_LENGTH = 20;
+
+export type NameError = { code: 'emptyName' } | { code: 'nameTooLong'; maxLength: number };
+
+/** Returns the key by which gene, sample, group and source names match: `D1` equals `d1 `. */
+export function getNameKey(name: string): string {
+  // Upper-casing first folds `ß` to `ss` and final sigma to sigma.
+  return name.normalize('NFKC').trim().toUpperCase().toLowerCase();
+}
+
+export function areNamesEqual(first: string, second: string): boolean {
+  return first === second || getNameKey(first) === getNameKey(second);
+}
+
+/** Returns the first spelling of each non-blank name, in input order. */
+export function listDistinctNames(names: Iterable<string>): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const name of new Set(names)) {
+    const key = getNameKey(name);
+    if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, name.trim());
+  }
+  return [...namesByKey.values()];
+}
+
+/** Zero-pads digit runs and decomposes accents, so that code-unit order is natural order. */
+function getSortKey(name: string): string {
+  return getNameKey(name)
+    .normalize('NFD')
+    .replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
+}
+
+/** Returns a copy of `items` in natural name order: S2 before S10. */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getSortKey(getName(item)) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}
+
+/** Trims `text` and checks that it has 1 to `MAX_NAME_LENGTH` code points. */
+export function validateName(text: string): Result<string, NameError> {
+  const name = text.trim();
+  if (name === '') return { ok: false, error: { code: 'emptyName' } };
+  if ([...name].length > MAX_NAME_LENGTH) {
+    return { ok: false, error: { code: 'nameTooLong', maxLength: MAX_NAME_LENGTH } };
+  }
+  return { ok: true, value: name };
+}
+
+/** Returns `prefix` followed by the lowest positive integer that gives an unused name. */
+export function createNumberedName(prefix: string, existingNames: readonly string[]): string {
+  const existingKeys = new Set(existingNames.map(getNameKey));
+  let number = 1;
+  while (existingKeys.has(getNameKey(`${prefix} ${number}`))) number += 1;
+  return `${prefix} ${number}`;
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { positionSchema } from '../plates/well';
+
+/** One row of an instrument file, as stored with an import. */
+export const cqRowSchema = z.object({
+  position: positionSchema,
+  sampleName: z.string().nullable(),
+  geneName: z.string().nullable(),
+  dyeName: z.string().nullable(),
+  /** `null` means not detected. */
+  cq: z.number().nullable(),
+  /** The cell's original text, or the instrument's status, if the value is odd. */
+  oddValueText: z.string().nullable(),
+  /** The layout gene that the row was assigned to at import. `null` if the well was empty. */
+  assignedGeneName: z.string().nullable(),
+  /** The user chose another row for this position and gene. */
+  isDiscardedDuplicate: z.boolean(),
+});
+
+export type CqRow = z.infer<typeof cqRowSchema>;

@@ -1,0 +1,48 @@
+import { groupBy } from '../collections';
+import { areNamesEqual } from '../names';
+import type { Well } from '../plates/well';
+import type { CqRow } from './cqRow';
+
+/** A layout well with its raw result. */
+export type WellMeasurement = {
+  well: Well;
+  /** Index into the import's rows. `null` if the well is absent from the file. */
+  rowIndex: number | null;
+  /** The raw value, also when excluded. `null` if not detected or absent. */
+  cq: number | null;
+  /** `null` unless the value is excluded. */
+  exclusionReason: string | null;
+};
+
+type IndexedRow = { row: CqRow; rowIndex: number };
+
+function findRow(well: Well, geneCount: number, candidates: IndexedRow[]): IndexedRow | undefined {
+  // A singleplex value follows its position, so that correcting a gene name keeps the Cq.
+  if (geneCount === 1 && candidates.length === 1) return candidates[0];
+  return candidates.find(({ row }) => {
+    const geneName = row.assignedGeneName ?? row.geneName ?? row.dyeName;
+    return geneName !== null && areNamesEqual(geneName, well.geneName);
+  });
+}
+
+/** Joins the current layout with an import's `rows`. Wells with a skip note are left out. */
+export function joinWellMeasurements(
+  wells: readonly Well[],
+  rows: readonly CqRow[],
+  exclusionReasonsByRowIndex: ReadonlyMap<number, string>,
+): WellMeasurement[] {
+  const wellsByPosition = groupBy(wells, (well) => well.position);
+  const rowsByPosition = groupBy(
+    rows.map((row, rowIndex) => ({ row, rowIndex })).filter(({ row }) => !row.isDiscardedDuplicate),
+    ({ row }) => row.position,
+  );
+  return wells
+    .filter((well) => well.skipNote === null)
+    .map((well) => {
+      const geneCount = wellsByPosition.get(well.position)?.length ?? 0;
+      const match = findRow(well, geneCount, rowsByPosition.get(well.position) ?? []);
+      if (!match) return { well, rowIndex: null, cq: null, exclusionReason: null };
+      const exclusionReason = exclusionReasonsByRowIndex.get(match.rowIndex) ?? null;
+      return { well, rowIndex: match.rowIndex, cq: match.row.cq, exclusionReason };
+    });
+}

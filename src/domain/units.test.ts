@@ -1,0 +1,17 @@
+import { convertFromUnit, formatConcentration, formatMass } from './units';
+
+test('converts µg to ng without binary rounding error', () => {
+  expect(convertFromUnit(1.005, 'µg')).toBe(1005);
+});
+
+test.each([
+  [10_000, 'ng', '10,000'],
+  [2480, 'µg', '2.48'],
+  [0.25, 'ng', '0.25'],
+])('formats %p ng in %s as %s', (massNg, unit, expected) => {
+  expect(formatMass(massNg, unit)).toBe(expected);
+});
+
+test('keeps the precision of a concentration in µg/µL', () => {
+  expect(formatConcentration(312.5, 'µg/µL')).toBe('0.3125');
+});

@@ -1,0 +1,10 @@
+export interface Device {
+  playSelectionHaptic(): void;
+  /** Prevents the screen from sleeping until the returned function is called. */
+  keepScreenAwake(): () => void;
+  readClipboardText(): Promise<string>;
+  writeClipboardText(text: string): Promise<void>;
+  /** Applies the Appearance setting to system UI, such as the keyboard and the date picker. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+  hideSplashScreen(): void;
+}
