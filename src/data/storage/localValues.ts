@@ -1,0 +1,33 @@
+import type { Units } from '../../domain/units';
+import type { SqlDatabase } from '../../services/SqlDatabase';
+
+/** Values that stay on this device: they are neither synced nor backed up. */
+export type LocalValues = {
+  appearance: 'system' | 'light' | 'dark';
+  units: Units;
+  /** The peer holds every local change up to this sequence number. */
+  acknowledgedSequence: number;
+};
+
+export type LocalValueKey = keyof LocalValues;
+export type LocalValueRow = { key: LocalValueKey; json: string };
+
+export const DEFAULT_LOCAL_VALUES: LocalValues = {
+  appearance: 'system',
+  units: { massUnit: 'ng', concentrationUnit: 'ng/µL', cqTerm: 'Cq' },
+  acknowledgedSequence: 0,
+};
+
+export function selectLocalValueRows(database: SqlDatabase): Promise<LocalValueRow[]> {
+  return database.getAllAsync<LocalValueRow>('SELECT key, json FROM local_values', []);
+}
+
+export async function upsertLocalValueRow(
+  database: SqlDatabase,
+  row: LocalValueRow,
+): Promise<void> {
+  await database.runAsync('INSERT OR REPLACE INTO local_values (key, json) VALUES (?, ?)', [
+    row.key,
+    row.json,
+  ]);
+}

@@ -1,0 +1,53 @@
+import type { SqlDatabase } from '../../services/SqlDatabase';
+import type { RecordType } from '../records/recordSchemas';
+
+/** One version of a record, as stored, synced and backed up. */
+export type RecordRow = {
+  type: RecordType;
+  id: string;
+  scopeId: string;
+  /** The record as JSON. `null` in a tombstone. */
+  json: string | null;
+  modifiedAt: number;
+};
+
+/** Where a row was written. Only `local` rows wait for the peer's acknowledgement. */
+export type RowOrigin = 'local' | 'peer' | 'shipped';
+
+/** Selects the columns of a `RecordRow`. */
+export const RECORD_ROW_COLUMNS = 'type, id, scope_id AS scopeId, json, modified_at AS modifiedAt';
+
+/** Keeps a statement far below SQLite's limit of 32,766 variables. */
+const MAX_ROWS_PER_STATEMENT = 100;
+
+/** Returns the rows of `scopeIds`, tombstones included. */
+export function selectScopeRows(
+  database: SqlDatabase,
+  scopeIds: readonly string[],
+): Promise<RecordRow[]> {
+  return database.getAllAsync<RecordRow>(
+    `SELECT ${RECORD_ROW_COLUMNS} FROM records WHERE scope_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(scopeIds)],
+  );
+}
+
+/** Inserts or replaces `rows`. Each one receives the next sequence number. */
+export async function upsertRows(
+  database: SqlDatabase,
+  rows: readonly RecordRow[],
+  origin: RowOrigin,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_STATEMENT) {
+    const chunk = rows.slice(startIndex, startIndex + MAX_ROWS_PER_STATEMENT);
+    await database.runAsync(
+      `INSERT OR REPLACE INTO records (type, id, scope_id, modified_at, origin, json)
+       VALUES ${chunk.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
+      chunk.flatMap((row) => [row.type, row.id, row.scopeId, row.modifiedAt, origin, row.json]),
+    );
+  }
+}
+
+/** Returns a `modifiedAt` that is newer than the previous version's, also after a clock change. */
+export function getNextModifiedAt(nowMs: number, previousModifiedAt: number | undefined): number {
+  return Math.max(nowMs, (previousModifiedAt ?? 0) + 1);
+}
