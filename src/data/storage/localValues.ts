@@ -7,6 +7,11 @@ export type LocalValues = {
   units: Units;
   /** The peer holds every local change up to this sequence number. */
   acknowledgedSequence: number;
+  /** `null` while this device is not paired. The pairing key is in the secure store. */
+  pairedDevice: { name: string; pairedAt: number } | null;
+  /** When the last sync with the paired device completed. */
+  lastSyncedAt: number | null;
+  lastBackupAt: number | null;
 };
 
 export type LocalValueKey = keyof LocalValues;
@@ -16,6 +21,9 @@ export const DEFAULT_LOCAL_VALUES: LocalValues = {
   appearance: 'system',
   units: { massUnit: 'ng', concentrationUnit: 'ng/µL', cqTerm: 'Cq' },
   acknowledgedSequence: 0,
+  pairedDevice: null,
+  lastSyncedAt: null,
+  lastBackupAt: null,
 };
 
 export function selectLocalValueRows(database: SqlDatabase): Promise<LocalValueRow[]> {
