@@ -16,3 +16,10 @@ export function groupBy<Item, Key>(
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+/** Returns `items[index]`. An `index` out of range is a programming error. */
+export function getElement<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new RangeError(`index ${index} is outside 0..${items.length - 1}`);
+  return item;
+}
