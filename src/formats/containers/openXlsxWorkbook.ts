@@ -1,0 +1,88 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { strToU8, zipSync } from 'fflate';
+import { FileReadException, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
+import { openSheetJsWorkbook } from './openSheetJsWorkbook';
+import { inflateZipEntry, normalizeZipPath, type ZipEntries } from './readZipEntries';
+import type { Workbook } from './workbook';
+import { getAttribute, listElements, parseXml, type XmlElement } from './xmlElements';
+
+export const WORKBOOK_PART_PATH = 'xl/workbook.xml';
+const RELATIONSHIPS_PART_PATH = 'xl/_rels/workbook.xml.rels';
+const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const SINGLE_SHEET_WORKBOOK_XML =
+  '<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">' +
+  '<sheets><sheet name="Sheet1" sheetId="1"/></sheets></workbook>';
+
+/** The parts that cells refer to. Each name is both a relationship type and a content type. */
+const SHARED_PART_NAMES = ['sharedStrings', 'styles'];
+
+type Part = { name: string; bytes: Uint8Array };
+
+function readPart(entries: ZipEntries, path: string): Uint8Array {
+  const entry = entries.get(path);
+  if (!entry) throw new FileReadException({ code: 'damagedFile' });
+  return inflateZipEntry(entry, MAX_WORKBOOK_PART_SIZE_BYTES);
+}
+
+function readXmlPart(entries: ZipEntries, path: string): XmlElement {
+  return parseXml(legacyHookDecode(readPart(entries, path)));
+}
+
+function getTargetPath(relationship: XmlElement | undefined): string {
+  const path = normalizeZipPath(getAttribute(relationship, 'Target'));
+  return path.startsWith('xl/') ? path : `xl/${path}`;
+}
+
+function readSharedParts(entries: ZipEntries, relationships: XmlElement[]): Part[] {
+  return SHARED_PART_NAMES.flatMap((name) => {
+    const path = getTargetPath(
+      relationships.find((relationship) => getAttribute(relationship, 'Type').endsWith(name)),
+    );
+    return entries.has(path) ? [{ name, bytes: readPart(entries, path) }] : [];
+  });
+}
+
+/** SheetJS allocates a cell for every address in a hyperlink's range. */
+function removeHyperlinks(sheetBytes: Uint8Array): Uint8Array {
+  const xml = legacyHookDecode(sheetBytes);
+  if (!xml.includes('hyperlink')) return sheetBytes;
+  return strToU8(xml.replace(/<(\w+:)?hyperlink\b/g, '<ignored'));
+}
+
+function packSingleSheetWorkbook(sheetBytes: Uint8Array, sharedParts: Part[]): Uint8Array {
+  const parts = [{ name: 'workbook', bytes: strToU8(SINGLE_SHEET_WORKBOOK_XML) }, ...sharedParts];
+  const overrides = parts.map(({ name }) => {
+    const contentType = `${CONTENT_TYPE_PREFIX}.${name === 'workbook' ? 'sheet.main' : name}+xml`;
+    return `<Override PartName="/xl/${name}.xml" ContentType="${contentType}"/>`;
+  });
+  const contentTypesXml = `<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types">${overrides.join('')}</Types>`;
+  const files = {
+    '[Content_Types].xml': strToU8(contentTypesXml),
+    'xl/worksheets/sheet1.xml': sheetBytes,
+    ...Object.fromEntries(parts.map(({ name, bytes }) => [`xl/${name}.xml`, bytes])),
+  };
+  return zipSync(files, { level: 0 });
+}
+
+/**
+ * Opens an `.xlsx` archive. Curve sheets are most of an instrument export, so each sheet is
+ * inflated on request and passed to SheetJS as a workbook of its own.
+ */
+export function openXlsxWorkbook(entries: ZipEntries): Workbook {
+  const workbookXml = readXmlPart(entries, WORKBOOK_PART_PATH);
+  const sheets = listElements(workbookXml, 'workbook', 'sheets', 'sheet');
+  const relationshipsXml = readXmlPart(entries, RELATIONSHIPS_PART_PATH);
+  const relationships = listElements(relationshipsXml, 'Relationships', 'Relationship');
+  const sharedParts = readSharedParts(entries, relationships);
+  return {
+    sheetNames: sheets.map((sheet) => getAttribute(sheet, 'name')),
+    async readSheet(sheetIndex, isHeader) {
+      const relationshipId = getAttribute(sheets[sheetIndex], 'id');
+      const path = getTargetPath(
+        relationships.find((relationship) => getAttribute(relationship, 'Id') === relationshipId),
+      );
+      const bytes = packSingleSheetWorkbook(removeHyperlinks(readPart(entries, path)), sharedParts);
+      return openSheetJsWorkbook(bytes).readSheet(0, isHeader);
+    },
+  };
+}

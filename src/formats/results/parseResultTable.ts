@@ -1,0 +1,89 @@
+import { groupBy } from '../../domain/collections';
+import type { PlateFormat } from '../../domain/plates/positions';
+import type { ResultRow } from '../../domain/resultImport/resultRow';
+import {
+  detectDecimalSeparator,
+  getCell,
+  parseName,
+  parseNumber,
+  parseRole,
+  type DecimalSeparator,
+} from '../tables/cellValues';
+import type { Columns } from '../tables/findColumns';
+import type { Table } from '../tables/readTable';
+import { assignPlateNames } from './assignPlateNames';
+import { findRunDate } from './findRunDate';
+import { findBlockChannelName, listChannels, type Channel } from './listChannels';
+import { listWellRows, type WellRow } from './listWellRows';
+import { parseCq } from './parseCq';
+import { parseResultRole } from './parseResultRole';
+import type { ResultField, ResultFile } from './resultFile';
+
+/** Spreadsheet programs translate booleans when they save a file again. */
+const TRUE_PATTERN = /^(true|yes|y|1|x|checked|wahr|vrai|verdadero|vero)$/i;
+const FALSE_PATTERN = /^(false|no|n|0|unchecked|falsch|faux|falso)$/i;
+
+type RowContext = {
+  columns: Columns<ResultField>;
+  channels: Channel[];
+  decimalSeparator: DecimalSeparator | null;
+  blockChannelName: string | null;
+};
+
+/** Returns one row per channel that the well uses, and one row for a well that uses none. */
+function parseWellRow({ cells, position }: WellRow, context: RowContext): ResultRow[] {
+  const { columns, channels, decimalSeparator, blockChannelName } = context;
+  const getText = (field: ResultField) => getCell(cells, columns[field]);
+  const usedChannels = channels.filter(({ cqColumn }) => getCell(cells, cqColumn) !== '');
+  const namedChannels = channels.filter(({ geneColumn }) => getCell(cells, geneColumn) !== '');
+  // A named dye without a Cq is not detected, whereas qTOWER writes `No Ct` in that case.
+  const wellChannels = channels.filter(
+    (channel) =>
+      usedChannels.includes(channel) ||
+      (namedChannels.includes(channel) && (channel.dyeName !== null || usedChannels.length === 0)),
+  );
+  return (wellChannels.length > 0 ? wellChannels : channels.slice(0, 1)).map((channel) => ({
+    position,
+    sampleName: parseName(getText('sample')),
+    geneName: parseName(getCell(cells, channel.geneColumn)),
+    dyeName: parseName(getText('dye')) ?? channel.dyeName ?? blockChannelName,
+    ...parseCq(getCell(cells, channel.cqColumn), getText('status')),
+    ...parseResultRole(
+      getText('role'),
+      channel.isReference || parseRole(getText('geneType')) === 'reference',
+      parseNumber(getText('quantity'), decimalSeparator),
+    ),
+    groupName: parseName(getText('group')),
+    isOmitted: TRUE_PATTERN.test(getText('omit')) || FALSE_PATTERN.test(getText('include')),
+    plateName: parseName(getText('plate')),
+  }));
+}
+
+/** Returns `null` if no row of `table` names a well. */
+export function parseResultTable(
+  table: Table<ResultField>,
+  plateFormat?: PlateFormat,
+): ResultFile | null {
+  const { sheet, sheetName, sheetIndex, headerRowIndex, columns } = table;
+  const { wellRows, rejectedRows, numericPositionFormat } = listWellRows(table, plateFormat);
+  if (wellRows.length === 0) return null;
+  const channels = listChannels(table);
+  const decimalSeparator = detectDecimalSeparator(
+    wellRows.map(({ cells }) => getCell(cells, columns.cq)),
+  );
+  const blocks = groupBy(wellRows, (row) => row.headerRowNumber);
+  const rows = [...blocks].flatMap(([headerRowNumber, blockRows]) => {
+    const blockChannelName = findBlockChannelName(sheet, headerRowNumber);
+    const context = { columns, channels, decimalSeparator, blockChannelName };
+    return blockRows.flatMap((row) => parseWellRow(row, context));
+  });
+  return {
+    rows: assignPlateNames(rows),
+    rejectedRows,
+    sheetName,
+    location: { sheetIndex, headerRowIndex, columns },
+    headerRowNumber: headerRowIndex === -1 ? null : sheet.firstRowNumber + headerRowIndex,
+    runDate: findRunDate(sheet.leadingLines),
+    numericPositionFormat,
+  };
+}
