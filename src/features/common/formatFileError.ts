@@ -5,7 +5,7 @@ import type { FileAccessError } from '../../services/Files';
 export type FileReadError = FileError | FileAccessError;
 
 const TITLES: Record<FileReadError['code'], string> = {
-  fileAccessDenied: 'Can’t open this file',
+  fileAccessDenied: 'Couldn’t open the file',
   emptyFile: 'There is nothing to read',
   fileTooLarge: 'This file is too large',
   inflatedPartTooLarge: 'This file holds too much data',
@@ -37,7 +37,7 @@ export function formatFileErrorTitle(error: FileReadError): string {
 export function formatFileError(error: FileReadError): string {
   switch (error.code) {
     case 'fileAccessDenied':
-      return 'Access to the file was denied. Allow access or save a copy on this device, then try again.';
+      return 'Access was denied and nothing was imported. Allow access, then try again.';
     case 'emptyFile':
       return 'The file or the copied text is empty. Export or copy the table again.';
     case 'fileTooLarge':

@@ -9,7 +9,8 @@ import {
 } from './workbook';
 
 const DELIMITERS = ['\t', ';', ','];
-const SECTION_HEADING_PATTERN = /^\[([^\]]{1,80})\][\t;, ]*$/;
+const SECTION_HEADING_PATTERN = /^\[([^\]]{1,80})\][\s;,]*$/;
+const LINE_BREAK_PATTERN = /\r\n?|\n/;
 const MAX_SECTION_COUNT = 100;
 const MAX_SCANNED_LINE_COUNT = 1_000_000;
 const MAX_LINE_LENGTH = 20_000;
@@ -20,25 +21,25 @@ type Section = { name: string | null; startOffset: number };
 type HeaderLine = { lineIndex: number; delimiter: string };
 
 /** Uses `indexOf`, because an interpreted regular expression is slow on megabytes of curve data. */
-function listSections(text: string): Section[] {
+function listSections(text: string, lineEnd: string): Section[] {
   const sections: Section[] = [];
   let lineOffset = 0;
   do {
-    const lineEndOffset = text.indexOf('\n', lineOffset);
+    const lineEndOffset = text.indexOf(lineEnd, lineOffset);
     if (lineEndOffset === -1) break;
     const name = SECTION_HEADING_PATTERN.exec(text.slice(lineOffset, lineEndOffset))?.[1];
     if (name !== undefined) sections.push({ name, startOffset: lineOffset });
-    lineOffset = text.indexOf('\n[', lineEndOffset) + 1;
+    lineOffset = text.indexOf(`${lineEnd}[`, lineEndOffset) + 1;
   } while (lineOffset > 0 && sections.length < MAX_SECTION_COUNT);
   return sections[0]?.startOffset === 0 ? sections : [{ name: null, startOffset: 0 }, ...sections];
 }
 
-function countLinesBefore(text: string, endOffset: number): number {
+function countLinesBefore(text: string, lineEnd: string, endOffset: number): number {
   let lineCount = 0;
-  let offset = text.indexOf('\n');
+  let offset = text.indexOf(lineEnd);
   while (offset !== -1 && offset < endOffset) {
     lineCount += 1;
-    offset = text.indexOf('\n', offset + 1);
+    offset = text.indexOf(lineEnd, offset + 1);
   }
   return lineCount;
 }
@@ -97,16 +98,16 @@ function guessDelimiter(lines: string[]): string {
 }
 
 /** Opens delimited text as a workbook with one sheet per `[Section]`. */
-export function openTextWorkbook(rawText: string, options: ReadOptions): Workbook {
-  const text = rawText.includes('\r') ? rawText.replace(/\r\n?/g, '\n') : rawText;
-  const sections = listSections(text);
+export function openTextWorkbook(text: string, options: ReadOptions): Workbook {
+  const lineEnd = LINE_BREAK_PATTERN.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  const sections = listSections(text, lineEnd);
   return {
     sheetNames: sections.map(({ name }) => name),
     async readSheet(sheetIndex, isHeader) {
       const startOffset = sections[sheetIndex]?.startOffset ?? text.length;
       const lines = text
         .slice(startOffset, sections[sheetIndex + 1]?.startOffset)
-        .split('\n', MAX_SCANNED_LINE_COUNT)
+        .split(LINE_BREAK_PATTERN, MAX_SCANNED_LINE_COUNT)
         .map((line) => line.slice(0, MAX_LINE_LENGTH));
       const headerLine = await findHeaderLine(lines, isHeader, options);
       const delimiter = headerLine?.delimiter ?? guessDelimiter(lines);
@@ -117,8 +118,8 @@ export function openTextWorkbook(rawText: string, options: ReadOptions): Workboo
           ...lines.slice(firstIndex, headerIndex).map((line) => parseLine(line, delimiter)),
           ...parseLines(lines.slice(headerIndex, firstIndex + MAX_SHEET_ROW_COUNT), delimiter),
         ],
-        firstRowNumber: countLinesBefore(text, startOffset) + firstIndex + 1,
-        leadingLines: text.slice(0, MAX_LINE_LENGTH).split('\n', LEADING_LINE_COUNT),
+        firstRowNumber: countLinesBefore(text, lineEnd, startOffset) + firstIndex + 1,
+        leadingLines: text.slice(0, MAX_LINE_LENGTH).split(LINE_BREAK_PATTERN, LEADING_LINE_COUNT),
         isLastRowUnterminated: lines.at(-1) !== '',
       };
     },

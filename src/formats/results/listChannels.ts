@@ -8,7 +8,7 @@ import type { ResultField } from './resultFile';
 /** Rotor-Gene and Mic name the channel only in a title above each block of rows. */
 const BLOCK_TITLE_PATTERN =
   /analysis (?:of|-) Cycling(?: [A-Z]\.|[ :-]+)(.+?)(?: \(Page \d+\)| Results?)?$/i;
-const MAX_TITLE_DISTANCE = 30;
+const MAX_TITLE_DISTANCE = 60;
 
 /** A Cq column with the columns and constants that belong to it. */
 export type Channel = {
