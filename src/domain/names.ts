@@ -57,3 +57,9 @@ export function createNumberedName(prefix: string, existingNames: readonly strin
   while (existingKeys.has(getNameKey(`${prefix} ${number}`))) number += 1;
   return `${prefix} ${number}`;
 }
+
+/** Joins names for a sentence: `A`, `A and B`, `A, B and C`. */
+export function formatNameList(names: readonly string[]): string {
+  if (names.length < 2) return names.join('');
+  return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}

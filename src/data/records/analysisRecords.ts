@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { inputDigestSchema } from '../../domain/analysis/inputDigest';
 import { planSettingsSchema } from '../../domain/analysis/planSettings';
 import { resultContentSchema } from '../../domain/analysis/resultContent';
 
@@ -21,7 +22,7 @@ export const analysisResultSchema = z.object({
   question: planSettingsSchema.shape.question,
   /** The number of target genes. */
   geneCount: z.int().nonnegative(),
-  inputHash: z.string(),
+  inputDigest: inputDigestSchema,
   sourceFileNames: z.array(z.string()),
 });
 

@@ -1,0 +1,77 @@
+import { createInputDigest } from '../../domain/analysis/createInputDigest';
+import type { ExperimentData } from '../../domain/analysis/experimentData';
+import type { InputDigest } from '../../domain/analysis/inputDigest';
+import { createDefaultPlanSettings } from '../../domain/analysis/planDefaults';
+import type { PlanSettings } from '../../domain/analysis/planSettings';
+import type { ResultRun } from '../../domain/analysis/resultContent';
+import type { ResultImport } from '../records/importRecords';
+import type { RecordReader } from '../storage/recordReader';
+import { listVisibleItems } from './catalog';
+import { listActiveImports, listWellMeasurements } from './importMeasurements';
+import { listSamples } from './samples';
+
+function compareRuns(first: ResultImport, second: ResultImport): number {
+  if (first.runDate === second.runDate) return first.createdAt - second.createdAt;
+  return first.runDate < second.runDate ? -1 : 1;
+}
+
+/** Returns the active imports, oldest run first, with their scopes loaded. */
+function listRunImports(
+  reader: RecordReader,
+  experimentId: string,
+  leftOutPlateIds: readonly string[] = [],
+): ResultImport[] {
+  const imports = listActiveImports(reader, experimentId).filter(
+    ({ plateId }) => !leftOutPlateIds.includes(plateId),
+  );
+  reader.requireScopes([experimentId, ...imports.flatMap(({ id, plateId }) => [id, plateId])]);
+  // During a sync, an import can arrive before its values.
+  return imports.filter(({ id }) => reader.getScopedRecord('cqTable', id)).sort(compareRuns);
+}
+
+function getResultRun(
+  reader: RecordReader,
+  { id, plateId, fileName, runDate }: ResultImport,
+): ResultRun {
+  const plateName = reader.getRecord('plate', plateId)?.name ?? '';
+  return { importId: id, plateId, plateName, fileName, runDate };
+}
+
+export function getExperimentData(reader: RecordReader, experimentId: string): ExperimentData {
+  const runs = listRunImports(reader, experimentId).map((resultImport) => ({
+    run: getResultRun(reader, resultImport),
+    wellMeasurements: listWellMeasurements(reader, resultImport),
+  }));
+  return {
+    runs,
+    samples: listSamples(reader, experimentId),
+    groupOrder: reader.getScopedRecord('experimentDesign', experimentId)?.groupOrder ?? [],
+  };
+}
+
+export function getDefaultPlanSettings(reader: RecordReader, experimentId: string): PlanSettings {
+  return createDefaultPlanSettings(
+    getExperimentData(reader, experimentId),
+    listVisibleItems(reader, 'primerTemplate'),
+  );
+}
+
+export function getInputDigest(
+  reader: RecordReader,
+  experimentId: string,
+  settings: PlanSettings,
+): InputDigest {
+  const runLayouts = listRunImports(reader, experimentId, settings.leftOutPlateIds).map(
+    (resultImport) => {
+      const rows = reader.getScopedRecord('cqTable', resultImport.id)?.rows ?? [];
+      return {
+        run: getResultRun(reader, resultImport),
+        wells: reader.getScopedRecord('plateLayout', resultImport.plateId)?.wells ?? [],
+        exclusions: reader
+          .listScopedRecords('wellExclusion', resultImport.id)
+          .map(({ rowIndex }) => ({ rowIndex, position: rows[rowIndex]?.position })),
+      };
+    },
+  );
+  return createInputDigest(settings, listSamples(reader, experimentId), runLayouts);
+}

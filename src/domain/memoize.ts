@@ -1,0 +1,20 @@
+type Cache<Key, Value> = { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown };
+
+/** Returns the value of `key` in a Map or WeakMap, storing `createValue()` first if it is absent. */
+export function getOrCreate<Key, Value>(
+  cache: Cache<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  const cachedValue = cache.get(key);
+  if (cachedValue !== undefined) return cachedValue;
+  const value = createValue();
+  cache.set(key, value);
+  return value;
+}
+
+/** Caches the pure function `calculateValue` for as long as the returned function lives. */
+export function memoize<Key, Value>(calculateValue: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => cache.get(key) ?? getOrCreate(cache, key, () => calculateValue(key));
+}
