@@ -1,0 +1,119 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { SurfaceContext } from '../theme/surface';
+import { type ColorName, SIZE, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export type ListRowProps = {
+  /** `title`, `subtitle` and `value` take a string or `Span`s. */
+  title: ReactNode;
+  subtitle?: ReactNode;
+  value?: ReactNode;
+  /** Also colors `icon`. */
+  titleColor?: ColorName;
+  valueColor?: ColorName;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** Must not hold a control if the row has `onPress`; screen readers cannot reach it there. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  /** Defaults to true for a row with `onPress` and the role `button`. */
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+};
+
+function RowContent({
+  title,
+  subtitle,
+  value,
+  titleColor,
+  valueColor,
+  icon,
+  leading,
+  trailing,
+  isDisabled,
+  hasChevron,
+}: ListRowProps) {
+  const color = isDisabled ? 'textDisabled' : titleColor;
+  return (
+    <>
+      {icon && <Icon icon={icon} color={color ?? 'textSecondary'} />}
+      {leading}
+      <View style={value === undefined ? styles.titles : styles.titlesBesideValue}>
+        <Text color={color} weight={subtitle || titleColor ? '500' : '400'} numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="subheadline" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text
+          color={valueColor ?? 'textSecondary'}
+          weight={valueColor ? '600' : '400'}
+          align="right"
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} color="controlBorder" size={18} />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps) {
+  const { onPress, role = 'button', hasChevron = role === 'button' } = props;
+  const isOnCard = useContext(SurfaceContext) === 'card';
+  const style = [styles.row, isOnCard && styles.cardRow];
+  if (!onPress) {
+    return (
+      <View style={style}>
+        <RowContent {...props} />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role={role}
+      aria-label={props.accessibilityLabel}
+      aria-checked={props.isChecked}
+      disabled={props.isDisabled}
+      onPress={onPress}
+      style={style}
+    >
+      <RowContent {...props} hasChevron={hasChevron} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZE.listRowMinHeight,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  cardRow: { paddingHorizontal: SPACING.lg },
+  titles: { flex: 1, paddingVertical: 5 },
+  titlesBesideValue: { maxWidth: '62%', paddingVertical: 5 },
+  value: { flex: 1 },
+  chevron: { marginLeft: -SPACING.xs, marginRight: -SPACING.xxs },
+});

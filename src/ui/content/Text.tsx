@@ -1,0 +1,86 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { type FontWeight, getFontFamily } from '../theme/fonts';
+import { useTheme } from '../theme/theme';
+import { type ColorName, TEXT_STYLES } from '../theme/tokens';
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+};
+
+type SpanProps = {
+  children: ReactNode;
+  color?: ColorName;
+  weight?: FontWeight;
+  isItalic?: boolean;
+  style?: TextStyle;
+};
+
+/** Body text grows to twice its size with the system setting. Large text needs less growth. */
+const MAX_FONT_SCALE = 2;
+const MAX_LARGE_FONT_SCALE = 1.4;
+const LARGE_FONT_SIZE = 20;
+
+/** Inter's stylistic set 4 distinguishes the `I` and the `l` of `Il6`. */
+const GENE_SYMBOL_STYLE: TextStyle = { fontVariant: ['stylistic-four'] };
+
+const FontWeightContext = createContext<FontWeight>('400');
+
+export function getTextStyle(variant: TextVariant, weight?: FontWeight) {
+  const { fontWeight, ...metrics } = TEXT_STYLES[variant];
+  return { ...metrics, fontFamily: getFontFamily(weight ?? fontWeight) };
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return TEXT_STYLES[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <FontWeightContext value={weight ?? TEXT_STYLES[variant].fontWeight}>
+      <NativeText
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
+        style={[getTextStyle(variant, weight), { color: colors[color], textAlign: align }, style]}
+        {...textProps}
+      />
+    </FontWeightContext>
+  );
+}
+
+/** A run inside a `Text` that inherits everything it does not set. */
+export function Span({ children, color, weight, isItalic = false, style }: SpanProps) {
+  const { colors } = useTheme();
+  const inheritedWeight = useContext(FontWeightContext);
+  const fontFamily = getFontFamily(weight ?? inheritedWeight, isItalic);
+  return (
+    <NativeText style={[{ fontFamily }, color && { color: colors[color] }, style]}>
+      {children}
+    </NativeText>
+  );
+}
+
+/** Gene symbols inside a `Text`. */
+export function GeneSymbol({ children }: { children: ReactNode }) {
+  return (
+    <Span isItalic style={GENE_SYMBOL_STYLE}>
+      {children}
+    </Span>
+  );
+}

@@ -1,0 +1,85 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { TextButton } from '../controls/TextButton';
+import { createStylesHook } from '../theme/theme';
+import { DURATION_MS, RADIUS, SIZE, SPACING } from '../theme/tokens';
+
+type SnackbarContent = {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => unknown };
+};
+
+const SnackbarContentContext = createContext<SnackbarContent | null>(null);
+const SetSnackbarContext = createContext<(content: SnackbarContent | null) => void>(() => {});
+
+/** Returns `showSnackbar`. A message outlives the screen that showed it. */
+export function useSnackbar(): (content: SnackbarContent) => void {
+  return useContext(SetSnackbarContext);
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  useEffect(() => {
+    if (!content) return;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timer = setTimeout(() => setContent(null), DURATION_MS.snackbar);
+    return () => clearTimeout(timer);
+  }, [content]);
+  return (
+    <SetSnackbarContext value={setContent}>
+      <SnackbarContentContext value={content}>{children}</SnackbarContentContext>
+    </SetSnackbarContext>
+  );
+}
+
+/** Draws the current message. `Screen` positions it above its footer. */
+export function Snackbar() {
+  const styles = useStyles();
+  const content = useContext(SnackbarContentContext);
+  const setContent = useContext(SetSnackbarContext);
+  if (!content) return null;
+  const { message, isError, action } = content;
+
+  function handlePress() {
+    setContent(null);
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.snackbar}>
+      <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
+      <Text
+        variant="label"
+        weight="500"
+        color="background"
+        numberOfLines={3}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      <TextButton label={action?.label ?? 'OK'} color="background" onPress={handlePress} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 10,
+    width: '100%',
+    maxWidth: SIZE.maxSheetWidth,
+    minHeight: SIZE.buttonHeight,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.textPrimary,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+}));

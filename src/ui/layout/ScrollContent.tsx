@@ -1,0 +1,73 @@
+import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { SIZE, SPACING } from '../theme/tokens';
+import { usePane } from './pane';
+import { FooterHeightContext } from './Screen';
+
+/** `scrollToView` serves jump links. Its `view` needs `collapsable={false}` on Android. */
+export type ScrollContentHandle = { scrollToView: (view: View | null) => void };
+
+type ScrollContentProps = {
+  children: ReactNode;
+  /** Removes the margins, the gap and the maximum width, for plates and tables. */
+  isFullWidth?: boolean;
+  isScrollEnabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<ScrollContentHandle>;
+};
+
+/** The scrolling body of a `Screen`. It keeps the focused field above the keyboard and the footer. */
+export function ScrollContent({
+  children,
+  isFullWidth = false,
+  isScrollEnabled = true,
+  style,
+  ref,
+}: ScrollContentProps) {
+  const { isTablet, isListPane } = usePane();
+  const footerHeight = useContext(FooterHeightContext);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToView(view) {
+      if (!contentRef.current) return;
+      view?.measureLayout(contentRef.current, (_, top) => {
+        scrollViewRef.current?.scrollTo({ y: Math.max(top - SPACING.lg, 0) });
+      });
+    },
+  }));
+
+  const paddingHorizontal = isTablet && !isListPane ? SPACING.xxl : SIZE.screenMargin;
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={footerHeight + SPACING.xxxl + SPACING.lg}
+      keyboardShouldPersistTaps="handled"
+      scrollEnabled={isScrollEnabled}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[!isFullWidth && [styles.padded, { paddingHorizontal }], style]}
+      >
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: {
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    alignSelf: 'center',
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xxl,
+  },
+});
