@@ -24,6 +24,7 @@ module.exports = {
       roots: ROOTS,
       testMatch: ['**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/configureTestingLibrary.ts'],
       transform: { '\\.mjs$': babelTransform },
       transformIgnorePatterns: [
         untransformedPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { StorageResult } from '../../data/repository';
+import type { StorageError } from '../../data/storage/storageError';
+import type { NameError } from '../../domain/names';
+import { usePendingAction } from '../../ui/controls/usePendingAction';
+import { TextField } from '../../ui/fields/TextField';
+import { formatError } from './formatError';
+import { FormSheet } from './FormSheet';
+
+type NameSheetProps<Value> = {
+  title: string;
+  submitLabel: string;
+  initialName?: string;
+  placeholder?: string;
+  saveName: (name: string) => StorageResult<Value, NameError>;
+  /** Called after `onClose` when `saveName` has succeeded. */
+  onSaved?: (value: Value) => void;
+  onClose: () => void;
+};
+
+/** Asks for one name, to create or rename an item. */
+export function NameSheet<Value>({
+  initialName = '',
+  placeholder,
+  saveName,
+  onSaved,
+  ...sheetProps
+}: NameSheetProps<Value>) {
+  const form = useForm({ defaultValues: { name: initialName } });
+  const [saveError, setSaveError] = useState<StorageError | null>(null);
+  const { runAction: submitForm } = usePendingAction(
+    form.handleSubmit(async ({ name }) => {
+      const result = await saveName(name);
+      if (result.ok) {
+        sheetProps.onClose();
+        onSaved?.(result.value);
+      } else if (result.error.code === 'storageFailed') {
+        setSaveError(result.error);
+      } else {
+        form.setError('name', { message: formatError(result.error) });
+      }
+    }),
+  );
+  return (
+    <FormSheet
+      {...sheetProps}
+      isDirty={form.formState.isDirty}
+      saveError={saveError}
+      onSubmit={submitForm}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder={placeholder}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </FormSheet>
+  );
+}

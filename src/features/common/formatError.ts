@@ -1,0 +1,27 @@
+import type { StorageError } from '../../data/storage/storageError';
+import { type NameError, validateName } from '../../domain/names';
+import type { DecimalError } from '../../domain/parseDecimal';
+
+/** Converts the errors that any form can meet to the researcher's words. */
+export function formatError(error: NameError | DecimalError | StorageError): string {
+  switch (error.code) {
+    case 'emptyName':
+      return 'Enter a name.';
+    case 'nameTooLong':
+      return `Use at most ${error.maxLength} characters.`;
+    case 'notANumber':
+      return 'Enter a number, such as 12.5.';
+    case 'ambiguousNumber':
+      return `“${error.text}” can be read two ways. Type ${error.text.replace(',', '')}, or ${error.text}0 for the decimal.`;
+    case 'storageFailed':
+      return error.isStorageFull ? 'Storage is full.' : 'The device’s storage didn’t respond.';
+  }
+}
+
+/** react-hook-form rules for a field that holds a name. */
+export const NAME_RULES = {
+  validate(text: string): string | true {
+    const result = validateName(text);
+    return result.ok || formatError(result.error);
+  },
+};

@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useServices } from '../services/Services';
+import { useIsTablet } from '../ui/layout/pane';
+import { useTheme } from '../ui/theme/theme';
+import { COLORS } from '../ui/theme/tokens';
+import { TabBarVisibilityContext } from './PaneProviders';
+import { TabBar } from './TabBar';
+import { TAB_NAMES, type TabName, type TabParams, TABS } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: COLORS.light.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
+};
+
+function TabScreen({ route }: { route: { name: TabName } }) {
+  return <TabStack tab={TABS[route.name]} />;
+}
+
+export function AppNavigator({ initialState }: { initialState?: InitialState }) {
+  const { files } = useServices();
+  const { scheme } = useTheme();
+  const isTablet = useIsTablet();
+  const navigationRef = useNavigationContainerRef<TabParams>();
+  const [isReady, setIsReady] = useState(false);
+  const [isTabBarHidden, setTabBarHidden] = useState(false);
+  const tabBarVisibility = useMemo(() => ({ isTabBarHidden, setTabBarHidden }), [isTabBarHidden]);
+
+  useEffect(() => {
+    if (!isReady) return;
+    return files.subscribeToOpenedFiles((file) => {
+      navigationRef.dispatch(StackActions.push('ResultImport', { file }));
+    });
+  }, [isReady, files, navigationRef]);
+
+  return (
+    <TabBarVisibilityContext value={tabBarVisibility}>
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={initialState}
+        theme={NAVIGATION_THEMES[scheme]}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+      >
+        <Tabs.Navigator
+          screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+          tabBar={(props) => <TabBar {...props} isHidden={isTabBarHidden} />}
+        >
+          {TAB_NAMES.map((name) => (
+            <Tabs.Screen key={name} name={name} component={TabScreen} />
+          ))}
+        </Tabs.Navigator>
+      </NavigationContainer>
+    </TabBarVisibilityContext>
+  );
+}

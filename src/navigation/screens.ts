@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+import type { RouteName, ScreenProps } from '../features/common/routes';
+
+export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
+
+/** Each entry is a function, so that a screen's module is evaluated when it first opens. */
+export const DETAIL_SCREENS: {
+  [Name in DetailRouteName]?: () => ComponentType<ScreenProps<Name>>;
+} = {
+  // Overview
+
+  // RNA
+
+  // Reverse transcription
+
+  // Plates
+
+  // Pipetting
+
+  // Result import
+
+  // Records and data checks
+
+  // Analysis plans
+
+  // Results
+
+  // Templates
+
+  // Settings
+
+  // Sync
+
+  // Backup
+};
