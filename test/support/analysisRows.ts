@@ -81,3 +81,24 @@ export function analyseRows(rows, settingsOverrides = {}) {
   if (problems.length > 0) throw new Error(`Incomplete plan: ${JSON.stringify(problems)}`);
   return analyseExperiment(data, settings);
 }
+
+/**
+ * Returns one Il6 and one Gapdh well for each of `deltaCqValues`; `null` is an undetected Il6.
+ * Samples are named `Control 1` or, with a time, `Control 2 h 1`. `fields` go into every row.
+ */
+export function createGroupRows(group, deltaCqValues, { sources = [], ...fields } = {}) {
+  const referenceCq = 20;
+  const namePrefix = fields.timeHours === undefined ? group : `${group} ${fields.timeHours} h`;
+  return deltaCqValues.flatMap((deltaCq, index) => {
+    const sample = {
+      sample: `${namePrefix} ${index + 1}`,
+      group,
+      source: sources[index],
+      ...fields,
+    };
+    return [
+      { ...sample, gene: 'Il6', cq: deltaCq === null ? null : referenceCq + deltaCq },
+      { ...sample, gene: 'Gapdh', role: 'reference', cq: referenceCq },
+    ];
+  });
+}

@@ -27,7 +27,8 @@ export type ExperimentData = SampleDesign & {
   runs: readonly RunData[];
 };
 
-/** False for controls, standards and wells whose sample is not assigned. */
+/** False for controls, standards, skipped wells and wells whose sample is not assigned. */
 export function isSampleWell(well: Well): well is Well & { sampleId: string } {
-  return well.sampleId !== null && (well.role === 'target' || well.role === 'reference');
+  if (well.sampleId === null || well.skipNote !== null) return false;
+  return well.role === 'target' || well.role === 'reference';
 }

@@ -75,7 +75,13 @@ export function listInputChanges(saved: InputDigest, current: InputDigest): Inpu
   if (getSharedPlateOrder(saved, current) !== getSharedPlateOrder(current, saved)) {
     changes.push({ code: 'runOrderChanged' });
   }
-  if (saved.samplesHash !== current.samplesHash) changes.push({ code: 'sampleDesignChanged' });
+  // Samples come and go with their plates, which needs no second message.
+  const hasOtherPlates = changes.some(
+    ({ code }) => code === 'plateAdded' || code === 'plateRemoved',
+  );
+  if (saved.samplesHash !== current.samplesHash && !hasOtherPlates) {
+    changes.push({ code: 'sampleDesignChanged' });
+  }
   return changes;
 }
 

@@ -40,14 +40,15 @@ function addWell(
   wellMeasurement: WellMeasurement,
 ): void {
   if (wellMeasurement.well.role === 'reference') gene.hasReferenceWells = true;
-  const replicateSets = gene.replicateSetsBySampleId.get(sampleId) ?? [];
-  const latestSet = replicateSets.at(-1);
+  const replicateSets = gene.replicateSetsBySampleId.get(sampleId);
+  const latestSet = replicateSets?.at(-1);
   if (latestSet?.run === run) {
     latestSet.wellMeasurements.push(wellMeasurement);
     return;
   }
-  replicateSets.push({ run, wellMeasurements: [wellMeasurement] });
-  gene.replicateSetsBySampleId.set(sampleId, replicateSets);
+  const replicateSet = { run, wellMeasurements: [wellMeasurement] };
+  if (replicateSets) replicateSets.push(replicateSet);
+  else gene.replicateSetsBySampleId.set(sampleId, [replicateSet]);
   gene.runs.add(run);
 }
 
