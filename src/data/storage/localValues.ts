@@ -1,4 +1,5 @@
 import type { Units } from '../../domain/units';
+import type { PeerAddress } from '../../services/PeerLink';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 
 /** Values that stay on this device: they are neither synced nor backed up. */
@@ -7,6 +8,12 @@ export type LocalValues = {
   units: Units;
   /** The peer holds every local change up to this sequence number. */
   acknowledgedSequence: number;
+  /** The change tokens that the peer may present, with the sequence numbers they stand for. */
+  issuedChangeTokens: { changeToken: string; sequence: number }[];
+  /** The token of the last page received from the peer. */
+  peerChangeToken: string;
+  /** Where the peer last listened. It is tried when discovery finds nothing. */
+  peerAddress: PeerAddress | null;
   /** `null` while this device is not paired. The pairing key is in the secure store. */
   pairedDevice: { name: string; pairedAt: number } | null;
   /** When the last sync with the paired device completed. */
@@ -21,6 +28,9 @@ export const DEFAULT_LOCAL_VALUES: LocalValues = {
   appearance: 'system',
   units: { massUnit: 'ng', concentrationUnit: 'ng/µL', cqTerm: 'Cq' },
   acknowledgedSequence: 0,
+  issuedChangeTokens: [],
+  peerChangeToken: '',
+  peerAddress: null,
   pairedDevice: null,
   lastSyncedAt: null,
   lastBackupAt: null,

@@ -30,6 +30,16 @@ async function migrateToVersion1(database: SqlDatabase): Promise<void> {
     CREATE INDEX records_by_scope ON records (scope_id, modified_at);
     CREATE INDEX records_by_origin ON records (origin, sequence);
     CREATE TABLE local_values (key TEXT PRIMARY KEY, json TEXT NOT NULL);
+    CREATE TABLE overwritten_edits (
+      edit_id INTEGER PRIMARY KEY AUTOINCREMENT,
+      overwritten_at INTEGER NOT NULL,
+      cause TEXT NOT NULL,
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      scope_id TEXT NOT NULL,
+      modified_at INTEGER NOT NULL,
+      json TEXT
+    );
   `);
   const shippedRows = [
     ...SHIPPED_RT_TEMPLATES.map((template) => createShippedRow('rtTemplate', template)),

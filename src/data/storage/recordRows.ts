@@ -31,6 +31,30 @@ export function selectScopeRows(
   );
 }
 
+export type RecordKey = Pick<RecordRow, 'type' | 'id'>;
+export type StoredRow = RecordRow & { origin: RowOrigin; sequence: number };
+
+/** Reads the rows of `keys`, tombstones included, and returns a function that looks one up. */
+export async function selectRowsByKey(
+  database: SqlDatabase,
+  keys: readonly RecordKey[],
+): Promise<(key: RecordKey) => StoredRow | undefined> {
+  const rows = await database.getAllAsync<StoredRow>(
+    `SELECT ${RECORD_ROW_COLUMNS}, origin, sequence
+     FROM (SELECT value ->> 0 AS key_type, value ->> 1 AS key_id FROM json_each(?))
+     CROSS JOIN records ON type = key_type AND id = key_id`,
+    [JSON.stringify(keys.map(({ type, id }) => [type, id]))],
+  );
+  const rowsByKey = new Map(rows.map((row) => [`${row.type}/${row.id}`, row]));
+  return ({ type, id }) => rowsByKey.get(`${type}/${id}`);
+}
+
+/** Orders two versions of a record alike on every device: by `modifiedAt`, then by content. */
+export function isNewerVersion(row: RecordRow, otherRow: RecordRow): boolean {
+  if (row.modifiedAt !== otherRow.modifiedAt) return row.modifiedAt > otherRow.modifiedAt;
+  return (row.json ?? '') > (otherRow.json ?? '');
+}
+
 /** Inserts or replaces `rows`. Each one receives the next sequence number. */
 export async function upsertRows(
   database: SqlDatabase,
@@ -50,4 +74,8 @@ export async function upsertRows(
 /** Returns a `modifiedAt` that is newer than the previous version's, also after a clock change. */
 export function getNextModifiedAt(nowMs: number, previousModifiedAt: number | undefined): number {
   return Math.max(nowMs, (previousModifiedAt ?? 0) + 1);
+}
+
+export function createTombstone(row: RecordRow, nowMs: number): RecordRow {
+  return { ...row, json: null, modifiedAt: getNextModifiedAt(nowMs, row.modifiedAt) };
 }

@@ -1,0 +1,97 @@
+import type { Result } from '../../domain/result';
+import type { Archive, ArchiveReader } from '../../services/Archive';
+import type { FileReference } from '../../services/Files';
+import { CATALOG_SCOPE_ID } from '../records/scopes';
+import { isValidRecord } from '../storage/validateRecord';
+import { isBackupFileName } from './backupFileName';
+import {
+  BackupFileError,
+  type BackupFileErrorCode,
+  type BackupRow,
+  decodeManifest,
+  decodeScope,
+  type Manifest,
+  MANIFEST_ENTRY_NAME,
+  type ScopeEntry,
+} from './backupFormat';
+import type { ProgressListener } from './createBackup';
+
+const MAX_INFLATED_SIZE_BYTES = 1_000_000_000;
+/** An entry is parsed as a whole. */
+const MAX_ENTRY_SIZE_BYTES = 100_000_000;
+
+/** A backup whose every record is valid. Call `dispose` to delete its temporary files. */
+export type Backup = {
+  createdAt: number;
+  catalogEntry: ScopeEntry;
+  entries: ScopeEntry[];
+  readRows(entry: ScopeEntry): Promise<BackupRow[]>;
+  dispose(): void;
+};
+
+async function readManifest(reader: ArchiveReader, file: FileReference): Promise<Manifest> {
+  const zipEntries = await reader.listEntries().catch((error: unknown) => {
+    // A truncated zip file has lost its directory, so only its name tells it from a foreign file.
+    throw new BackupFileError(isBackupFileName(file.name) ? 'damagedBackup' : 'notABackup', error);
+  });
+  if (!zipEntries.some(({ name }) => name === MANIFEST_ENTRY_NAME)) {
+    throw new BackupFileError('notABackup');
+  }
+  const totalSizeBytes = zipEntries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const hasOversizedEntry = zipEntries.some(({ sizeBytes }) => sizeBytes > MAX_ENTRY_SIZE_BYTES);
+  if (totalSizeBytes > MAX_INFLATED_SIZE_BYTES || hasOversizedEntry) {
+    throw new BackupFileError('oversizedBackup');
+  }
+  await reader.extractEntries([MANIFEST_ENTRY_NAME]);
+  return decodeManifest(await reader.readEntry(MANIFEST_ENTRY_NAME, MAX_ENTRY_SIZE_BYTES));
+}
+
+async function readRecords(reader: ArchiveReader, entry: ScopeEntry) {
+  const maxSizeBytes = Math.min(entry.sizeBytes, MAX_ENTRY_SIZE_BYTES);
+  return decodeScope(entry, await reader.readEntry(entry.name, maxSizeBytes));
+}
+
+async function readBackup(
+  reader: ArchiveReader,
+  file: FileReference,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  const { createdAt, entries } = await readManifest(reader, file);
+  const catalogEntry = entries.find(({ scopeId }) => scopeId === CATALOG_SCOPE_ID);
+  if (!catalogEntry) throw new BackupFileError('damagedBackup');
+  await reader.extractEntries(entries.map(({ name }) => name));
+  for (const [entryIndex, entry] of entries.entries()) {
+    const records = await readRecords(reader, entry);
+    if (!records.every((record) => isValidRecord(record, record.data))) {
+      throw new BackupFileError('damagedBackup');
+    }
+    onProgress?.((entryIndex + 1) / entries.length);
+  }
+
+  async function readRows(entry: ScopeEntry): Promise<BackupRow[]> {
+    const records = await readRecords(reader, entry);
+    return records.map(({ data, ...fields }) => ({ ...fields, json: JSON.stringify(data) }));
+  }
+
+  return { createdAt, catalogEntry, entries, readRows, dispose: () => reader.dispose() };
+}
+
+/** Checks the size, versions, checksums and every record of `file`. It changes no data. */
+export async function openBackup(
+  archive: Archive,
+  file: FileReference,
+  onProgress?: ProgressListener,
+): Promise<Result<Backup, { code: BackupFileErrorCode }>> {
+  if ((file.sizeBytes ?? 0) > MAX_INFLATED_SIZE_BYTES) {
+    return { ok: false, error: { code: 'oversizedBackup' } };
+  }
+  const reader = await archive.openReader(file).catch(() => null);
+  if (!reader) return { ok: false, error: { code: 'fileAccessDenied' } };
+  try {
+    return { ok: true, value: await readBackup(reader, file, onProgress) };
+  } catch (error) {
+    reader.dispose();
+    const code = error instanceof BackupFileError ? error.code : 'damagedBackup';
+    return { ok: false, error: { code } };
+  }
+}

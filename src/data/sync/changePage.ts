@@ -1,0 +1,15 @@
+import type { RecordRow } from '../storage/recordRows';
+
+/** A batch of one device's changes. A page without rows ends the transfer. */
+export type ChangePage = {
+  /** A row whose `json` is `null` deletes its record. */
+  rows: RecordRow[];
+  /** The receiver commits it with `rows`, and presents it to acknowledge them. */
+  changeToken: string;
+  /** The last token that the sender has committed from the receiver. */
+  acknowledgedToken: string;
+  /** True if the sender did not know the presented token and starts again from zero. */
+  isRestart: boolean;
+  /** The number of changes that follow this page. */
+  remainingCount: number;
+};
