@@ -4,6 +4,7 @@ export const MAX_NAME_LENGTH = 80;
 const PADDED_NUMBER_LENGTH = 20;
 
 export type NameError = { code: 'emptyName' } | { code: 'nameTooLong'; maxLength: number };
+export type DuplicateNameError = { code: 'duplicateName'; name: string };
 
 /** Returns the key by which gene, sample, group and source names match: `D1` equals `d1 `. */
 export function getNameKey(name: string): string {
@@ -50,6 +51,20 @@ export function validateName(text: string): Result<string, NameError> {
   return { ok: true, value: name };
 }
 
+/** Like `validateName`, and also rejects a name whose key is in `usedKeys`. */
+export function validateUniqueName(
+  text: string,
+  usedKeys: ReadonlySet<string>,
+): Result<string, NameError | DuplicateNameError> {
+  const name = validateName(text);
+  if (!name.ok || !usedKeys.has(getNameKey(name.value))) return name;
+  return { ok: false, error: { code: 'duplicateName', name: name.value } };
+}
+
+export function collectNameKeys(items: readonly { name: string }[]): Set<string> {
+  return new Set(items.map((item) => getNameKey(item.name)));
+}
+
 /** Returns `prefix` followed by the lowest positive integer that gives an unused name. */
 export function createNumberedName(prefix: string, existingNames: readonly string[]): string {
   const existingKeys = new Set(existingNames.map(getNameKey));
@@ -62,4 +77,13 @@ export function createNumberedName(prefix: string, existingNames: readonly strin
 export function formatNameList(names: readonly string[]): string {
   if (names.length < 2) return names.join('');
   return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+/** Returns `name` if its key is not in `usedKeys`, and otherwise `name (2)`, `name (3)` and so on. */
+export function createUniqueName(name: string, usedKeys: ReadonlySet<string>): string {
+  for (let number = 1; ; number += 1) {
+    const suffix = number === 1 ? '' : ` (${number})`;
+    const candidate = [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    if (!usedKeys.has(getNameKey(candidate))) return candidate;
+  }
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { StorageResult } from '../../data/repository';
 import type { StorageError } from '../../data/storage/storageError';
-import type { NameError } from '../../domain/names';
+import type { DuplicateNameError, NameError } from '../../domain/names';
 import { usePendingAction } from '../../ui/controls/usePendingAction';
 import { TextField } from '../../ui/fields/TextField';
 import { formatError } from './formatError';
@@ -13,7 +13,7 @@ type NameSheetProps<Value> = {
   submitLabel: string;
   initialName?: string;
   placeholder?: string;
-  saveName: (name: string) => StorageResult<Value, NameError>;
+  saveName: (name: string) => StorageResult<Value, NameError | DuplicateNameError>;
   /** Called after `onClose` when `saveName` has succeeded. */
   onSaved?: (value: Value) => void;
   onClose: () => void;

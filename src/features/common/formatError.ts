@@ -1,14 +1,18 @@
 import type { StorageError } from '../../data/storage/storageError';
-import { type NameError, validateName } from '../../domain/names';
+import { type DuplicateNameError, type NameError, validateName } from '../../domain/names';
 import type { DecimalError } from '../../domain/parseDecimal';
 
 /** Converts the errors that any form can meet to the researcher's words. */
-export function formatError(error: NameError | DecimalError | StorageError): string {
+export function formatError(
+  error: NameError | DuplicateNameError | DecimalError | StorageError,
+): string {
   switch (error.code) {
     case 'emptyName':
       return 'Enter a name.';
     case 'nameTooLong':
       return `Use at most ${error.maxLength} characters.`;
+    case 'duplicateName':
+      return `“${error.name}” already exists. Choose another name.`;
     case 'notANumber':
       return 'Enter a number, such as 12.5.';
     case 'ambiguousNumber':
