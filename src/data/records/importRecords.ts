@@ -30,6 +30,8 @@ export const flagReviewSchema = z.object({
   id: z.string(),
   importId: z.string(),
   rowIndex: z.int().nonnegative(),
+  /** The findings that the user saw when keeping the value. */
+  findingCodes: z.array(z.string()),
 });
 
 /** `id` is the experiment's id. */

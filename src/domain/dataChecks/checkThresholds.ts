@@ -19,3 +19,10 @@ export const DEFAULT_CHECK_THRESHOLDS: CheckThresholds = {
   referenceDriftCycles: 1,
   referenceStabilityM: 0.5,
 };
+
+const ROUNDING_FACTOR = 1e9;
+
+/** Rounds `value` to 9 decimals first, so that 16.01 − 15.51 is not above 0.5. */
+export function isAboveThreshold(value: number, threshold: number): boolean {
+  return Math.round(value * ROUNDING_FACTOR) / ROUNDING_FACTOR > threshold;
+}

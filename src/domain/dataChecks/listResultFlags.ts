@@ -1,0 +1,95 @@
+import { findEfficiencyPercent, IDEAL_EFFICIENCY_PERCENT } from '../analysis/planGenes';
+import type { Measurement, ResultContent } from '../analysis/resultContent';
+import { getElement, groupBy } from '../collections';
+import { areNamesEqual } from '../names';
+import type { CheckThresholds } from './checkThresholds';
+import { isControlFinding, type OpenFlag, type OpenWellFlag } from './flag';
+import { checkReferences, listReferenceFlags, type ReferenceSample } from './referenceChecks';
+
+type AnalysedData = Pick<
+  ResultContent,
+  'settings' | 'runs' | 'conditions' | 'samples' | 'measurements' | 'calibrations'
+>;
+
+/** Keeps the flags of the wells in `measurements` and of the negative controls of their genes. */
+function filterWellFlags(
+  { runs }: AnalysedData,
+  measurements: Measurement[],
+  wellFlags: readonly OpenWellFlag[],
+): OpenWellFlag[] {
+  const measurementsByImportId = groupBy(
+    measurements,
+    ({ runIndex }) => getElement(runs, runIndex).importId,
+  );
+  const flagsByAssay = groupBy(wellFlags, ({ importId, geneName }) => `${importId}:${geneName}`);
+  return [...flagsByAssay.values()].flatMap((flags) => {
+    const { importId, geneName } = getElement(flags, 0);
+    const usedPositions = new Set(
+      measurementsByImportId
+        .get(importId)
+        ?.filter((measurement) => areNamesEqual(measurement.geneName, geneName))
+        .flatMap(({ wells }) => wells.map(({ position }) => position)),
+    );
+    if (usedPositions.size === 0) return [];
+    return flags.filter(
+      ({ position, finding }) => isControlFinding(finding) || usedPositions.has(position),
+    );
+  });
+}
+
+function getCalibratedCq(
+  { calibrations }: AnalysedData,
+  measurement: Measurement | undefined,
+): number | null {
+  if (!measurement || measurement.meanCq === null) return null;
+  const calibration = calibrations.find(
+    ({ geneName, runIndex }) =>
+      geneName === measurement.geneName && runIndex === measurement.runIndex,
+  );
+  return measurement.meanCq - (calibration?.offsetCycles ?? 0);
+}
+
+/** A reference that is used from several runs contributes its latest Cq. */
+function listReferenceSamples(data: AnalysedData, measurements: Measurement[]): ReferenceSample[] {
+  const measurementsBySample = groupBy(
+    measurements.filter(({ meanCq }) => meanCq !== null).reverse(),
+    ({ sampleIndex }) => sampleIndex,
+  );
+  return data.samples.flatMap(({ conditionIndex }, sampleIndex) => {
+    if (conditionIndex === null) return [];
+    const sampleMeasurements = measurementsBySample.get(sampleIndex) ?? [];
+    const cqValues = data.settings.referenceGeneNames.map((name) =>
+      getCalibratedCq(
+        data,
+        sampleMeasurements.find(({ geneName }) => geneName === name),
+      ),
+    );
+    return [{ groupLabel: getElement(data.conditions, conditionIndex).label, cqValues }];
+  });
+}
+
+/**
+ * Returns the flags that a saved result stores: the reference checks of the plan's own references,
+ * conditions and efficiencies, then those of `wellFlags` that concern a value that the result uses.
+ */
+export function listResultFlags(
+  data: AnalysedData,
+  wellFlags: readonly OpenWellFlag[],
+  thresholds: CheckThresholds,
+): OpenFlag[] {
+  const { referenceGeneNames, efficiencies } = data.settings;
+  const measurements = data.measurements.filter(({ isSuperseded }) => !isSuperseded);
+  const genes = referenceGeneNames.map((geneName) => {
+    const percent = findEfficiencyPercent(efficiencies, geneName) ?? IDEAL_EFFICIENCY_PERCENT;
+    return { geneName, amplificationFactor: 1 + percent / 100 };
+  });
+  const referenceChecks = checkReferences(
+    genes,
+    listReferenceSamples(data, measurements),
+    thresholds,
+  );
+  return [
+    ...listReferenceFlags(referenceChecks),
+    ...filterWellFlags(data, measurements, wellFlags),
+  ];
+}
