@@ -29,6 +29,10 @@ export function isTrashed(reader: RecordReader, itemId: string): boolean {
   return reader.getRecord('trashEntry', itemId) !== null;
 }
 
+export function listAncestorIds(item: Item): string[] {
+  return ANCESTOR_FIELDS.flatMap(({ field }) => item[field] ?? []);
+}
+
 /** An item is hidden while it or an ancestor is trashed, or an ancestor has not synced yet. */
 export function isItemVisible(reader: RecordReader, item: Item): boolean {
   if (isTrashed(reader, item.id)) return false;

@@ -31,6 +31,8 @@ const SCOPE_ID_FIELDS = {
 export type ScopedRecordType = keyof typeof SCOPE_ID_FIELDS;
 export type CatalogRecordType = Exclude<RecordType, ScopedRecordType>;
 
+export const SCOPED_RECORD_TYPES = Object.keys(SCOPE_ID_FIELDS) as ScopedRecordType[];
+
 function isScopedRecordType(type: RecordType): type is ScopedRecordType {
   return type in SCOPE_ID_FIELDS;
 }

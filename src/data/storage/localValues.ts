@@ -1,3 +1,4 @@
+import type { SortMode } from '../../domain/listOrder';
 import type { Units } from '../../domain/units';
 import type { PeerAddress } from '../../services/PeerLink';
 import type { SqlDatabase } from '../../services/SqlDatabase';
@@ -6,6 +7,8 @@ import type { SqlDatabase } from '../../services/SqlDatabase';
 export type LocalValues = {
   appearance: 'system' | 'light' | 'dark';
   units: Units;
+  /** By the record type that a list shows. */
+  listSortModes: Partial<Record<string, SortMode>>;
   /** The peer holds every local change up to this sequence number. */
   acknowledgedSequence: number;
   /** The change tokens that the peer may present, with the sequence numbers they stand for. */
@@ -26,6 +29,7 @@ export type LocalValueRow = { key: LocalValueKey; json: string };
 
 export const DEFAULT_LOCAL_VALUES: LocalValues = {
   appearance: 'system',
+  listSortModes: {},
   units: { massUnit: 'ng', concentrationUnit: 'ng/µL', cqTerm: 'Cq' },
   acknowledgedSequence: 0,
   issuedChangeTokens: [],

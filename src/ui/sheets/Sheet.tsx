@@ -1,14 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -17,6 +9,7 @@ import { IconBadge } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { useIsTablet, usePane } from '../layout/pane';
+import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { SurfaceContext } from '../theme/surface';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
@@ -39,18 +32,6 @@ export type SheetProps = {
 /** Returns the width available to a sheet's `children`. */
 export function useSheetContentWidth(): number {
   return Math.min(useWindowDimensions().width, SIZE.maxSheetWidth) - 2 * SIZE.screenMargin;
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 function SheetHeader({ title, subtitle, onClose }: SheetProps) {
