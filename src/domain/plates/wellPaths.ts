@@ -1,0 +1,129 @@
+import { getElement } from '../collections';
+import { getOrCreate, memoize } from '../memoize';
+import { formatPosition, getWellCoordinates, listPositions, type PlateFormat } from './positions';
+
+/** The distance between adjacent wells in the coordinates of every path in this module. */
+export const WELL_PITCH = 100;
+
+const CIRCLE = 'm-41 0a41 41 0 1 0 82 0a41 41 0 1 0-82 0z';
+
+/** SVG path data relative to the center of a well. */
+const SHAPE_PATHS = {
+  circle: CIRCLE,
+  slashedCircle: `${CIRCLE}m12 29l58-58`,
+  smallCircle: 'm-18 0a18 18 0 1 0 36 0a18 18 0 1 0-36 0z',
+  roundedSquare: 'm-19-39h38q20 0 20 20v38q0 20-20 20h-38q-20 0-20-20v-38q0-20 20-20z',
+  diamond: 'm-7-39q7-7 14 0l32 32q7 7 0 14l-32 32q-7 7-14 0l-32-32q-7-7 0-14z',
+  hexagon: 'm0-44l38 22v44l-38 22l-38-22v-44z',
+  cell: 'm-26-46h52q20 0 20 20v52q0 20-20 20h-52q-20 0-20-20v-52q0-20 20-20z',
+};
+
+const MARK_PATHS = {
+  strikeThrough: 'm-36 0h72',
+  flagRing: SHAPE_PATHS.cell,
+  flagBadge: 'm16-33a17 17 0 1 0 34 0a17 17 0 1 0-34 0z',
+  flagGlyph: 'm33-42v10m0 8v0.5',
+  multiplexDot: 'm20 33a13 13 0 1 0 26 0a13 13 0 1 0-26 0z',
+};
+
+export type WellShape = keyof typeof SHAPE_PATHS;
+
+export type WellAppearance = {
+  shape: WellShape;
+  fill: string;
+  stroke?: string;
+  isDashed?: boolean;
+  label?: string;
+  labelColor?: string;
+  isStruckThrough?: boolean;
+  /** Adds an amber ring with a "!" badge. */
+  isFlagged?: boolean;
+  /** Adds a dot at the bottom right. */
+  isMultiplex?: boolean;
+};
+
+/** Keyed by position. An empty well has no entry. */
+export type WellAppearances = ReadonlyMap<string, WellAppearance>;
+
+type WellLayer = { key: string; appearance: WellAppearance; pathData: string };
+
+export function getWellCenter(position: string): { x: number; y: number } {
+  const { rowIndex, columnIndex } = getWellCoordinates(position);
+  return { x: (columnIndex + 0.5) * WELL_PITCH, y: (rowIndex + 0.5) * WELL_PITCH };
+}
+
+const listCachedPositions = memoize(listPositions);
+const getMoveCommand = memoize((position: string) => {
+  const { x, y } = getWellCenter(position);
+  return `M${x} ${y}`;
+});
+
+export function createShapePath(shape: WellShape, position: string): string {
+  return getMoveCommand(position) + SHAPE_PATHS[shape];
+}
+
+export function createMarkPath(
+  mark: keyof typeof MARK_PATHS,
+  positions: readonly string[],
+): string {
+  return positions.map((position) => getMoveCommand(position) + MARK_PATHS[mark]).join('');
+}
+
+/** Merges the wells that share a fill and a stroke into one path. */
+export function createWellLayers(
+  format: PlateFormat,
+  appearances: WellAppearances,
+  emptyAppearance: WellAppearance,
+): WellLayer[] {
+  const layersByKey = new Map<string, WellLayer>();
+  for (const position of listCachedPositions(format)) {
+    const appearance = appearances.get(position) ?? emptyAppearance;
+    const key = `${appearance.fill}:${appearance.stroke}:${appearance.isDashed}`;
+    const layer = getOrCreate(layersByKey, key, () => ({ key, appearance, pathData: '' }));
+    layer.pathData += createShapePath(appearance.shape, position);
+  }
+  return [...layersByKey.values()];
+}
+
+const MAX_LABEL_FONT_SIZE = 44;
+const MAX_LABEL_LENGTH_AT_FULL_SIZE = 3.2;
+
+/** Returns the font size, in path coordinates, at which `label` fits into a well. */
+export function getLabelFontSize(label: string): number {
+  return MAX_LABEL_FONT_SIZE * Math.min(1, MAX_LABEL_LENGTH_AT_FULL_SIZE / label.length);
+}
+
+const OUTLINE_DISTANCE = 47;
+const OUTLINE_CORNER_START = 17;
+/** Unit vectors to the four neighbours of a well, clockwise from the top. */
+const SIDES = [
+  { x: 0, y: -1 },
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+  { x: -1, y: 0 },
+];
+
+function createWellOutline(position: string, positions: ReadonlySet<string>): string {
+  const { rowIndex, columnIndex } = getWellCoordinates(position);
+  const center = getWellCenter(position);
+
+  function isBoundary(sideIndex: number): boolean {
+    const { x, y } = getElement(SIDES, (sideIndex + SIDES.length) % SIDES.length);
+    return !positions.has(formatPosition({ rowIndex: rowIndex + y, columnIndex: columnIndex + x }));
+  }
+
+  return SIDES.map(({ x, y }, sideIndex) => {
+    if (!isBoundary(sideIndex)) return '';
+    const formatPoint = (tangentOffset: number, normalOffset = OUTLINE_DISTANCE) =>
+      `${center.x + x * normalOffset - y * tangentOffset} ${center.y + y * normalOffset + x * tangentOffset}`;
+    const start = formatPoint(isBoundary(sideIndex - 1) ? -OUTLINE_CORNER_START : -WELL_PITCH / 2);
+    if (!isBoundary(sideIndex + 1)) return `M${start}L${formatPoint(WELL_PITCH / 2)}`;
+    const corner = `Q${formatPoint(OUTLINE_DISTANCE)} ${formatPoint(OUTLINE_DISTANCE, OUTLINE_CORNER_START)}`;
+    return `M${start}L${formatPoint(OUTLINE_CORNER_START)}${corner}`;
+  }).join('');
+}
+
+/** Returns the boundary of the region that `positions` covers, with rounded outer corners. */
+export function createOutlinePath(positions: ReadonlySet<string>): string {
+  return [...positions].map((position) => createWellOutline(position, positions)).join('');
+}

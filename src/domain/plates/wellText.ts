@@ -1,0 +1,62 @@
+import { formatFieldText } from '../formatNumber';
+import { getWellCoordinates } from './positions';
+import { listRangePositions } from './viewport';
+import type { Well } from './well';
+import { isMeasurementRole, ROLE_NAMES } from './wellRoles';
+
+/** A sample as plates show it. `number` is the label of its wells on every plate of the experiment. */
+export type PlateSample = {
+  id: string;
+  number: number;
+  name: string;
+  groupName: string;
+  isTrashed: boolean;
+};
+
+export type PlateSamplesById = ReadonlyMap<string, PlateSample>;
+
+/** Counts occupied positions. A multiplex well counts once. */
+export function countWells(wells: readonly Well[]): number {
+  return new Set(wells.map((well) => well.position)).size;
+}
+
+/** Describes the entries of one position: `LPS 2 · Tnf (Target)`. */
+export function formatWellContent(entries: readonly Well[], samplesById: PlateSamplesById): string {
+  const [well] = entries;
+  if (!well) return ROLE_NAMES.empty;
+  const missingSampleText = isMeasurementRole(well.role) && 'No sample';
+  return [
+    samplesById.get(well.sampleId ?? '')?.name ?? missingSampleText,
+    entries
+      .map(({ geneName, role }) => `${geneName || 'No gene'} (${ROLE_NAMES[role]})`)
+      .join(' + '),
+    well.quantity !== null && `quantity ${formatFieldText(well.quantity)}`,
+    well.skipNote !== null && `skipped: ${well.skipNote}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function isNextInRow(position: string, nextPosition: string): boolean {
+  const well = getWellCoordinates(position);
+  const nextWell = getWellCoordinates(nextPosition);
+  return nextWell.rowIndex === well.rowIndex && nextWell.columnIndex === well.columnIndex + 1;
+}
+
+/** Formats a rectangle by its corners (`A01–B03`), and other sets as runs (`A01–A03, B07`). */
+export function formatPositionRanges(positions: Iterable<string>): string {
+  const sortedPositions = [...new Set(positions)].sort();
+  const first = sortedPositions[0];
+  const last = sortedPositions.at(-1);
+  if (!first || !last || first === last) return first ?? '';
+  const range = { start: getWellCoordinates(first), end: getWellCoordinates(last) };
+  if (listRangePositions(range).join() === sortedPositions.join()) return `${first}–${last}`;
+
+  const runs: { start: string; end: string }[] = [];
+  for (const position of sortedPositions) {
+    const run = runs.at(-1);
+    if (run && isNextInRow(run.end, position)) run.end = position;
+    else runs.push({ start: position, end: position });
+  }
+  return runs.map(({ start, end }) => (start === end ? start : `${start}–${end}`)).join(', ');
+}

@@ -1,0 +1,108 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  findWellRange,
+  type FramePoint,
+  panViewport,
+  type PlateFrame,
+  type WellRange,
+  zoomViewport,
+} from '../../domain/plates/viewport';
+import { COLUMN_LABEL_HEIGHT, ROW_LABEL_WIDTH } from './plateFrame';
+import type { PlateViewport } from './usePlateViewport';
+
+/** The effect of a one-finger drag. `scroll` leaves the drag to an enclosing scroll view. */
+export type DragAction = 'select' | 'pan' | 'scroll';
+
+type GestureOptions = {
+  frame: PlateFrame;
+  dragAction: DragAction;
+  onTap: (point: FramePoint) => void;
+  onSelectRange: (range: WellRange) => void;
+};
+
+/** Less than the distance at which a scroll view takes over: 8 dp on Android and 10 pt on iOS. */
+const MIN_DRAG_DISTANCE_PT = 6;
+const MAX_TAP_DISTANCE_PT = 10;
+
+function getFramePoint(x: number, y: number): FramePoint {
+  'worklet';
+  return { x: x - ROW_LABEL_WIDTH, y: y - COLUMN_LABEL_HEIGHT };
+}
+
+/** Every callback runs on the UI thread and calls into React only when its gesture ends. */
+export function usePlateGestures(
+  { liveViewport, commitViewport }: PlateViewport,
+  { frame, dragAction, onTap, onSelectRange }: GestureOptions,
+) {
+  const activeTransformCount = useSharedValue(0);
+  const dragStartPoint = useSharedValue<FramePoint | null>(null);
+  const dragRange = useSharedValue<WellRange | null>(null);
+
+  function cancelDrag() {
+    'worklet';
+    dragStartPoint.set(null);
+    dragRange.set(null);
+  }
+
+  function startTransform() {
+    'worklet';
+    activeTransformCount.set(activeTransformCount.get() + 1);
+    cancelDrag();
+  }
+
+  function endTransform() {
+    'worklet';
+    activeTransformCount.set(activeTransformCount.get() - 1);
+    if (activeTransformCount.get() === 0) scheduleOnRN(commitViewport, liveViewport.get());
+  }
+
+  const pinch = Gesture.Pinch()
+    .withTestId('plate-pinch')
+    .onStart(startTransform)
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focalPoint = getFramePoint(focalX, focalY);
+      liveViewport.set(zoomViewport(liveViewport.get(), frame, scaleChange, focalPoint));
+    })
+    .onEnd(endTransform);
+
+  const pan = Gesture.Pan()
+    .withTestId('plate-pan')
+    .minPointers(dragAction === 'pan' ? 1 : 2)
+    .minDistance(MIN_DRAG_DISTANCE_PT)
+    .averageTouches(true)
+    .onStart(startTransform)
+    .onChange(({ changeX, changeY }) => {
+      liveViewport.set(panViewport(liveViewport.get(), frame, { x: changeX, y: changeY }));
+    })
+    .onEnd(endTransform);
+
+  const drag = Gesture.Pan()
+    .withTestId('plate-drag')
+    .maxPointers(1)
+    .minDistance(MIN_DRAG_DISTANCE_PT)
+    .onBegin(({ x, y }) => dragStartPoint.set(getFramePoint(x, y)))
+    .onUpdate(({ x, y }) => {
+      const startPoint = dragStartPoint.get();
+      if (!startPoint) return;
+      dragRange.set(findWellRange(liveViewport.get(), frame, startPoint, getFramePoint(x, y)));
+    })
+    .onEnd(({ x, y }, isCompleted) => {
+      const startPoint = dragStartPoint.get();
+      if (!startPoint || !isCompleted) return;
+      const range = findWellRange(liveViewport.get(), frame, startPoint, getFramePoint(x, y));
+      scheduleOnRN(onSelectRange, range);
+    })
+    .onFinalize(cancelDrag);
+
+  const tap = Gesture.Tap()
+    .withTestId('plate-tap')
+    .maxDistance(MAX_TAP_DISTANCE_PT)
+    .onEnd(({ x, y }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onTap, getFramePoint(x, y));
+    });
+
+  const continuousGestures = dragAction === 'select' ? [pinch, pan, drag] : [pinch, pan];
+  return { gesture: Gesture.Race(Gesture.Simultaneous(...continuousGestures), tap), dragRange };
+}
