@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
+import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
 
 export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
@@ -22,6 +24,8 @@ export const DETAIL_SCREENS: {
   // Records and data checks
 
   // Analysis plans
+  PlanEditor: () => PlanEditorScreen,
+  StandardCurves: () => StandardCurvesScreen,
 
   // Results
 

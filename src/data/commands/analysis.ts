@@ -10,6 +10,7 @@ import { listPlanProblems, type PlanProblem } from '../../domain/analysis/planPr
 import type { PlanSettings } from '../../domain/analysis/planSettings';
 import type { ResultContent } from '../../domain/analysis/resultContent';
 import { createWellIndex } from '../../domain/analysis/wellIndex';
+import type { ErrorBarType } from '../../domain/charts/chartOptions';
 import { DEFAULT_CHECK_THRESHOLDS } from '../../domain/dataChecks/checkThresholds';
 import { type NameError, validateName } from '../../domain/names';
 import type { Result } from '../../domain/result';
@@ -19,6 +20,7 @@ import type { AnalysisPlan, AnalysisResult } from '../records/analysisRecords';
 import type { Repository, StorageResult } from '../repository';
 import type { RecordReader } from '../storage/recordReader';
 import type { Transaction } from '../storage/transaction';
+import { putChartOptions } from './chartOptions';
 import { getNextCreatedAt } from './listItemFields';
 
 /** Without `planId`, a new plan is created. */
@@ -27,6 +29,8 @@ export type PlanDraft = {
   planId?: string;
   name: string;
   settings: PlanSettings;
+  /** A display option, saved beside the plan. */
+  errorBarType?: ErrorBarType;
 };
 
 type PlanError = NameError | { code: 'planNotFound' };
@@ -81,6 +85,8 @@ function putPlan(transaction: Transaction, draft: PlanDraft): Result<AnalysisPla
     settings: draft.settings,
   };
   transaction.putRecord('analysisPlan', plan);
+  const { errorBarType } = draft;
+  if (errorBarType) putChartOptions(transaction, plan.id, { errorBarType });
   return { ok: true, value: plan };
 }
 

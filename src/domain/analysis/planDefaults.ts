@@ -13,7 +13,12 @@ import { guessControlLevel } from './guessControlLevel';
 import { hasRepeatedSources } from './planProblems';
 import type { DesignVariable, PlanFactor, PlanSettings, Question } from './planSettings';
 import { isTwoLevelQuestion } from './testMethod';
-import { createWellIndex, getMeasuredDesign, type IndexedGene } from './wellIndex';
+import {
+  createWellIndex,
+  getMeasuredDesign,
+  type IndexedGene,
+  isMeasuredInSeveralRuns,
+} from './wellIndex';
 
 export type Primer = { name: string; isReference: boolean; efficiencyPercent: number | null };
 
@@ -172,7 +177,7 @@ export function createDefaultPlanSettings(
   const calibrators = samples.filter(
     (sample) =>
       CALIBRATOR_NAME_PATTERN.test(getNameKey(sample.name)) &&
-      genes.some((gene) => (gene.replicateSetsBySampleId.get(sample.id)?.length ?? 0) > 1),
+      isMeasuredInSeveralRuns(genes, sample.id),
   );
   const design = { groupOrder, samples: samples.filter((sample) => !calibrators.includes(sample)) };
   const question = chooseQuestion(design);

@@ -75,14 +75,18 @@ function listGeneProblems(wellIndex: WellIndex, settings: PlanSettings): PlanPro
   return problems;
 }
 
-/** Returns the samples that have a well of a plan gene, or of any gene while none is chosen. */
+/** Returns the non-calibrator samples with a well of a plan gene, or of any gene if it has none. */
 export function getPlanDesign(
   experiment: ExperimentData,
   wellIndex: WellIndex,
   settings: PlanSettings,
 ): SampleDesign {
   const genes = listIndexedGenes(wellIndex, listPlanGeneNames(settings));
-  return getMeasuredDesign(experiment, genes.length > 0 ? genes : [...wellIndex.values()]);
+  const samples = experiment.samples.filter(({ id }) => !settings.calibratorSampleIds.includes(id));
+  return getMeasuredDesign(
+    { ...experiment, samples },
+    genes.length > 0 ? genes : [...wellIndex.values()],
+  );
 }
 
 /** `wellIndex` must omit the plates that `settings` leaves out. */

@@ -12,10 +12,15 @@ export function getTestMethod({ question, factors, isMatchedBySource }: PlanSett
   return isMatchedBySource ? 'blockedOneWayAnova' : 'oneWayAnova';
 }
 
+export function getPostHocTest({
+  postHocTest,
+  isMatchedBySource,
+}: PlanSettings): PlanSettings['postHocTest'] {
+  return isMatchedBySource && postHocTest === 'tukey' ? 'dunnett' : postHocTest;
+}
+
 export function getAdjustment(settings: PlanSettings): CompletedTest['adjustment'] {
   if (isTwoLevelQuestion(settings.question)) return 'none';
   if (settings.factors.length === 2) return 'holm';
-  return settings.isMatchedBySource && settings.postHocTest === 'tukey'
-    ? 'dunnett'
-    : settings.postHocTest;
+  return getPostHocTest(settings);
 }

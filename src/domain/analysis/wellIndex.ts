@@ -92,3 +92,8 @@ export function getMeasuredDesign(
     ),
   };
 }
+
+/** True if the sample has wells in more than one run for any of `genes`. */
+export function isMeasuredInSeveralRuns(genes: readonly IndexedGene[], sampleId: string): boolean {
+  return genes.some((gene) => (gene.replicateSetsBySampleId.get(sampleId)?.length ?? 0) > 1);
+}
