@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { rtProtocolSchema } from '../../domain/reverseTranscription/rtProtocol';
+import { confirmedRowSchema, rowTypeSchema } from '../../domain/reverseTranscription/runRow';
 import { listItemFields } from './experimentRecords';
-
-const rowTypeSchema = z.enum(['rt', 'noRt']);
 
 export const rtRunSchema = z.object({
   ...listItemFields,
@@ -22,6 +21,8 @@ export const rtRowSchema = z.object({
   rowType: rowTypeSchema,
   /** `null` means automatic. */
   portions: z.number().positive().nullable(),
+  /** Absent means 1: the RNA is pipetted undiluted. */
+  preDilutionFactor: z.number().min(1).optional(),
 });
 
 /** `id` is `rowId:columnId`. */
@@ -40,16 +41,7 @@ export const rtConfirmationSchema = z.object({
   rnaInputNg: z.number().positive(),
   protocol: rtProtocolSchema,
   dilutionFactor: z.number().min(1),
-  rows: z.array(
-    z.object({
-      sampleId: z.string(),
-      rowType: rowTypeSchema,
-      concentrationNgPerUl: z.number().positive(),
-      portions: z.number().positive(),
-      consumedRnaVolumeUl: z.number().nonnegative(),
-      productVolumeUl: z.number().nonnegative(),
-    }),
-  ),
+  rows: z.array(confirmedRowSchema),
 });
 
 export type RtRun = z.infer<typeof rtRunSchema>;

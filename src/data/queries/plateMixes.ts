@@ -1,0 +1,35 @@
+import { calculatePlateDemand, type ProductVolume } from '../../domain/pipetting/cdnaBalance';
+import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
+import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
+import type { Well } from '../../domain/plates/well';
+import type { Plate, Plating } from '../records/plateRecords';
+import { DEFAULT_QPCR_TEMPLATE } from '../records/shippedTemplates';
+import type { RecordReader } from '../storage/recordReader';
+
+function listPlateWells(reader: RecordReader, plateId: string): Well[] {
+  return reader.getScopedRecord('plateLayout', plateId)?.wells ?? [];
+}
+
+/** A plate without a stored recipe uses the shipped 10 µL recipe. */
+export function getPlateRecipe(reader: RecordReader, plateId: string): QpcrRecipe {
+  return reader.getScopedRecord('plateRecipe', plateId)?.recipe ?? DEFAULT_QPCR_TEMPLATE;
+}
+
+export function getPlating(
+  reader: RecordReader,
+  plate: Pick<Plate, 'id' | 'experimentId'>,
+): Plating | null {
+  return reader.getScopedRecord('plating', plate.experimentId, plate.id);
+}
+
+export function listPlateMixes(reader: RecordReader, plateId: string): QpcrMix[] {
+  return calculateQpcrMixes(getPlateRecipe(reader, plateId), listPlateWells(reader, plateId));
+}
+
+/** Returns the cDNA that the plate's current layout and recipe need. */
+export function getPlateDemand(reader: RecordReader, plateId: string): ProductVolume[] {
+  return calculatePlateDemand(
+    listPlateWells(reader, plateId),
+    getPlateRecipe(reader, plateId).cdnaVolumeUl,
+  );
+}

@@ -1,0 +1,66 @@
+import { groupBy } from '../../domain/collections';
+import { getOrCreate } from '../../domain/memoize';
+import { subtractDecimals, sumDecimals } from '../../domain/volumes';
+import type { RnaSample } from '../records/rnaRecords';
+import type { RtConfirmation } from '../records/rtRecords';
+import type { RecordReader } from '../storage/recordReader';
+import { listSamples } from './samples';
+
+export type OverdrawnSample = {
+  sample: RnaSample;
+  consumedVolumeUl: number;
+  /** The confirmed runs that use the sample. Some may be trashed or purged. */
+  runIds: string[];
+};
+
+const consumedVolumesByTable = new WeakMap<readonly RtConfirmation[], Map<string, number>>();
+
+function sumConsumedVolumesUl(confirmations: readonly RtConfirmation[]): Map<string, number> {
+  const rowsBySampleId = groupBy(
+    confirmations.flatMap(({ rows }) => rows),
+    (row) => row.sampleId,
+  );
+  return new Map(
+    [...rowsBySampleId].map(([sampleId, rows]) => [
+      sampleId,
+      sumDecimals(rows.map((row) => row.consumedRnaVolumeUl)),
+    ]),
+  );
+}
+
+/** Returns the RNA consumed by confirmed runs, by sample id. Stale, trashed and purged runs count. */
+export function getConsumedRnaVolumesUl(
+  reader: RecordReader,
+  experimentId: string,
+): ReadonlyMap<string, number> {
+  const confirmations = reader.listScopedRecords('rtConfirmation', experimentId);
+  return getOrCreate(consumedVolumesByTable, confirmations, () =>
+    sumConsumedVolumesUl(confirmations),
+  );
+}
+
+/** Returns `null` without a usable volume, and a negative volume for an overdrawn sample. */
+export function getRemainingRnaVolumeUl(reader: RecordReader, sample: RnaSample): number | null {
+  const consumedVolumeUl = getConsumedRnaVolumesUl(reader, sample.experimentId).get(sample.id);
+  if (sample.usableVolumeUl === null || consumedVolumeUl === undefined)
+    return sample.usableVolumeUl;
+  return subtractDecimals(sample.usableVolumeUl, consumedVolumeUl);
+}
+
+/** Returns the samples that gave more RNA than they had. Only a sync or a restore causes this. */
+export function listOverdrawnSamples(
+  reader: RecordReader,
+  experimentId: string,
+): OverdrawnSample[] {
+  const consumedVolumesUl = getConsumedRnaVolumesUl(reader, experimentId);
+  if (consumedVolumesUl.size === 0) return [];
+  return listSamples(reader, experimentId).flatMap((sample) => {
+    const consumedVolumeUl = consumedVolumesUl.get(sample.id) ?? 0;
+    if (consumedVolumeUl <= (sample.usableVolumeUl ?? 0)) return [];
+    const runIds = reader
+      .listScopedRecords('rtConfirmation', experimentId)
+      .filter(({ rows }) => rows.some((row) => row.sampleId === sample.id))
+      .map((confirmation) => confirmation.id);
+    return { sample, consumedVolumeUl, runIds };
+  });
+}

@@ -1,0 +1,104 @@
+import { groupBy } from '../collections';
+import { getOrCreate } from '../memoize';
+import type { Well } from '../plates/well';
+import { getProductKey, type RowType } from '../reverseTranscription/runRow';
+import { multiplyDecimals, subtractDecimals, sumDecimals } from '../volumes';
+import { groupWellsByProduct, listReactionWells, type ProductWells } from './reactionWells';
+
+export type ProductVolume = { sampleId: string; rowType: RowType; volumeUl: number };
+
+/**
+ * - `unconfirmed`: the demand is covered only if a stale run is reconfirmed.
+ * - `noStock`: no run has recorded this product, so the demand cannot be checked.
+ */
+export type StockStatus = 'sufficient' | 'short' | 'unconfirmed' | 'noStock';
+
+export type CdnaBalance = {
+  sampleId: string;
+  sampleName: string;
+  rowType: RowType;
+  demandUl: number;
+  /** Confirmed working stock after plated plates; never negative. */
+  stockUl: number;
+  /** What reconfirming stale runs would add to `stockUl`. */
+  unconfirmedStockUl: number;
+  /** The demand that `stockUl` does not cover. */
+  shortageUl: number;
+  status: StockStatus;
+};
+
+type CdnaLedger = Record<'confirmed' | 'unconfirmed' | 'used' | 'demand', readonly ProductVolume[]>;
+
+const ROW_TYPES: RowType[] = ['rt', 'noRt'];
+const productWellsByLayout = new WeakMap<readonly Well[], ProductWells[]>();
+
+/** Returns the cDNA that one plate takes from each product. */
+export function calculatePlateDemand(
+  wells: readonly Well[],
+  cdnaVolumeUl: number,
+): ProductVolume[] {
+  const groups = getOrCreate(productWellsByLayout, wells, () =>
+    groupWellsByProduct(listReactionWells(wells)),
+  );
+  return groups.map(({ sampleId, rowType, positions }) => ({
+    sampleId,
+    rowType,
+    volumeUl: multiplyDecimals(cdnaVolumeUl, positions.length),
+  }));
+}
+
+function sumByProduct(volumes: readonly ProductVolume[]): Map<string, number> {
+  return new Map(
+    [...groupBy(volumes, getProductKey)].map(([key, group]) => [
+      key,
+      sumDecimals(group.map(({ volumeUl }) => volumeUl)),
+    ]),
+  );
+}
+
+export function areProductVolumesEqual(
+  first: readonly ProductVolume[],
+  second: readonly ProductVolume[],
+): boolean {
+  const volumesUl = sumByProduct(first);
+  return (
+    first.length === second.length &&
+    second.every((product) => volumesUl.get(getProductKey(product)) === product.volumeUl)
+  );
+}
+
+function subtractToZero(minuend: number, subtrahend: number): number {
+  return Math.max(subtractDecimals(minuend, subtrahend), 0);
+}
+
+function getRecordedStockStatus(shortageUl: number, unconfirmedStockUl: number): StockStatus {
+  if (shortageUl === 0) return 'sufficient';
+  return shortageUl <= unconfirmedStockUl ? 'unconfirmed' : 'short';
+}
+
+/** Returns a balance for each product of `samples` that has a demand or a recorded stock. */
+export function calculateCdnaBalances(
+  samples: readonly { id: string; name: string }[],
+  ledger: CdnaLedger,
+): CdnaBalance[] {
+  const confirmedVolumesUl = sumByProduct(ledger.confirmed);
+  const recordedVolumesUl = sumByProduct([...ledger.confirmed, ...ledger.unconfirmed]);
+  const usedVolumesUl = sumByProduct(ledger.used);
+  const demandsUl = sumByProduct(ledger.demand);
+  const products = samples.flatMap(({ id, name }) =>
+    ROW_TYPES.map((rowType) => ({ sampleId: id, sampleName: name, rowType })),
+  );
+  return products.flatMap((product) => {
+    const key = getProductKey(product);
+    const isRecorded = recordedVolumesUl.has(key);
+    if (!isRecorded && !demandsUl.has(key)) return [];
+    const demandUl = demandsUl.get(key) ?? 0;
+    const usedUl = usedVolumesUl.get(key) ?? 0;
+    const stockUl = subtractToZero(confirmedVolumesUl.get(key) ?? 0, usedUl);
+    const recordedStockUl = subtractToZero(recordedVolumesUl.get(key) ?? 0, usedUl);
+    const unconfirmedStockUl = subtractDecimals(recordedStockUl, stockUl);
+    const shortageUl = subtractToZero(demandUl, stockUl);
+    const status = isRecorded ? getRecordedStockStatus(shortageUl, unconfirmedStockUl) : 'noStock';
+    return { ...product, demandUl, stockUl, unconfirmedStockUl, shortageUl, status };
+  });
+}

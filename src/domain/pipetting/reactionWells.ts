@@ -1,0 +1,42 @@
+import { getOrCreate } from '../memoize';
+import type { Well } from '../plates/well';
+import { getProductKey, type RowType } from '../reverseTranscription/runRow';
+
+/** One physical well that gets a reaction. A multiplex well has several `geneNames`. */
+export type ReactionWell = Pick<Well, 'position' | 'role' | 'sampleId' | 'quantity'> & {
+  geneNames: string[];
+};
+
+export type ProductWells = { sampleId: string; rowType: RowType; positions: string[] };
+
+/** Returns one entry per position in row-major order. Skipped wells are left out. */
+export function listReactionWells(wells: readonly Well[]): ReactionWell[] {
+  const wellsByPosition = new Map<string, ReactionWell>();
+  for (const { position, role, sampleId, quantity, geneName, skipNote } of wells) {
+    if (skipNote !== null) continue;
+    const well = wellsByPosition.get(position) ?? {
+      position,
+      role,
+      sampleId,
+      quantity,
+      geneNames: [],
+    };
+    if (geneName.trim() !== '') well.geneNames.push(geneName);
+    wellsByPosition.set(position, well);
+  }
+  return [...wellsByPosition.values()].sort((first, second) =>
+    first.position < second.position ? -1 : 1,
+  );
+}
+
+/** Groups wells by the product that they receive. No-RT wells receive the no-RT product. */
+export function groupWellsByProduct(wells: readonly ReactionWell[]): ProductWells[] {
+  const groups = new Map<string, ProductWells>();
+  for (const { position, role, sampleId } of wells) {
+    if (sampleId === null || role === 'ntc' || role === 'standard') continue;
+    const rowType: RowType = role === 'noRt' ? 'noRt' : 'rt';
+    const key = getProductKey({ sampleId, rowType });
+    getOrCreate(groups, key, () => ({ sampleId, rowType, positions: [] })).positions.push(position);
+  }
+  return [...groups.values()];
+}

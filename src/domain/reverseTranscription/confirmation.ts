@@ -1,0 +1,54 @@
+import { multiplyDecimals } from '../volumes';
+import type { RtProtocol } from './rtProtocol';
+import {
+  type CalculatedRow,
+  type ConfirmedRow,
+  getProductKey,
+  isValidRow,
+  type ValidRow,
+} from './runRow';
+
+export type Confirmation = {
+  rnaInputNg: number;
+  protocol: RtProtocol;
+  dilutionFactor: number;
+  rows: ConfirmedRow[];
+};
+
+/** Returns the volume of the tube, or the volume entered earlier for a tube of the same size. */
+export function getDefaultProductVolumeUl(row: ValidRow, previous: Confirmation | null): number {
+  const { totalVolumeUl } = row.result.value;
+  const { confirmedRow } = row;
+  if (!previous || !confirmedRow || confirmedRow.isLeftOut) return totalVolumeUl;
+  const previousTotalUl = multiplyDecimals(
+    previous.protocol.reactionVolumeUl,
+    confirmedRow.portions,
+  );
+  return previousTotalUl === totalVolumeUl ? confirmedRow.productVolumeUl : totalVolumeUl;
+}
+
+/**
+ * Returns the rows of a new confirmation. A row of `previous` that was removed, hidden or has an
+ * error keeps its consumed RNA and loses its product. `productVolumesUl` is keyed by row id.
+ */
+export function createConfirmedRows(
+  rows: readonly CalculatedRow[],
+  previous: Confirmation | null,
+  productVolumesUl?: ReadonlyMap<string, number>,
+): ConfirmedRow[] {
+  const confirmedRows = rows.filter(isValidRow).map((row) => ({
+    sampleId: row.sampleId,
+    rowType: row.rowType,
+    concentrationNgPerUl: row.result.value.concentrationNgPerUl,
+    portions: row.result.value.portions,
+    isAutomatic: row.portions === null,
+    preDilutionFactor: row.preDilutionFactor,
+    consumedRnaVolumeUl: row.result.value.consumedRnaVolumeUl,
+    productVolumeUl: productVolumesUl?.get(row.id) ?? getDefaultProductVolumeUl(row, previous),
+  }));
+  const confirmedKeys = new Set(confirmedRows.map(getProductKey));
+  const leftOutRows = (previous?.rows ?? [])
+    .filter((row) => !confirmedKeys.has(getProductKey(row)))
+    .map((row) => ({ ...row, productVolumeUl: 0, isLeftOut: true }));
+  return [...confirmedRows, ...leftOutRows];
+}

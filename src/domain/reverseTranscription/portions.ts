@@ -1,0 +1,42 @@
+import Big from 'big.js';
+import { type Result, SUCCESS } from '../result';
+
+const MAX_TYPED_DECIMAL_COUNT = 2;
+
+export type PortionsError =
+  | { code: 'portionsBelowMinimum'; minPortions: number }
+  | { code: 'portionsNotWhole' }
+  | { code: 'portionsTooPrecise' };
+
+function getMinPortions(allowsFractionalPortions: boolean): number {
+  return allowsFractionalPortions ? 0.5 : 1;
+}
+
+/** Validates typed `portions`. `null` means automatic and is always valid. */
+export function validatePortions(
+  portions: number | null,
+  allowsFractionalPortions: boolean,
+): Result<void, PortionsError> {
+  if (portions === null) return SUCCESS;
+  const minPortions = getMinPortions(allowsFractionalPortions);
+  if (portions < minPortions) {
+    return { ok: false, error: { code: 'portionsBelowMinimum', minPortions } };
+  }
+  if (Number.isInteger(portions)) return SUCCESS;
+  if (!allowsFractionalPortions) return { ok: false, error: { code: 'portionsNotWhole' } };
+  if (Big(portions).round(MAX_TYPED_DECIMAL_COUNT).eq(portions)) return SUCCESS;
+  return { ok: false, error: { code: 'portionsTooPrecise' } };
+}
+
+/** Returns the portions that use all available RNA, or `null` if they are below the minimum. */
+export function calculateAutomaticPortions(input: {
+  availableMassNg: number;
+  rnaInputNg: number;
+  allowsFractionalPortions: boolean;
+}): number | null {
+  const portions = Big(input.availableMassNg)
+    .div(input.rnaInputNg)
+    .round(input.allowsFractionalPortions ? 1 : 0, Big.roundDown)
+    .toNumber();
+  return portions < getMinPortions(input.allowsFractionalPortions) ? null : portions;
+}

@@ -1,0 +1,52 @@
+import Big from 'big.js';
+import { MIN_PIPETTED_VOLUME_UL, multiplyDecimals, sumDecimals } from '../volumes';
+import type { CalculatedRow } from './runRow';
+
+/** A pre-dilution starts from at least this volume of the sample. */
+export const MIN_PRE_DILUTION_STOCK_VOLUME_UL = 1;
+const PREFERRED_PIPETTED_VOLUME_UL = 1;
+const PRE_DILUTION_FACTORS = [2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+/** Returns the RNA that fills the slot, rounded down to the precision of a displayed mass. */
+export function calculateMaxRnaInputNg(input: {
+  concentrationNgPerUl: number;
+  preDilutionFactor: number;
+  slotVolumeUl: number;
+}): number {
+  const massNg = Big(input.concentrationNgPerUl)
+    .times(input.slotVolumeUl)
+    .div(input.preDilutionFactor);
+  return massNg.round(massNg.lt(100) ? 2 : 0, Big.roundDown).toNumber();
+}
+
+/** Returns the highest RNA input that fits every row's slot, or `null` if no row is too dilute. */
+export function findCommonRnaInputNg(rows: readonly CalculatedRow[]): number | null {
+  const limitsNg = rows.flatMap(({ result }) =>
+    !result.ok && result.error.code === 'rnaVolumeExceedsSlot' ? [result.error.maxRnaInputNg] : [],
+  );
+  const rnaInputNg = Math.min(...limitsNg);
+  return limitsNg.length > 0 && rnaInputNg > 0 ? rnaInputNg : null;
+}
+
+export function hasLowRnaVolume({ result }: CalculatedRow): boolean {
+  return result.ok && result.value.rnaVolumeUl < MIN_PIPETTED_VOLUME_UL;
+}
+
+/**
+ * Returns the smallest round factor that raises a low RNA volume to 1 µL, or else the largest that
+ * fits the slot. Returns `null` if the volume is not low or no higher factor fits.
+ */
+export function suggestPreDilutionFactor(row: CalculatedRow): number | null {
+  if (!row.result.ok || !hasLowRnaVolume(row)) return null;
+  const { rnaVolumeUl, waterVolumeUl } = row.result.value;
+  const stockVolumeUl = Big(rnaVolumeUl).div(row.preDilutionFactor).toNumber();
+  const maxVolumeUl = sumDecimals([rnaVolumeUl, waterVolumeUl]);
+  const factors = PRE_DILUTION_FACTORS.filter(
+    (factor) =>
+      factor > row.preDilutionFactor && multiplyDecimals(stockVolumeUl, factor) <= maxVolumeUl,
+  );
+  const preferredFactor = factors.find(
+    (factor) => multiplyDecimals(stockVolumeUl, factor) >= PREFERRED_PIPETTED_VOLUME_UL,
+  );
+  return preferredFactor ?? factors.at(-1) ?? null;
+}

@@ -1,0 +1,46 @@
+import Big from 'big.js';
+
+/** The smallest volume that a P2 pipette delivers reliably. */
+export const MIN_PIPETTED_VOLUME_UL = 0.5;
+const PIPETTED_DECIMAL_COUNT = 2;
+
+/** `changed` means that the volume is no longer the one that was marked as added. */
+export type MarkState = 'unmarked' | 'added' | 'changed';
+
+export function sumDecimals(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum.plus(value), Big(0)).toNumber();
+}
+
+export function subtractDecimals(minuend: number, subtrahend: number): number {
+  return Big(minuend).minus(subtrahend).toNumber();
+}
+
+export function multiplyDecimals(first: number, second: number): number {
+  return Big(first).times(second).toNumber();
+}
+
+/** Returns `volumePerReactionUl` × `reactionCount` × (1 + `lossFactor`). */
+export function calculateMixVolumeUl(
+  volumePerReactionUl: number,
+  reactionCount: number,
+  lossFactor: number,
+): number {
+  return Big(lossFactor).plus(1).times(volumePerReactionUl).times(reactionCount).toNumber();
+}
+
+/** Compares at the displayed precision, so an invisible difference needs no review. */
+export function getMarkState(addedVolumeUl: number | null, volumeUl: number): MarkState {
+  if (addedVolumeUl === null) return 'unmarked';
+  const isEqual =
+    addedVolumeUl === volumeUl ||
+    Big(addedVolumeUl)
+      .round(PIPETTED_DECIMAL_COUNT)
+      .eq(Big(volumeUl).round(PIPETTED_DECIMAL_COUNT));
+  return isEqual ? 'added' : 'changed';
+}
+
+/** A group is `changed` if any member is, and `added` if all members are. */
+export function combineMarkStates(states: readonly MarkState[]): MarkState {
+  if (states.includes('changed')) return 'changed';
+  return states.length > 0 && !states.includes('unmarked') ? 'added' : 'unmarked';
+}
