@@ -4,6 +4,7 @@ import { insertBatch, insertSamples } from '../../src/data/commands/insertSample
 import { createListItemFields } from '../../src/data/commands/listItemFields';
 import { getExperimentData } from '../../src/data/queries/analysisInput';
 import { DEFAULT_CHECK_THRESHOLDS } from '../../src/domain/dataChecks/checkThresholds';
+import { listResultFlags } from '../../src/domain/dataChecks/listResultFlags';
 import { analyseRows, createExperimentData, createPlanSettings } from './analysisRows';
 
 const EXPERIMENT_NAME = 'LPS response in BMDM';
@@ -112,12 +113,15 @@ function getSettingsOverrides({ question, settings }) {
  * `createSimulatedRows`, or `rows`, plus `planName` and `settings` overrides.
  */
 export function createSimulatedResult(options = {}) {
+  const rows = options.rows ?? createSimulatedRows(options);
+  const analysis = analyseRows(rows, getSettingsOverrides(options));
   return {
     experimentName: EXPERIMENT_NAME,
     isSimulated: true,
     planName: options.planName ?? PLAN_NAME,
     thresholds: DEFAULT_CHECK_THRESHOLDS,
-    ...analyseRows(options.rows ?? createSimulatedRows(options), getSettingsOverrides(options)),
+    ...analysis,
+    openFlags: listResultFlags(analysis, [], DEFAULT_CHECK_THRESHOLDS),
   };
 }
 

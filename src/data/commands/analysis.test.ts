@@ -1,4 +1,5 @@
 import {
+  createSimulatedRows,
   insertSimulatedAnalysis,
   insertSimulatedExperiment,
 } from '../../../test/support/simulatedAnalysis';
@@ -103,3 +104,16 @@ test.each(['twoGroups', 'severalGroups', 'time', 'mainEffect', 'interaction', 'p
     ]);
   },
 );
+
+test('a result keeps the flags that are open on its wells', async () => {
+  const { repository } = await openTestRepository();
+  const [firstRow, ...otherRows] = createSimulatedRows();
+  const rows = [{ ...firstRow, cq: firstRow.cq + 2 }, ...otherRows];
+
+  const { result } = await seedRecords(repository, (transaction) =>
+    insertSimulatedAnalysis(transaction, { rows }),
+  );
+
+  const { openFlags } = await readQuery(repository, getContent, result.id);
+  expect(openFlags).toMatchObject([{ position: 'A01', geneName: 'Il6' }]);
+});

@@ -11,11 +11,13 @@ import type { PlanSettings } from '../../domain/analysis/planSettings';
 import type { ResultContent } from '../../domain/analysis/resultContent';
 import { createWellIndex } from '../../domain/analysis/wellIndex';
 import type { ErrorBarType } from '../../domain/charts/chartOptions';
-import { DEFAULT_CHECK_THRESHOLDS } from '../../domain/dataChecks/checkThresholds';
+import type { OpenWellFlag } from '../../domain/dataChecks/flag';
+import { listResultFlags } from '../../domain/dataChecks/listResultFlags';
 import { type NameError, validateName } from '../../domain/names';
 import type { Result } from '../../domain/result';
 import { getExperimentData, getInputDigest } from '../queries/analysisInput';
 import { getVisibleItem } from '../queries/catalog';
+import { getCheckThresholds, listOpenFlags } from '../queries/dataChecks';
 import type { AnalysisPlan, AnalysisResult } from '../records/analysisRecords';
 import type { Repository, StorageResult } from '../repository';
 import type { RecordReader } from '../storage/recordReader';
@@ -41,7 +43,8 @@ type ProgressListener = (progress: AnalysisProgress) => void;
 type InputSnapshot = {
   data: ExperimentData;
   inputDigest: InputDigest;
-  context: Omit<ResultContent, keyof Analysis | 'planName'>;
+  wellFlags: OpenWellFlag[];
+  context: Pick<ResultContent, 'experimentName' | 'isSimulated' | 'thresholds'>;
 };
 
 const PLAN_NOT_FOUND = { ok: false, error: { code: 'planNotFound' } } as const;
@@ -62,12 +65,16 @@ function readInputSnapshot(
   const context = {
     experimentName: experiment.name,
     isSimulated: experiment.isSimulated,
-    thresholds:
-      reader.getScopedRecord('checkSettings', experimentId)?.thresholds ?? DEFAULT_CHECK_THRESHOLDS,
+    thresholds: getCheckThresholds(reader, experimentId),
   };
   return {
     ok: true,
-    value: { data, context, inputDigest: getInputDigest(reader, experimentId, settings) },
+    value: {
+      data,
+      context,
+      wellFlags: listOpenFlags(reader, experimentId),
+      inputDigest: getInputDigest(reader, experimentId, settings),
+    },
   };
 }
 
@@ -115,6 +122,7 @@ function putPlanAndResult(
     planName: result.name,
     ...snapshot.context,
     ...analysis,
+    openFlags: listResultFlags(analysis, snapshot.wellFlags, snapshot.context.thresholds),
   });
   return { ok: true, value: result };
 }

@@ -13,7 +13,11 @@ export type SampleMeasurements = { all: IndexedMeasurement[]; chosen: IndexedMea
 /** `samples` has the length and order of the result's `samples`. */
 export type GeneMeasurements = { geneName: string; samples: SampleMeasurements[] };
 
-function getWellStatus({ rowIndex, cq, exclusionReason }: WellMeasurement): ResultWell['status'] {
+export function getWellStatus({
+  rowIndex,
+  cq,
+  exclusionReason,
+}: WellMeasurement): ResultWell['status'] {
   if (rowIndex === null) return 'absent';
   if (exclusionReason !== null) return 'excluded';
   return cq === null ? 'notDetected' : 'detected';

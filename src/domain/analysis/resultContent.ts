@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkThresholdsSchema } from '../dataChecks/checkThresholds';
+import { openFlagSchema } from '../dataChecks/flag';
 import { geneResultSchema } from './geneResult';
 import { indexSchema } from './geneTest';
 import { planSettingsSchema } from './planSettings';
@@ -98,6 +99,8 @@ export const resultContentSchema = z.object({
   calibrations: z.array(calibrationSchema),
   /** One per target gene, in the plan's order. */
   genes: z.array(geneResultSchema),
+  /** Data-check flags on this result's wells and references that were open when it was saved. */
+  openFlags: z.array(openFlagSchema),
 });
 
 export type ResultContent = z.infer<typeof resultContentSchema>;
