@@ -21,8 +21,7 @@ import {
   type TableSchema,
 } from '../tables/readTable';
 
-const NUMERIC_FIELDS = ['concentration', 'a260A280Ratio', 'a260A230Ratio'] as const;
-type Field = 'sample' | (typeof NUMERIC_FIELDS)[number];
+type Field = 'sample' | 'concentration' | 'a260A280Ratio' | 'a260A230Ratio';
 
 export type ConcentrationRow = {
   /** The 1-based row or line number in the file. */
@@ -118,10 +117,12 @@ function findNameColumn({ rows, columns, headerCells }: Table<Field>): number | 
 function parseTable(table: Table<Field>): ConcentrationFile | null {
   const { columns, headerCells, sheetName } = table;
   const nameColumn = findNameColumn(table);
-  const usedColumns = [nameColumn, ...NUMERIC_FIELDS.map((field) => columns[field])];
+  const hasMeasurement = ({ cells }: TableRow) =>
+    getCell(cells, nameColumn) !== '' ||
+    parseNumber(getCell(cells, columns.concentration)) !== null;
   const decimalSeparator = detectTableSeparator(table);
   const rows = table.rows
-    .filter(({ cells }) => usedColumns.some((column) => getCell(cells, column) !== ''))
+    .filter(hasMeasurement)
     .filter(({ cells }) => headerCells.length === 0 || !isRepeatedHeader(cells, headerCells))
     .map((row) => ({
       rowNumber: row.rowNumber,

@@ -43,8 +43,20 @@ function writeSpannedArchive() {
   const marker = Buffer.from('PK\x07\x08');
   const archive = Buffer.concat([marker, zipSync(unzipSync(XLSX_BYTES))]);
   const directoryOffsetField = archive.subarray(-6);
-  directoryOffsetField.writeUInt32LE(directoryOffsetField.readUInt32LE() + marker.length);
+  const entryOffsetFields = [...archive.toString('latin1').matchAll(/PK\x01\x02/g)].map(
+    ({ index }) => archive.subarray(index + 42),
+  );
+  for (const field of [directoryOffsetField, ...entryOffsetFields]) {
+    field.writeUInt32LE(field.readUInt32LE() + marker.length);
+  }
   return archive;
+}
+
+function writeXlsWithWrongRecordLength() {
+  const bytes = Buffer.from(writeWorkbook({ Results: TABLE }, 'biff8'));
+  const numberRecordHeader = Buffer.from([0x03, 0x02, 0x0e, 0x00]);
+  bytes.writeUInt16LE(0x2000, bytes.indexOf(numberRecordHeader) + 2);
+  return bytes;
 }
 
 function writeEncryptedWorkbook() {
@@ -110,6 +122,7 @@ test.each([
     () => writeWorkbook({ Results: TABLE }, 'xlml').slice(0, -40),
   ],
   ['text that ends within a row', 'damagedFile', () => strToU8('Well,Cq,Tm\nA1,24.81,80\nA2,2')],
+  ['an xls with a wrong record length', 'damagedFile', writeXlsWithWrongRecordLength],
   ['an encrypted workbook', 'passwordProtectedFile', writeEncryptedWorkbook],
   ['a PDF', 'unsupportedFile', () => strToU8('%PDF-1.7\n')],
   ['a PNG', 'unsupportedFile', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 13)],

@@ -1,10 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { FileReadException, MAX_FILE_SIZE_BYTES } from '../fileError';
 import { reportProgress, type FileContent, type ReadOptions } from '../runReader';
+import { checkXlsRecords } from './checkXlsRecords';
 import { openSheetJsWorkbook } from './openSheetJsWorkbook';
 import { openTextWorkbook } from './openTextWorkbook';
 import { openXlsxWorkbook, WORKBOOK_PART_PATH } from './openXlsxWorkbook';
-import { inflateZipEntry, readZipEntries, type ZipEntries } from './readZipEntries';
+import { openZipArchive, type ZipArchive } from './openZipArchive';
 import type { Workbook } from './workbook';
 
 const ZIP_SIGNATURES = [
@@ -13,9 +14,9 @@ const ZIP_SIGNATURES = [
   [0x50, 0x4b, 0x07, 0x08],
   [0x50, 0x4b, 0x30, 0x30],
 ];
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const XLS_SIGNATURES = [
-  // Compound file.
-  [0xd0, 0xcf, 0x11, 0xe0],
+  COMPOUND_FILE_SIGNATURE,
   // Bare BIFF 2, 3, 4 and 5–8 streams, which older instrument software writes.
   [0x09, 0x00, 0x04, 0x00],
   [0x09, 0x02],
@@ -34,12 +35,11 @@ function hasSignature(bytes: Uint8Array, signatures: number[][]): boolean {
   return signatures.some((signature) => signature.every((byte, index) => bytes[index] === byte));
 }
 
-function findRdmlXml(entries: ZipEntries): string {
-  const xmlPaths = [...entries.keys()].filter((path) => /\.(xml|rdml?)$/.test(path));
-  const candidatePaths = [...new Set([STANDARD_RDML_PATH, ...xmlPaths])];
+function findRdmlXml(archive: ZipArchive): string {
+  const xmlPaths = archive.paths.filter((path) => /\.(xml|rdml?)$/.test(path));
+  const candidatePaths = xmlPaths.includes(STANDARD_RDML_PATH) ? [STANDARD_RDML_PATH] : xmlPaths;
   for (const path of candidatePaths.slice(0, MAX_RDML_CANDIDATE_COUNT)) {
-    const entry = entries.get(path);
-    const xml = entry ? legacyHookDecode(inflateZipEntry(entry, MAX_FILE_SIZE_BYTES)) : '';
+    const xml = legacyHookDecode(archive.readEntry(path, MAX_FILE_SIZE_BYTES));
     if (RDML_ROOT_PATTERN.test(xml.slice(0, TEXT_PREFIX_LENGTH))) return xml;
   }
   throw new FileReadException({ code: 'unsupportedFile' });
@@ -81,10 +81,12 @@ export async function openContainer(
   // Pasted text rarely ends in a line break, which is no sign of truncation there.
   if (typeof content === 'string') return openText(`${content}\n`, options);
   if (hasSignature(content, ZIP_SIGNATURES)) {
-    const entries = await readZipEntries(content, options);
-    if (!entries.has(WORKBOOK_PART_PATH)) return { type: 'rdml', xml: findRdmlXml(entries) };
-    return { type: 'workbook', workbook: openXlsxWorkbook(entries) };
+    const archive = openZipArchive(content);
+    return archive.paths.includes(WORKBOOK_PART_PATH)
+      ? { type: 'workbook', workbook: openXlsxWorkbook(archive) }
+      : { type: 'rdml', xml: findRdmlXml(archive) };
   }
+  if (hasSignature(content, [COMPOUND_FILE_SIGNATURE])) checkXlsRecords(content);
   if (hasSignature(content, XLS_SIGNATURES)) {
     return { type: 'workbook', workbook: openSheetJsWorkbook(content) };
   }

@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { strToU8, zipSync } from 'fflate';
-import { FileReadException, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
+import { MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
 import { openSheetJsWorkbook } from './openSheetJsWorkbook';
-import { inflateZipEntry, normalizeZipPath, type ZipEntries } from './readZipEntries';
+import { normalizeZipPath, type ZipArchive } from './openZipArchive';
 import type { Workbook } from './workbook';
 import { getAttribute, listElements, parseXml, type XmlElement } from './xmlElements';
 
@@ -18,14 +18,12 @@ const SHARED_PART_NAMES = ['sharedStrings', 'styles'];
 
 type Part = { name: string; bytes: Uint8Array };
 
-function readPart(entries: ZipEntries, path: string): Uint8Array {
-  const entry = entries.get(path);
-  if (!entry) throw new FileReadException({ code: 'damagedFile' });
-  return inflateZipEntry(entry, MAX_WORKBOOK_PART_SIZE_BYTES);
+function readPart(archive: ZipArchive, path: string): Uint8Array {
+  return archive.readEntry(path, MAX_WORKBOOK_PART_SIZE_BYTES);
 }
 
-function readXmlPart(entries: ZipEntries, path: string): XmlElement {
-  return parseXml(legacyHookDecode(readPart(entries, path)));
+function readXmlPart(archive: ZipArchive, path: string): XmlElement {
+  return parseXml(legacyHookDecode(readPart(archive, path)));
 }
 
 function getTargetPath(relationship: XmlElement | undefined): string {
@@ -33,12 +31,12 @@ function getTargetPath(relationship: XmlElement | undefined): string {
   return path.startsWith('xl/') ? path : `xl/${path}`;
 }
 
-function readSharedParts(entries: ZipEntries, relationships: XmlElement[]): Part[] {
+function readSharedParts(archive: ZipArchive, relationships: XmlElement[]): Part[] {
   return SHARED_PART_NAMES.flatMap((name) => {
     const path = getTargetPath(
       relationships.find((relationship) => getAttribute(relationship, 'Type').endsWith(name)),
     );
-    return entries.has(path) ? [{ name, bytes: readPart(entries, path) }] : [];
+    return archive.paths.includes(path) ? [{ name, bytes: readPart(archive, path) }] : [];
   });
 }
 
@@ -68,12 +66,12 @@ function packSingleSheetWorkbook(sheetBytes: Uint8Array, sharedParts: Part[]): U
  * Opens an `.xlsx` archive. Curve sheets are most of an instrument export, so each sheet is
  * inflated on request and passed to SheetJS as a workbook of its own.
  */
-export function openXlsxWorkbook(entries: ZipEntries): Workbook {
-  const workbookXml = readXmlPart(entries, WORKBOOK_PART_PATH);
+export function openXlsxWorkbook(archive: ZipArchive): Workbook {
+  const workbookXml = readXmlPart(archive, WORKBOOK_PART_PATH);
   const sheets = listElements(workbookXml, 'workbook', 'sheets', 'sheet');
-  const relationshipsXml = readXmlPart(entries, RELATIONSHIPS_PART_PATH);
+  const relationshipsXml = readXmlPart(archive, RELATIONSHIPS_PART_PATH);
   const relationships = listElements(relationshipsXml, 'Relationships', 'Relationship');
-  const sharedParts = readSharedParts(entries, relationships);
+  const sharedParts = readSharedParts(archive, relationships);
   return {
     sheetNames: sheets.map((sheet) => getAttribute(sheet, 'name')),
     async readSheet(sheetIndex, isHeader) {
@@ -81,7 +79,7 @@ export function openXlsxWorkbook(entries: ZipEntries): Workbook {
       const path = getTargetPath(
         relationships.find((relationship) => getAttribute(relationship, 'Id') === relationshipId),
       );
-      const bytes = packSingleSheetWorkbook(removeHyperlinks(readPart(entries, path)), sharedParts);
+      const bytes = packSingleSheetWorkbook(removeHyperlinks(readPart(archive, path)), sharedParts);
       return openSheetJsWorkbook(bytes).readSheet(0, isHeader);
     },
   };

@@ -69,7 +69,9 @@ export function parseResultTable(
   if (wellRows.length === 0) return null;
   const channels = listChannels(table);
   const decimalSeparator = detectDecimalSeparator(
-    wellRows.map(({ cells }) => getCell(cells, columns.cq)),
+    [columns.quantity, columns.cq].flatMap((column) =>
+      wellRows.map(({ cells }) => getCell(cells, column)),
+    ),
   );
   const blocks = groupBy(wellRows, (row) => row.headerRowNumber);
   const rows = [...blocks].flatMap(([headerRowNumber, blockRows]) => {

@@ -57,7 +57,7 @@ export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator | null = null,
 ): number | null {
-  let numberText = text.replace('−', '-');
+  let numberText = text.normalize('NFKC').replace('−', '-');
   const isDecimal = isAmbiguousNumber(numberText) && numberText.includes(decimalSeparator ?? '');
   const [, groupedInteger, , fraction = ''] = GROUPED_NUMBER_PATTERN.exec(numberText) ?? [];
   if (groupedInteger && !isDecimal) numberText = groupedInteger.replace(/[^\d-]/g, '') + fraction;

@@ -1,16 +1,18 @@
 import { Inflate, Unzip, UnzipPassThrough, unzipSync } from 'fflate';
 import { FileReadException } from '../fileError';
-import { reportProgress, type ReadOptions } from '../runReader';
 
 const DEFLATE_METHOD = 8;
-const SCAN_CHUNK_SIZE_BYTES = 512 * 1024;
+const SCAN_CHUNK_SIZE_BYTES = 64 * 1024;
 /** Deflate expands at most 1,032 times, so one chunk exceeds a size limit by about 4 MB at most. */
 const INFLATE_CHUNK_SIZE_BYTES = 4096;
 
-export type ZipEntry = { isDeflated: boolean; chunks: Uint8Array[]; declaredSizeBytes: number };
+type ZipEntry = { isDeflated: boolean; chunks: Uint8Array[] };
 
-/** Keys are the results of `normalizeZipPath`. */
-export type ZipEntries = ReadonlyMap<string, ZipEntry>;
+/** Paths are the results of `normalizeZipPath`. */
+export type ZipArchive = {
+  paths: string[];
+  readEntry(path: string, maxSizeBytes: number): Uint8Array;
+};
 
 /** Bio-Rad writes entry names in lower case and with backslashes. */
 export function normalizeZipPath(path: string): string {
@@ -29,34 +31,6 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
   return sizesByPath;
 }
 
-/** Collects the compressed data of each entry without inflating it. */
-export async function readZipEntries(bytes: Uint8Array, options: ReadOptions): Promise<ZipEntries> {
-  const declaredSizes = readDeclaredSizes(bytes);
-  const entries = new Map<string, ZipEntry>();
-  const unzip = new Unzip((file) => {
-    const path = normalizeZipPath(file.name);
-    const chunks: Uint8Array[] = [];
-    const isDeflated = file.compression === DEFLATE_METHOD;
-    entries.set(path, { isDeflated, chunks, declaredSizeBytes: declaredSizes.get(path) ?? 0 });
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      chunks.push(chunk);
-    };
-    file.start();
-  });
-  unzip.register(
-    class extends UnzipPassThrough {
-      static compression = DEFLATE_METHOD;
-    },
-  );
-  for (let offset = 0; offset < bytes.length; offset += SCAN_CHUNK_SIZE_BYTES) {
-    const endOffset = Math.min(offset + SCAN_CHUNK_SIZE_BYTES, bytes.length);
-    unzip.push(bytes.subarray(offset, endOffset), endOffset === bytes.length);
-    await reportProgress(options, 0.1 + (0.3 * endOffset) / bytes.length);
-  }
-  return entries;
-}
-
 function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sizeBytes, chunk) => sizeBytes + chunk.length, 0));
   let offset = 0;
@@ -68,13 +42,13 @@ function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
 }
 
 /** Counts the bytes actually inflated against `maxSizeBytes`; the declared size can be false. */
-export function inflateZipEntry(entry: ZipEntry, maxSizeBytes: number): Uint8Array {
+function inflateEntry(entry: ZipEntry, maxSizeBytes: number): Uint8Array {
   const checkSize = (sizeBytes: number) => {
     if (sizeBytes <= maxSizeBytes) return;
     throw new FileReadException({ code: 'inflatedPartTooLarge', maxSizeBytes });
   };
   const storedBytes = concatenateChunks(entry.chunks);
-  checkSize(Math.max(entry.declaredSizeBytes, storedBytes.length));
+  checkSize(storedBytes.length);
   if (!entry.isDeflated) return storedBytes;
 
   const inflatedChunks: Uint8Array[] = [];
@@ -88,8 +62,46 @@ export function inflateZipEntry(entry: ZipEntry, maxSizeBytes: number): Uint8Arr
     const endOffset = offset + INFLATE_CHUNK_SIZE_BYTES;
     inflate.push(storedBytes.subarray(offset, endOffset), endOffset >= storedBytes.length);
   }
-  if (inflatedSizeBytes !== entry.declaredSizeBytes) {
-    throw new FileReadException({ code: 'damagedFile' });
-  }
   return concatenateChunks(inflatedChunks);
+}
+
+/** Returns a stream that adds the still compressed data of each complete entry to `entries`. */
+function createEntryCollector(entries: Map<string, ZipEntry>): Unzip {
+  const unzip = new Unzip((file) => {
+    const entry: ZipEntry = { isDeflated: file.compression === DEFLATE_METHOD, chunks: [] };
+    file.ondata = (error, chunk, isFinal) => {
+      if (error) throw error;
+      entry.chunks.push(chunk);
+      if (isFinal) entries.set(normalizeZipPath(file.name), entry);
+    };
+    file.start();
+  });
+  unzip.register(
+    class extends UnzipPassThrough {
+      static compression = DEFLATE_METHOD;
+    },
+  );
+  return unzip;
+}
+
+/** Scans `bytes` only as far as the requested entry, and inflates only that entry. */
+export function openZipArchive(bytes: Uint8Array): ZipArchive {
+  const declaredSizes = readDeclaredSizes(bytes);
+  const entries = new Map<string, ZipEntry>();
+  const collector = createEntryCollector(entries);
+  let scanOffset = 0;
+  return {
+    paths: [...declaredSizes.keys()],
+    readEntry(path, maxSizeBytes) {
+      while (!entries.has(path) && scanOffset < bytes.length) {
+        const endOffset = scanOffset + SCAN_CHUNK_SIZE_BYTES;
+        collector.push(bytes.subarray(scanOffset, endOffset), endOffset >= bytes.length);
+        scanOffset = endOffset;
+      }
+      const entry = entries.get(path);
+      const content = entry && inflateEntry(entry, maxSizeBytes);
+      if (content && content.length === declaredSizes.get(path)) return content;
+      throw new FileReadException({ code: 'damagedFile' });
+    },
+  };
 }
