@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useLocalValue } from './data/hooks';
+import { SyncProvider } from './features/settings/sync/SyncProvider';
 import { StartupGate } from './features/startup/StartupGate';
 import { AppNavigator } from './navigation/AppNavigator';
 import { type Services, ServicesContext } from './services/Services';
@@ -19,9 +20,11 @@ function AppContent({ initialNavigationState }: Omit<AppProps, 'services'>) {
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary>
         <SnackbarProvider>
-          <SheetHost>
-            <AppNavigator initialState={initialNavigationState} />
-          </SheetHost>
+          <SyncProvider>
+            <SheetHost>
+              <AppNavigator initialState={initialNavigationState} />
+            </SheetHost>
+          </SyncProvider>
         </SnackbarProvider>
       </ErrorBoundary>
     </ThemeProvider>

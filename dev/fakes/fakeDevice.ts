@@ -22,5 +22,6 @@ export function createFakeDevice(): Device & { state: FakeDeviceState } {
     },
     setColorScheme() {},
     hideSplashScreen() {},
+    openAppSettings() {},
   };
 }

@@ -1,6 +1,7 @@
 import type { SecureStore } from '../../src/services/SecureStore';
 
-export function createMemorySecureStore(items = new Map<string, string>()): SecureStore {
+export function createMemorySecureStore(): SecureStore {
+  const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),

@@ -8,6 +8,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { isBackupFileName } from '../data/backup/backupFileName';
 import { useServices } from '../services/Services';
 import { useIsTablet } from '../ui/layout/pane';
 import { useTheme } from '../ui/theme/theme';
@@ -43,7 +44,8 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }) 
   useEffect(() => {
     if (!isReady) return;
     return files.subscribeToOpenedFiles((file) => {
-      navigationRef.dispatch(StackActions.push('ResultImport', { file }));
+      const routeName = isBackupFileName(file.name) ? 'RestoreBackup' : 'ResultImport';
+      navigationRef.dispatch(StackActions.push(routeName, { file }));
     });
   }, [isReady, files, navigationRef]);
 

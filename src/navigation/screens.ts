@@ -2,6 +2,10 @@ import type { ComponentType } from 'react';
 import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
 import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
+import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupScreen';
+import { OverwrittenEditsScreen } from '../features/settings/overwrittenEdits/OverwrittenEditsScreen';
+import { PairingScreen } from '../features/settings/pairing/PairingScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 
 export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
 
@@ -32,8 +36,12 @@ export const DETAIL_SCREENS: {
   // Templates
 
   // Settings
+  Settings: () => SettingsScreen,
 
   // Sync
+  Pairing: () => PairingScreen,
+  OverwrittenEdits: () => OverwrittenEditsScreen,
 
   // Backup
+  RestoreBackup: () => RestoreBackupScreen,
 };

@@ -1,7 +1,10 @@
 import type { Services } from '../services/Services';
+import { phoneArchive } from './phoneArchive';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { phoneDevice } from './phoneDevice';
 import { phoneFiles } from './phoneFiles';
+import { createPhonePeerLink } from './phonePeerLink';
+import { phoneSecureStore } from './phoneSecureStore';
 import { openSqliteDatabase, secureRandom, systemClock } from './systemServices';
 
 export function createPhoneServices(): Services {
@@ -10,6 +13,9 @@ export function createPhoneServices(): Services {
     clock: systemClock,
     random: secureRandom,
     files: phoneFiles,
+    archive: phoneArchive,
+    peerLink: createPhonePeerLink(),
+    secureStore: phoneSecureStore,
     device: phoneDevice,
     DatePicker: PhoneDatePicker,
   };

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide } from 'expo-splash-screen';
-import { Appearance } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Device } from '../services/Device';
 
 export const phoneDevice: Device = {
@@ -21,4 +21,5 @@ export const phoneDevice: Device = {
     Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
   },
   hideSplashScreen: () => hide(),
+  openAppSettings: () => void Linking.openSettings(),
 };

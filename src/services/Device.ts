@@ -7,4 +7,6 @@ export interface Device {
   /** Applies the Appearance setting to system UI, such as the keyboard and the date picker. */
   setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
   hideSplashScreen(): void;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): void;
 }

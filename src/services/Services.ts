@@ -1,9 +1,12 @@
 import { createContext, useContext } from 'react';
+import type { Archive } from './Archive';
 import type { Clock } from './Clock';
 import type { DatePicker } from './DatePicker';
 import type { Device } from './Device';
 import type { Files } from './Files';
+import type { PeerLink } from './PeerLink';
 import type { Random } from './Random';
+import type { SecureStore } from './SecureStore';
 import type { SqlDatabase } from './SqlDatabase';
 
 /** Everything that the app needs from the platform. An entry point chooses the implementations. */
@@ -12,6 +15,9 @@ export type Services = {
   clock: Clock;
   random: Random;
   files: Files;
+  archive: Archive;
+  peerLink: PeerLink;
+  secureStore: SecureStore;
   device: Device;
   DatePicker: DatePicker;
 };

@@ -4,8 +4,8 @@ import { openReplica } from './syncRecords';
 import { unwrapResult } from './testRepository';
 
 /** Starts the app on `device` and returns `device`. Call `device.deactivate` to leave the app. */
-export function launchDevice(device) {
-  device.controller = createSyncController(device.repository, device, () => {});
+export function launchDevice(device, options = {}) {
+  device.controller = createSyncController(device.repository, device, options);
   device.deactivate = device.controller.activate();
   return device;
 }

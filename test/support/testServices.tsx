@@ -1,5 +1,8 @@
 import { TextInput } from 'react-native';
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
+import { createMemoryArchive } from '../../dev/fakes/memoryArchive';
+import { createMemoryNetwork } from '../../dev/fakes/memoryNetwork';
+import { createMemorySecureStore } from '../../dev/fakes/memorySecureStore';
 import { SUCCESS } from '../../src/domain/result';
 import { nodeRandom } from './testRepository';
 
@@ -51,11 +54,15 @@ function FakeDatePicker({ accessibilityLabel, date, onChange }) {
 }
 
 export function createTestServices({ database, clock }) {
+  const files = createFakeFiles();
   return {
     openDatabase: async () => database,
     clock,
     random: nodeRandom,
-    files: createFakeFiles(),
+    files,
+    archive: createMemoryArchive(files),
+    peerLink: createMemoryNetwork().createPeerLink('192.0.2.1'),
+    secureStore: createMemorySecureStore(),
     device: createFakeDevice(),
     DatePicker: FakeDatePicker,
   };

@@ -61,6 +61,7 @@ export type StackParams = {
 
   // Sync
   Pairing: undefined;
+  OverwrittenEdits: undefined;
 
   // Backup
   RestoreBackup: { file: FileReference };

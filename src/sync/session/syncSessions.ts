@@ -1,6 +1,5 @@
 import { saveLocalValue } from '../../data/commands/saveLocalValue';
 import type { RecordType } from '../../data/records/recordSchemas';
-import { SCHEMA_VERSION } from '../../data/storage/migrations';
 import type { PeerEndpoint } from '../../services/PeerLink';
 import type { FrameStream } from '../channel/frameStream';
 import type { Credentials } from '../channel/secureChannel';
@@ -38,9 +37,12 @@ function createObservedReplica({ repository, clock, random, state }: SyncContext
   return { replica: { repository, clock, random, onPage }, receivedTypes };
 }
 
-async function acceptHello({ repository }: SyncContext, { hello }: AuthenticatedPeer) {
-  if (hello.schemaVersion < SCHEMA_VERSION) throw new SyncError('peerNeedsUpdate');
-  if (hello.schemaVersion > SCHEMA_VERSION) throw new SyncError('deviceNeedsUpdate');
+async function acceptHello(
+  { repository, schemaVersion }: SyncContext,
+  { hello }: AuthenticatedPeer,
+) {
+  if (hello.schemaVersion < schemaVersion) throw new SyncError('peerNeedsUpdate');
+  if (hello.schemaVersion > schemaVersion) throw new SyncError('deviceNeedsUpdate');
   // A failure here recurs with the first page, where both devices learn of it.
   if (hello.address) await saveLocalValue(repository, 'peerAddress', hello.address);
 }
@@ -55,12 +57,12 @@ function listPeerEndpoints({ repository, state }: SyncContext, credentials: Cred
 }
 
 function createHandshakeInput(context: SyncContext, credentials: Credentials): SyncHandshakeInput {
-  const address = context.state.getState().localAddress;
-  return { credentials, random: context.random, hello: { schemaVersion: SCHEMA_VERSION, address } };
+  const { random, schemaVersion, state } = context;
+  return { credentials, random, hello: { schemaVersion, address: state.getState().localAddress } };
 }
 
 /** Runs syncs with the paired device, one at a time, whichever device has opened the connection. */
-export function createSyncSessions(context: SyncContext, onCompleted: SyncCompletionListener) {
+export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompletionListener) {
   const { network, state } = context;
   let isSessionActive = false;
   let startedSessionCount = 0;
@@ -80,7 +82,7 @@ export function createSyncSessions(context: SyncContext, onCompleted: SyncComple
     isSessionActive = false;
     if (result.ok) {
       state.updateState({ activity: { type: 'completed' } });
-      onCompleted(receivedTypes);
+      onCompleted?.(receivedTypes);
     } else if (result.error.code !== 'busy') {
       state.updateState({ activity: { type: 'paused', errorCode: result.error.code } });
     }

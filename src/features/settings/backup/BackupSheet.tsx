@@ -1,0 +1,49 @@
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+import { ProgressBar } from '../../../ui/content/ProgressBar';
+import { Text } from '../../../ui/content/Text';
+import { Button } from '../../../ui/controls/Button';
+import { Banner } from '../../../ui/feedback/Banner';
+import { Sheet } from '../../../ui/sheets/Sheet';
+import { useBackupExport } from './useBackupExport';
+
+export function BackupSheet({ onClose }: { onClose: () => void }) {
+  const { exportBackup, progress, hasFailed } = useBackupExport(onClose);
+  const isWorking = progress !== null;
+  return (
+    <Sheet
+      title="Back up to a file"
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon={FolderDown}
+            label="Save to a folder"
+            isDisabled={isWorking}
+            onPress={() => exportBackup('saveFile')}
+          />
+          <Button
+            icon={Share}
+            label="Share backup"
+            isDisabled={isWorking}
+            onPress={() => exportBackup('shareFile')}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">
+        One file holds all your experiments, results and templates, and the trash. It isn’t
+        encrypted, so keep it somewhere you trust, away from this device.
+      </Text>
+      {isWorking && <ProgressBar accessibilityLabel="Backup progress" fraction={progress} />}
+      {hasFailed && (
+        <Banner
+          tone="error"
+          title="Couldn’t make the backup"
+          message="Your data is unchanged. Free up space, then try again."
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useCallback, useEffect, useState } from 'react';
+import { useSyncController, useSyncState } from '../../../sync/hooks';
+import { Text } from '../../../ui/content/Text';
+import { Button } from '../../../ui/controls/Button';
+import { Banner } from '../../../ui/feedback/Banner';
+import { useIsTablet } from '../../../ui/layout/pane';
+import { useLocalAddressText } from '../sync/useLocalAddressText';
+import { PairingCodeDisplay } from './PairingCodeDisplay';
+import { PairingLayout } from './PairingLayout';
+
+type ShowCodeViewProps = { deviceName: string; onEnterCode: () => void };
+
+export function ShowCodeView({ deviceName, onEnterCode }: ShowCodeViewProps) {
+  const { showCode, withdrawCode } = useSyncController();
+  const offer = useSyncState('offer');
+  const addressText = useLocalAddressText();
+  const otherDevice = useIsTablet() ? 'phone' : 'tablet';
+  const [hasNetworkFailed, setHasNetworkFailed] = useState(false);
+  const showNewCode = useCallback(
+    () => showCode(deviceName).then((result) => setHasNetworkFailed(!result.ok)),
+    [showCode, deviceName],
+  );
+
+  useEffect(() => {
+    void showNewCode();
+    return withdrawCode;
+  }, [showNewCode, withdrawCode]);
+
+  return (
+    <PairingLayout
+      title={`Type this code on your ${otherDevice}`}
+      message="Open Settings, then Pair a device. Keep both on the same Wi-Fi."
+      actions={
+        <>
+          <Button variant="secondary" icon={RefreshCw} label="New code" onPress={showNewCode} />
+          <Button variant="tonal" label="Enter a code instead" onPress={onEnterCode} />
+        </>
+      }
+    >
+      {hasNetworkFailed && (
+        <Banner
+          tone="error"
+          title="Couldn’t use the network"
+          message="Turn on Wi-Fi, then tap New code."
+        />
+      )}
+      {offer && !hasNetworkFailed && <PairingCodeDisplay key={offer.code} offer={offer} />}
+      <Text variant="footnote" color="textSecondary" align="center">
+        {`This device’s address: ${addressText}`}
+      </Text>
+    </PairingLayout>
+  );
+}

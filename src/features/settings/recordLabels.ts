@@ -1,0 +1,32 @@
+import type { RecordType } from '../../data/records/recordSchemas';
+
+/** What a researcher calls one record of each type. */
+export const RECORD_LABELS: Record<RecordType, string> = {
+  analysisPlan: 'Analysis plan',
+  analysisResult: 'Analysis result',
+  analysisResultContent: 'Result tables',
+  chartSettings: 'Chart options',
+  checkSettings: 'Data check limits',
+  cqTable: 'Imported values',
+  experiment: 'Experiment',
+  experimentDesign: 'Groups and factors',
+  flagReview: 'Kept well',
+  listOrder: 'List order',
+  mixCellMark: 'Mix table tick',
+  pipettingMark: 'Pipetting tick',
+  plate: 'Plate',
+  plateLayout: 'Plate layout',
+  plateRecipe: 'qPCR recipe',
+  plating: 'Plated state',
+  primerTemplate: 'Primer',
+  qpcrTemplate: 'qPCR protocol',
+  resultImport: 'Result import',
+  rnaBatch: 'RNA batch',
+  rnaSample: 'RNA sample',
+  rtConfirmation: 'Confirmed cDNA',
+  rtRow: 'Mix table row',
+  rtRun: 'RT run',
+  rtTemplate: 'RT protocol',
+  trashEntry: 'Move to the trash',
+  wellExclusion: 'Excluded well',
+};
