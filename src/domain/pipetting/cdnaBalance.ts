@@ -102,3 +102,15 @@ export function calculateCdnaBalances(
     return { ...product, demandUl, stockUl, unconfirmedStockUl, shortageUl, status };
   });
 }
+
+/** Returns the balance whose demand takes the largest share of its stock, or `null` without demand. */
+export function findLimitingBalance(balances: readonly CdnaBalance[]): CdnaBalance | null {
+  const getShare = (balance: CdnaBalance) => balance.demandUl / balance.stockUl;
+  return balances
+    .filter((balance) => balance.demandUl > 0)
+    .reduce<CdnaBalance | null>(
+      (limiting, balance) =>
+        limiting && getShare(limiting) >= getShare(balance) ? limiting : balance,
+      null,
+    );
+}
