@@ -102,3 +102,17 @@ export function createGroupRows(group, deltaCqValues, { sources = [], ...fields 
     ];
   });
 }
+
+/** Returns a ten-fold dilution series in duplicate whose fitted efficiency is `efficiencyPercent`. */
+export function createStandardRows(gene, efficiencyPercent) {
+  return [1, 10, 100, 1_000, 10_000].flatMap((quantity) => {
+    const cq = 32 - Math.log(quantity) / Math.log(1 + efficiencyPercent / 100);
+    return [cq - 0.1, cq + 0.1].map((wellCq) => ({
+      plate: 'Standards',
+      gene,
+      role: 'standard',
+      quantity,
+      cq: wellCq,
+    }));
+  });
+}

@@ -1,12 +1,16 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { App } from '../../src/App';
 import { openTestRepository } from './testRepository';
 import { createTestServices } from './testServices';
 
 const TAB_TRANSITION_DURATION_MS = 80;
 const LIST_LAYOUT = { x: 0, y: 0, width: 750, height: 1334 };
+const LIST_ROW_HEIGHT = 60;
 const measuredScrollViews = new WeakSet();
+
+// A virtual list ignores presses until its rows have reported a size.
+View.prototype.measure = (callback) => callback(0, 0, LIST_LAYOUT.width, LIST_ROW_HEIGHT, 0, 0);
 
 /** A virtual list renders no rows until its scroll view reports a size. */
 function reportScrollViewLayouts() {

@@ -1,4 +1,5 @@
 import type { Well } from '../plates/well';
+import { isMeasurementRole } from '../plates/wellRoles';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 import type { ResultRun } from './resultContent';
 
@@ -29,6 +30,5 @@ export type ExperimentData = SampleDesign & {
 
 /** False for controls, standards, skipped wells and wells whose sample is not assigned. */
 export function isSampleWell(well: Well): well is Well & { sampleId: string } {
-  if (well.sampleId === null || well.skipNote !== null) return false;
-  return well.role === 'target' || well.role === 'reference';
+  return well.sampleId !== null && well.skipNote === null && isMeasurementRole(well.role);
 }

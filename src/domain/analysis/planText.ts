@@ -1,12 +1,8 @@
 import { getElement } from '../collections';
-import { areNamesEqual, createNumberedName, MAX_NAME_LENGTH } from '../names';
+import { areNamesEqual, createUniqueName, getNameKey } from '../names';
 import { formatQuestionName, formatTestName } from './analysisText';
-import { includesName } from './designVariables';
 import type { DesignVariable, PlanFactor, PlanSettings } from './planSettings';
 import { getAdjustment, getTestMethod, isTwoLevelQuestion } from './testMethod';
-
-/** Room for the number that makes a plan's name unique. */
-const NAME_SUFFIX_LENGTH = 4;
 
 /** Returns the words for the levels of `variable`, for one of them, and for its control. */
 export function getVariableLabels({ kind, name }: DesignVariable) {
@@ -78,11 +74,5 @@ function formatPlanTitle({ question, factors }: PlanSettings): string {
 
 /** Names a plan after its comparison, such as `LPS vs Control`. */
 export function createPlanName(settings: PlanSettings, existingNames: readonly string[]): string {
-  const name = [...formatPlanTitle(settings)]
-    .slice(0, MAX_NAME_LENGTH - NAME_SUFFIX_LENGTH)
-    .join('')
-    .trim();
-  return includesName(existingNames, name)
-    ? createNumberedName(name, [`${name} 1`, ...existingNames])
-    : name;
+  return createUniqueName(formatPlanTitle(settings), new Set(existingNames.map(getNameKey)));
 }
