@@ -6,6 +6,14 @@ import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupSc
 import { OverwrittenEditsScreen } from '../features/settings/overwrittenEdits/OverwrittenEditsScreen';
 import { PairingScreen } from '../features/settings/pairing/PairingScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { AddSamplesScreen } from '../features/rna/addSamples/AddSamplesScreen';
+import { BatchDetailScreen } from '../features/rna/batch/BatchDetailScreen';
+import { ExperimentBatchesScreen } from '../features/rna/BatchList';
+import { DesignTableScreen } from '../features/rna/design/DesignTableScreen';
+import { GroupOrderScreen } from '../features/rna/design/GroupOrderScreen';
+import { SampleEntryScreen } from '../features/rna/entry/SampleEntryScreen';
+import { ConcentrationImportScreen } from '../features/rna/import/ConcentrationImportScreen';
+import { NewBatchScreen } from '../features/rna/NewBatchScreen';
 
 export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
 
@@ -16,6 +24,14 @@ export const DETAIL_SCREENS: {
   // Overview
 
   // RNA
+  ExperimentBatches: () => ExperimentBatchesScreen,
+  NewBatch: () => NewBatchScreen,
+  BatchDetail: () => BatchDetailScreen,
+  SampleEntry: () => SampleEntryScreen,
+  AddSamples: () => AddSamplesScreen,
+  ConcentrationImport: () => ConcentrationImportScreen,
+  DesignTable: () => DesignTableScreen,
+  GroupOrder: () => GroupOrderScreen,
 
   // Reverse transcription
 

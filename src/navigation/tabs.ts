@@ -8,6 +8,7 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import { type ComponentType, Fragment } from 'react';
 import type { StackParams } from '../features/common/routes';
 import { OverviewScreen } from '../features/overview/OverviewScreen';
+import { BatchList } from '../features/rna/BatchList';
 
 export const TAB_NAMES = ['Overview', 'RNA', 'RT', 'Plates', 'Records'] as const;
 
@@ -33,7 +34,7 @@ export const TABS: Record<TabName, Tab> = {
   },
   RNA: {
     icon: TestTube,
-    getList: () => Fragment,
+    getList: () => BatchList,
     placeholder: {
       title: 'Choose a batch',
       message: 'Its samples, yields and quality appear here.',

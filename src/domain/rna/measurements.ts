@@ -60,9 +60,10 @@ function findUsableVolumeError(
 
 /** Returns at most one error per field. `consumedVolumeUl` is what confirmed RT runs have used. */
 export function listMeasurementErrors(
-  measurements: RnaMeasurements,
+  values: Partial<RnaMeasurements>,
   consumedVolumeUl = 0,
 ): MeasurementError[] {
+  const measurements = { ...BLANK_MEASUREMENTS, ...values };
   const errors: MeasurementError[] = [];
   for (const field of ['elutionVolumeUl', 'concentrationNgPerUl'] as const) {
     const value = measurements[field];

@@ -18,7 +18,12 @@ export type StackParams = {
   ExperimentBatches: { experimentId: string };
   NewBatch: { experimentId?: string };
   BatchDetail: { batchId: string };
+  /** Without `sampleId`, the screen starts a new sample. */
+  SampleEntry: { batchId: string; sampleId?: string };
+  AddSamples: { batchId: string };
+  ConcentrationImport: { batchId: string };
   DesignTable: { experimentId: string };
+  GroupOrder: { experimentId: string };
 
   // Reverse transcription
   ExperimentRuns: { experimentId: string };

@@ -1,0 +1,94 @@
+import Big from 'big.js';
+import { getLevelKey, listVaryingVariables } from '../analysis/designVariables';
+import type { DesignSample } from '../analysis/experimentData';
+import { groupBy } from '../collections';
+import { listDistinctNames, sortByName } from '../names';
+import { type DesignColumn, SOURCE_COLUMN } from './designColumns';
+
+/** One value for each sample, in the samples' order. */
+export type DesignSuggestion = {
+  kind: 'fromNames' | 'matchedSources';
+  values: (string | number)[];
+};
+
+const MINUTES_PER_UNIT = new Map([
+  ['m', 1],
+  ['h', 60],
+  ['d', 1440],
+]);
+/** The unit must end its word, so that the `D` of `Mouse 4 D1` is not read as days. */
+const TIME_PATTERN = /(\d+(?:[.,]\d+)?) ?(mins?|h|hrs?|hours?|d|days?)(?![a-z\d])/i;
+
+function parseTimeInName(name: string): number | null {
+  const [, numberText, unit = ''] = TIME_PATTERN.exec(name) ?? [];
+  const minutesPerUnit = MINUTES_PER_UNIT.get(unit.charAt(0).toLowerCase());
+  if (numberText === undefined || minutesPerUnit === undefined) return null;
+  return Big(numberText.replace(',', '.')).times(minutesPerUnit).div(60).toNumber();
+}
+
+function listTimesInNames(samples: readonly DesignSample[]): number[][] {
+  const timesHours = samples.map((sample) => parseTimeInName(sample.name));
+  return timesHours.every((timeHours) => timeHours !== null) ? [timesHours] : [];
+}
+
+/** Returns the nth word of every name, for each n at which the words repeat and are not numbers. */
+function listRepeatedWords(samples: readonly DesignSample[]): string[][] {
+  // A hyphen separates words only between letters or digits, which keeps `Il6-/-` whole.
+  const wordLists = samples.map((sample) => sample.name.split(/[\s_]+|\b-\b/));
+  return (wordLists[0] ?? [])
+    .map((_, index) => wordLists.map((words) => words[index] ?? ''))
+    .filter((words) => words.every((word) => /\D/.test(word)))
+    .filter((words) => listDistinctNames(words).length < samples.length);
+}
+
+/** Returns the numbers that end the names, if they identify a source in every condition. */
+function findReplicateNumbers(conditions: readonly DesignSample[][]): number[][] | null {
+  const numberLists = conditions.map((samples) =>
+    samples.map((sample) => Number(/\d+$/.exec(sample.name)?.[0])),
+  );
+  const allNumbers = numberLists.flat();
+  const isUsable =
+    !allNumbers.includes(NaN) &&
+    numberLists.every((numbers) => new Set(numbers).size === numbers.length) &&
+    new Set(allNumbers).size < allNumbers.length;
+  return isUsable ? numberLists : null;
+}
+
+/** Numbers samples by index. With unequal conditions, that could pair the wrong samples. */
+function findIndexNumbers(conditions: readonly DesignSample[][]): number[][] | null {
+  const isBalanced = new Set(conditions.map((samples) => samples.length)).size === 1;
+  return isBalanced ? conditions.map((samples) => samples.map((_, index) => index + 1)) : null;
+}
+
+/** Gives replicate n of every condition the source `Donor n`. */
+function suggestMatchedSources(samples: readonly DesignSample[]): DesignSuggestion[] {
+  const variables = listVaryingVariables({ samples, groupOrder: [] });
+  const samplesByCondition = groupBy(
+    sortByName(samples, (sample) => sample.name),
+    (sample) => JSON.stringify(variables.map((variable) => getLevelKey(sample, variable))),
+  );
+  const conditions = [...samplesByCondition.values()];
+  const numbers = (findReplicateNumbers(conditions) ?? findIndexNumbers(conditions))?.flat();
+  if (conditions.length < 2 || !numbers) return [];
+  const numbersBySample = new Map(
+    conditions.flat().map((sample, index) => [sample, numbers[index]]),
+  );
+  const values = samples.map((sample) => `${SOURCE_COLUMN.name} ${numbersBySample.get(sample)}`);
+  return [{ kind: 'matchedSources', values }];
+}
+
+/** Returns the ways to fill `column` with a different value per sample. `samples` is not empty. */
+export function listDesignSuggestions(
+  samples: readonly DesignSample[],
+  column: DesignColumn,
+): DesignSuggestion[] {
+  const valueLists =
+    column.kind === 'time' ? listTimesInNames(samples) : listRepeatedWords(samples);
+  const suggestions = valueLists.map((values): DesignSuggestion => ({ kind: 'fromNames', values }));
+  if (column.kind !== 'source') return suggestions;
+  // A word that names a group or a time would merge all of its replicates into one source.
+  const sourceSuggestions = suggestions.filter(({ values }) =>
+    values.every((value) => /\d$/.test(String(value))),
+  );
+  return [...sourceSuggestions, ...suggestMatchedSources(samples)];
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import type { RnaSample } from '../../data/records/rnaRecords';
+import { listDistinctNames } from '../../domain/names';
+import { ListRow } from '../../ui/content/ListRow';
+import { OptionSheet } from '../../ui/sheets/OptionSheet';
+import { SOURCE_HINT } from './designText';
+
+const SHEET_TEXTS = {
+  tissueSource: { title: 'Tissue or cells', subtitle: 'What the RNA was extracted from.' },
+  groupName: { title: 'Group', subtitle: 'The condition to compare, such as Control.' },
+  biologicalSourceId: { title: 'Donor or animal', subtitle: SOURCE_HINT },
+};
+
+type PickerField = keyof typeof SHEET_TEXTS;
+type NamePickerRowProps = { field: PickerField; samples: readonly RnaSample[] };
+
+/** Sets `field` of the enclosing `FormProvider` to a name that `samples` use, or to a new one. */
+export function NamePickerRow({ field, samples }: NamePickerRowProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { value, onChange } = useController<Record<PickerField, string>>({ name: field }).field;
+
+  function listOptions() {
+    const names = listDistinctNames([...samples.map((sample) => sample[field]), value]);
+    return ['', ...names].map((name) => ({ value: name, label: name || 'Not set' }));
+  }
+
+  return (
+    <>
+      <ListRow
+        title={SHEET_TEXTS[field].title}
+        value={value || 'Not set'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          {...SHEET_TEXTS[field]}
+          options={listOptions()}
+          value={value}
+          onChange={onChange}
+          onCreate={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { removeFactor, renameFactor } from '../../../data/commands/design';
+import { useRepository } from '../../../data/hooks';
+import type { DesignTable } from '../../../data/queries/designTable';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { type MenuAction, MenuButton } from '../../../ui/sheets/MenuSheet';
+import { NameSheet } from '../../common/NameSheet';
+import { useStackNavigation } from '../../common/routes';
+import { useSaveFailureSnackbar } from '../../common/useSaveFailureSnackbar';
+
+type DesignMenuProps = { table: DesignTable; onFactorRenamed: (name: string) => void };
+
+export function DesignMenu({ table, onFactorRenamed }: DesignMenuProps) {
+  const repository = useRepository();
+  const navigation = useStackNavigation();
+  const showSaveFailure = useSaveFailureSnackbar();
+  const [factorToRename, setFactorToRename] = useState<string | null>(null);
+  const [factorToRemove, setFactorToRemove] = useState<string | null>(null);
+  const experimentId = table.experiment.id;
+  const canOrderGroups = table.groupNames.length > 1;
+
+  async function confirmRemoval(name: string): Promise<void> {
+    const result = await removeFactor(repository, experimentId, name);
+    setFactorToRemove(null);
+    if (!result.ok) showSaveFailure(result.error);
+  }
+
+  const orderAction: MenuAction = {
+    label: 'Order the groups',
+    description: canOrderGroups ? 'For plate layouts and charts' : 'Needs at least two groups',
+    icon: ArrowDownUp,
+    isDisabled: !canOrderGroups,
+    onPress: () => navigation.navigate('GroupOrder', { experimentId }),
+  };
+  const factorActions = table.factorNames.flatMap((name): MenuAction[] => [
+    { label: `Rename ${name}`, icon: Pencil, onPress: () => setFactorToRename(name) },
+    {
+      label: `Remove ${name}`,
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => setFactorToRemove(name),
+    },
+  ]);
+  return (
+    <>
+      <MenuButton title="Design" actions={[orderAction, ...factorActions]} />
+      {factorToRename !== null && (
+        <NameSheet
+          title="Rename factor"
+          submitLabel="Save"
+          initialName={factorToRename}
+          saveName={(name) => renameFactor(repository, experimentId, factorToRename, name)}
+          onSaved={onFactorRenamed}
+          onClose={() => setFactorToRename(null)}
+        />
+      )}
+      {factorToRemove !== null && (
+        <ConfirmSheet
+          title={`Remove ${factorToRemove}?`}
+          message="Its values are removed from every sample. Saved results keep theirs."
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={() => confirmRemoval(factorToRemove)}
+          onClose={() => setFactorToRemove(null)}
+        />
+      )}
+    </>
+  );
+}
