@@ -1,5 +1,4 @@
 import { getElement, groupBy } from '../collections';
-import { getNameKey } from '../names';
 import {
   areVariablesEqual,
   getLevelKey,
