@@ -2,6 +2,11 @@ import type { ComponentType } from 'react';
 import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
 import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
+import { CheckThresholdsScreen } from '../features/records/checks/CheckThresholdsScreen';
+import { ReferenceChecksScreen } from '../features/records/checks/ReferenceChecksScreen';
+import { RecordDetailScreen } from '../features/records/detail/RecordDetailScreen';
+import { ExperimentRecordsScreen } from '../features/records/list/RecordListScreen';
+import { PlateQcScreen } from '../features/records/plateQc/PlateQcScreen';
 import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupScreen';
 import { OverwrittenEditsScreen } from '../features/settings/overwrittenEdits/OverwrittenEditsScreen';
 import { PairingScreen } from '../features/settings/pairing/PairingScreen';
@@ -42,6 +47,11 @@ export const DETAIL_SCREENS: {
   // Result import
 
   // Records and data checks
+  ExperimentRecords: () => ExperimentRecordsScreen,
+  RecordDetail: () => RecordDetailScreen,
+  PlateQc: () => PlateQcScreen,
+  ReferenceChecks: () => ReferenceChecksScreen,
+  CheckThresholds: () => CheckThresholdsScreen,
 
   // Analysis plans
   PlanEditor: () => PlanEditorScreen,

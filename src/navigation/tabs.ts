@@ -8,6 +8,7 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import { type ComponentType, Fragment } from 'react';
 import type { StackParams } from '../features/common/routes';
 import { OverviewScreen } from '../features/overview/OverviewScreen';
+import { RecordListScreen } from '../features/records/list/RecordListScreen';
 import { BatchList } from '../features/rna/BatchList';
 
 export const TAB_NAMES = ['Overview', 'RNA', 'RT', 'Plates', 'Records'] as const;
@@ -52,7 +53,7 @@ export const TABS: Record<TabName, Tab> = {
   },
   Records: {
     icon: FileChartColumn,
-    getList: () => Fragment,
+    getList: () => RecordListScreen,
     placeholder: { title: 'Choose a record', message: 'Its values and data checks appear here.' },
   },
 };

@@ -3,21 +3,18 @@ import {
   type CheckThresholds,
   DEFAULT_CHECK_THRESHOLDS,
 } from '../../domain/dataChecks/checkThresholds';
-import { findWellFlags, type WellFlag } from '../../domain/dataChecks/findWellFlags';
+import {
+  findWellFlags,
+  type ImportChecks,
+  type WellFlag,
+} from '../../domain/dataChecks/findWellFlags';
 import type { OpenWellFlag } from '../../domain/dataChecks/flag';
 import type { ReferenceChecks } from '../../domain/dataChecks/referenceChecks';
-import type { WellMeasurement } from '../../domain/resultImport/joinWellMeasurements';
 import type { ResultImport } from '../records/importRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getExperimentData } from './analysisInput';
+import { listVisibleItems } from './catalog';
 import { listActiveImports, listWellMeasurements } from './importMeasurements';
-
-export type ImportChecks = {
-  measurements: readonly WellMeasurement[];
-  /** A flag is open until its well is excluded or kept. */
-  openFlags: readonly WellFlag[];
-  keptFlags: readonly WellFlag[];
-};
 
 const cachedChecks = new WeakMap<ResultImport, { inputs: unknown[]; checks: ImportChecks }>();
 
@@ -96,6 +93,7 @@ export function listOpenFlags(reader: RecordReader, experimentId: string): OpenW
 export function getReferenceChecks(reader: RecordReader, experimentId: string): ReferenceChecks {
   return checkExperimentReferences(
     getExperimentData(reader, experimentId),
+    listVisibleItems(reader, 'primerTemplate'),
     getCheckThresholds(reader, experimentId),
   );
 }

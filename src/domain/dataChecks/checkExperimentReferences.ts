@@ -1,7 +1,13 @@
-import { getLevelKey, getLevelName, listVaryingVariables } from '../analysis/designVariables';
+import { getLevelKey, getLevelName } from '../analysis/designVariables';
 import type { ExperimentData } from '../analysis/experimentData';
 import { chooseReplicateSetIndex } from '../analysis/measurements';
-import { createWellIndex, getMeasuredDesign, type IndexedGene } from '../analysis/wellIndex';
+import { createDefaultPlanSettings, type Primer } from '../analysis/planDefaults';
+import {
+  createWellIndex,
+  getMeasuredDesign,
+  type IndexedGene,
+  listIndexedGenes,
+} from '../analysis/wellIndex';
 import { getElement, groupBy } from '../collections';
 import { calculateMean } from '../statistics/descriptive';
 import type { CheckThresholds } from './checkThresholds';
@@ -17,18 +23,18 @@ function calculateSampleCq(gene: IndexedGene, sampleId: string): number | null {
 }
 
 /**
- * Checks the genes that have reference wells. A group is a combination of the design variables that
- * vary, so a time course is checked across its time points.
+ * Checks the reference genes of a new plan across all levels of that plan's factors, so a time course
+ * is checked across its time points. Cq values are not calibrated or corrected for efficiency.
  */
 export function checkExperimentReferences(
   experiment: ExperimentData,
+  primers: readonly Primer[],
   thresholds: CheckThresholds,
 ): ReferenceChecks {
-  const genes = [...createWellIndex(experiment.runs, []).values()].filter(
-    (gene) => gene.hasReferenceWells,
-  );
+  const { referenceGeneNames, factors } = createDefaultPlanSettings(experiment, primers);
+  const genes = listIndexedGenes(createWellIndex(experiment.runs, []), referenceGeneNames);
   const design = getMeasuredDesign(experiment, genes);
-  const variables = listVaryingVariables(design);
+  const variables = factors.map(({ variable }) => variable);
   const groups = groupBy(design.samples, (sample) =>
     JSON.stringify(variables.map((variable) => getLevelKey(sample, variable))),
   );

@@ -1,6 +1,8 @@
 import { groupBy } from '../collections';
 import { memoize } from '../memoize';
 import { getNameKey } from '../names';
+import { comparePositions } from '../plates/positions';
+import { isMeasurementRole } from '../plates/wellRoles';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 import { calculateMedian } from '../statistics/descriptive';
 import { type CheckThresholds, isAboveThreshold } from './checkThresholds';
@@ -16,6 +18,13 @@ import {
 
 export type WellFlag = { measurement: IncludedMeasurement; finding: Finding };
 
+export type ImportChecks = {
+  measurements: readonly WellMeasurement[];
+  /** A flag is open until its well is excluded or kept. */
+  openFlags: readonly WellFlag[];
+  keptFlags: readonly WellFlag[];
+};
+
 function findHighCqFlags(detected: DetectedMeasurement[], thresholdCq: number): WellFlag[] {
   return detected
     .filter(({ well, cq }) => cq > thresholdCq && !isNegativeControl(well.role))
@@ -27,9 +36,7 @@ function findControlFlags(
   detected: DetectedMeasurement[],
   { negativeControlCq: thresholdCq, negativeControlMarginCycles: thresholdCycles }: CheckThresholds,
 ): WellFlag[] {
-  const samples = detected.filter(
-    ({ well }) => well.role === 'target' || well.role === 'reference',
-  );
+  const samples = detected.filter(({ well }) => isMeasurementRole(well.role));
   const highestSampleCq = Math.max(...samples.map(({ cq }) => cq));
   return detected.flatMap((measurement): WellFlag[] => {
     const { role } = measurement.well;
@@ -110,12 +117,6 @@ function findGeneFlags(
   ];
 }
 
-function comparePositions(first: WellFlag, second: WellFlag): number {
-  const firstPosition = first.measurement.well.position;
-  const secondPosition = second.measurement.well.position;
-  return Number(firstPosition > secondPosition) - Number(firstPosition < secondPosition);
-}
-
 /** Returns the flags of one plate in row-major order. Excluded and absent wells are ignored. */
 export function findWellFlags(
   measurements: readonly WellMeasurement[],
@@ -127,5 +128,5 @@ export function findWellFlags(
   );
   return [...measurementsByGene.values()]
     .flatMap((geneMeasurements) => findGeneFlags(geneMeasurements, thresholds))
-    .sort(comparePositions);
+    .sort((first, second) => comparePositions(first.measurement.well, second.measurement.well));
 }

@@ -53,3 +53,11 @@ export function getPositionAtIndex(wellIndex: number, format: PlateFormat): stri
 export function listPositions(format: PlateFormat): string[] {
   return Array.from({ length: format }, (_, wellIndex) => getPositionAtIndex(wellIndex, format));
 }
+
+/** A comparator for row-major order. */
+export function comparePositions(
+  first: { position: string },
+  second: { position: string },
+): number {
+  return Number(first.position > second.position) - Number(first.position < second.position);
+}

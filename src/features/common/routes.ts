@@ -47,6 +47,8 @@ export type StackParams = {
   ExperimentRecords: { experimentId: string };
   RecordDetail: { importId: string };
   PlateQc: { importId: string };
+  ReferenceChecks: { experimentId: string };
+  CheckThresholds: { experimentId: string };
 
   // Analysis plans
   /** Without `planId`, the editor starts a new plan, prefilled from the experiment. */

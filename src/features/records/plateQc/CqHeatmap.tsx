@@ -1,0 +1,147 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ImportDetails } from '../../../data/queries/importDetails';
+import type { PlateLayout } from '../../../data/records/plateRecords';
+import { getWellStatus } from '../../../domain/analysis/measurements';
+import type { ImportChecks } from '../../../domain/dataChecks/findWellFlags';
+import { formatMeasuredValue, formatWellStatus } from '../../../domain/dataChecks/wellStatusText';
+import { formatCount } from '../../../domain/formatNumber';
+import { areNamesEqual, listDistinctNames } from '../../../domain/names';
+import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
+import { countWells, formatWellContent } from '../../../domain/plates/wellText';
+import type { WellMeasurement } from '../../../domain/resultImport/joinWellMeasurements';
+import { GeneSymbol } from '../../../ui/content/Text';
+import { Chip } from '../../../ui/controls/Chip';
+import { useSnackbar } from '../../../ui/feedback/Snackbar';
+import { CqColorScale } from '../../../ui/heatmap/CqColorScale';
+import { PlateGrid } from '../../../ui/plate/PlateGrid';
+import { WellLegend } from '../../../ui/plate/RoleLegend';
+import { useTheme } from '../../../ui/theme/theme';
+import { type Colors, SPACING } from '../../../ui/theme/tokens';
+import { ChipBar } from '../ChipBar';
+import { useCqTerm } from '../useCqTerm';
+import type { WellKey } from '../well/WellSheet';
+import { createCqAppearance, getStatusAppearances } from './cqAppearances';
+
+type CqHeatmapProps = {
+  details: ImportDetails;
+  width: number;
+  maxHeight: number;
+  /** The gene that a multiplex plate shows. `null` selects the first. */
+  geneName: string | null;
+  onChangeGene: (geneName: string) => void;
+  onOpenWell: (well: WellKey) => void;
+};
+
+const LEGEND_STATUSES = ['notDetected', 'absent', 'excluded'] as const;
+
+function createHeatmap(
+  { wells, format }: PlateLayout,
+  checks: ImportChecks,
+  chosenGeneName: string | null,
+  colors: Colors,
+) {
+  const isMultiplex = countWells(wells) < wells.length;
+  const geneNames = isMultiplex ? listDistinctNames(wells.map((well) => well.geneName)) : [];
+  const geneName = geneNames.find((name) => name === chosenGeneName) ?? geneNames[0];
+  const measurements = checks.measurements.filter(
+    ({ well }) => !geneName || areNamesEqual(well.geneName, geneName),
+  );
+  const flagged = new Set<WellMeasurement>(checks.openFlags.map((flag) => flag.measurement));
+  const statuses = new Set(measurements.map(getWellStatus));
+  return {
+    geneNames,
+    geneName,
+    // A well that lacks the shown gene keeps a measurement of another gene.
+    measurementsByPosition: new Map(
+      [...checks.measurements, ...measurements].map((measurement) => [
+        measurement.well.position,
+        measurement,
+      ]),
+    ),
+    appearances: new Map(
+      measurements.map((measurement) => [
+        measurement.well.position,
+        { ...createCqAppearance(measurement, colors), isFlagged: flagged.has(measurement) },
+      ]),
+    ),
+    geneRowSpans: isMultiplex ? [] : listGeneRowSpans(wells, format),
+    legendItems: LEGEND_STATUSES.filter((status) => statuses.has(status)).map((status) => ({
+      key: status,
+      label: formatWellStatus(status),
+      appearance: getStatusAppearances(colors)[status],
+    })),
+  };
+}
+
+export function CqHeatmap({
+  details,
+  width,
+  maxHeight,
+  geneName,
+  onChangeGene,
+  onOpenWell,
+}: CqHeatmapProps) {
+  const { layout, checks, samplesById } = details;
+  const { colors } = useTheme();
+  const cqTerm = useCqTerm();
+  const showSnackbar = useSnackbar();
+  const heatmap = useMemo(
+    () => createHeatmap(layout, checks, geneName, colors),
+    [layout, checks, geneName, colors],
+  );
+
+  function describeWell(position: string): string {
+    const measurement = heatmap.measurementsByPosition.get(position);
+    if (!measurement) {
+      return formatWellContent(
+        layout.wells.filter((well) => well.position === position),
+        samplesById,
+      );
+    }
+    const flagText = heatmap.appearances.get(position)?.isFlagged ? ', flagged' : '';
+    return `${formatWellContent([measurement.well], samplesById)} · ${formatMeasuredValue(measurement)}${flagText}`;
+  }
+
+  function handlePressWell(position: string): void {
+    const measurement = heatmap.measurementsByPosition.get(position);
+    if (measurement) onOpenWell(measurement.well);
+    else showSnackbar({ message: `${position}: ${describeWell(position)}` });
+  }
+
+  return (
+    <View style={styles.heatmap}>
+      {heatmap.geneNames.length > 0 && (
+        <ChipBar>
+          {heatmap.geneNames.map((name) => (
+            <Chip
+              key={name}
+              isPill
+              label={<GeneSymbol>{name}</GeneSymbol>}
+              isSelected={name === heatmap.geneName}
+              onPress={() => onChangeGene(name)}
+              style={styles.geneChip}
+            />
+          ))}
+        </ChipBar>
+      )}
+      <PlateGrid
+        format={layout.format}
+        width={width}
+        maxHeight={maxHeight}
+        appearances={heatmap.appearances}
+        geneRowSpans={heatmap.geneRowSpans}
+        accessibilityLabel={`${cqTerm} heatmap of ${details.plateName}, ${formatCount(checks.openFlags.length, 'flag')}`}
+        describeWell={describeWell}
+        onPressWell={handlePressWell}
+        legend={heatmap.legendItems.length > 0 && <WellLegend items={heatmap.legendItems} />}
+        toolbarContent={<CqColorScale cqTerm={cqTerm} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heatmap: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  geneChip: { maxWidth: 180 },
+});

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCatalogQuery, useQuery } from '../../../data/hooks';
+import { listResults } from '../../../data/queries/catalog';
+import { getImportDetails, type ImportDetails } from '../../../data/queries/importDetails';
+import { Button } from '../../../ui/controls/Button';
+import { Banner } from '../../../ui/feedback/Banner';
+import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
+import { usePane } from '../../../ui/layout/pane';
+import { Screen } from '../../../ui/layout/Screen';
+import { SIZE, SPACING } from '../../../ui/theme/tokens';
+import { QueryScreen } from '../../common/QueryScreen';
+import { type ScreenProps, useStackNavigation } from '../../common/routes';
+import { ReplacedBanner } from '../ReplacedBanner';
+import { type WellKey, WellSheet } from '../well/WellSheet';
+import { CheckSummary } from './CheckSummary';
+import { CqHeatmap } from './CqHeatmap';
+import { PlateQcHeader } from './PlateQcHeader';
+import { ReviewList } from './ReviewList';
+
+const SIDE_LIST_WIDTH = 340;
+/** The heatmap's largest share of the window's height. */
+const MAX_HEATMAP_HEIGHT_FRACTION = 0.55;
+
+function OpenAnalysisBar({ experimentId }: { experimentId: string }) {
+  const navigation = useStackNavigation();
+  const newestResult = useCatalogQuery(listResults, experimentId).at(-1);
+
+  function openAnalysis(): void {
+    if (newestResult) navigation.navigate('AnalysisResult', { resultId: newestResult.id });
+    else navigation.navigate('PlanEditor', { experimentId });
+  }
+
+  return (
+    <BottomActionBar>
+      <Button label="Open analysis" onPress={openAnalysis} />
+    </BottomActionBar>
+  );
+}
+
+function PlateNotice({ details: { replacement, layout } }: { details: ImportDetails }) {
+  const navigation = useStackNavigation();
+  if (!replacement && layout.wells.length > 0) return null;
+  return (
+    <View style={styles.notice}>
+      {replacement ? (
+        <ReplacedBanner
+          replacement={replacement}
+          onOpen={() => navigation.push('PlateQc', { importId: replacement.id })}
+        />
+      ) : (
+        <Banner
+          tone="warning"
+          title="This plate has no layout yet"
+          message="Its values are kept. Assign samples and genes to check them."
+          action={{
+            label: 'Assign',
+            onPress: () => navigation.navigate('PlateEditor', { plateId: layout.id }),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+function PlateQc({ details }: { details: ImportDetails }) {
+  const { width, isWide } = usePane();
+  const { height } = useWindowDimensions();
+  const [geneName, setGeneName] = useState<string | null>(null);
+  const [openWell, setOpenWell] = useState<WellKey | null>(null);
+  const heatmap = (
+    <>
+      <PlateNotice details={details} />
+      <CqHeatmap
+        details={details}
+        width={isWide ? width - SIDE_LIST_WIDTH : width}
+        maxHeight={height * MAX_HEATMAP_HEIGHT_FRACTION}
+        geneName={geneName}
+        onChangeGene={setGeneName}
+        onOpenWell={setOpenWell}
+      />
+    </>
+  );
+  const summary = <CheckSummary details={details} />;
+  return (
+    <Screen
+      surface="surface"
+      header={<PlateQcHeader details={details} />}
+      footer={<OpenAnalysisBar experimentId={details.resultImport.experimentId} />}
+    >
+      {isWide ? (
+        <View style={styles.columns}>
+          <ScrollView style={styles.fill}>
+            {heatmap}
+            {summary}
+          </ScrollView>
+          <View style={styles.sideList}>
+            <ReviewList details={details} onOpenWell={setOpenWell} />
+          </View>
+        </View>
+      ) : (
+        <ReviewList details={details} onOpenWell={setOpenWell} header={heatmap} footer={summary} />
+      )}
+      {openWell && (
+        <WellSheet details={details} well={openWell} onClose={() => setOpenWell(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function PlateQcScreen({ route }: ScreenProps<'PlateQc'>) {
+  return (
+    <QueryScreen
+      query={useQuery(getImportDetails, route.params.importId)}
+      title="Plate QC"
+      surface="surface"
+    >
+      {(details) => <PlateQc details={details} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  sideList: { width: SIDE_LIST_WIDTH },
+  notice: { paddingHorizontal: SIZE.screenMargin, paddingBottom: SPACING.sm },
+});
