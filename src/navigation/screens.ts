@@ -19,6 +19,8 @@ import { GroupOrderScreen } from '../features/rna/design/GroupOrderScreen';
 import { SampleEntryScreen } from '../features/rna/entry/SampleEntryScreen';
 import { ConcentrationImportScreen } from '../features/rna/import/ConcentrationImportScreen';
 import { NewBatchScreen } from '../features/rna/NewBatchScreen';
+import { TemplateEditorScreen } from '../features/templates/TemplateEditorScreen';
+import { TemplatesScreen } from '../features/templates/TemplatesScreen';
 
 export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
 
@@ -60,6 +62,8 @@ export const DETAIL_SCREENS: {
   // Results
 
   // Templates
+  Templates: () => TemplatesScreen,
+  TemplateEditor: () => TemplateEditorScreen,
 
   // Settings
   Settings: () => SettingsScreen,

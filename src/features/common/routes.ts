@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { TemplateType } from '../../data/commands/templates';
 import type { FileReference } from '../../services/Files';
 
 /** Every tab's stack registers all of these, so a screen can open any other within its own tab. */
@@ -61,6 +62,8 @@ export type StackParams = {
 
   // Templates
   Templates: undefined;
+  /** Without `templateId`, the editor creates a template. */
+  TemplateEditor: { templateType: TemplateType; templateId?: string };
 
   // Settings
   Settings: undefined;

@@ -13,9 +13,16 @@ type SearchFieldProps = {
   value: string;
   onChangeText: (text: string) => void;
   flex?: number;
+  autoFocus?: boolean;
 };
 
-export function SearchField({ placeholder, value, onChangeText, flex }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  flex,
+  autoFocus,
+}: SearchFieldProps) {
   const styles = useStyles();
   return (
     <View style={[styles.field, { flex }]}>
@@ -25,6 +32,7 @@ export function SearchField({ placeholder, value, onChangeText, flex }: SearchFi
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
         style={styles.input}
