@@ -65,7 +65,7 @@ export function SimulationPanel({ simulation }: { simulation: Simulation }) {
   }, [simulation]);
   if (!device) return null;
   return (
-    <details style={PANEL_STYLE}>
+    <details id="simulation-panel" style={PANEL_STYLE}>
       <summary>Simulated tablet</summary>
       <Controls device={device} network={simulation.network} />
     </details>

@@ -155,6 +155,14 @@ describe('conflicts', () => {
     },
   );
 
+  test('the device that made the losing edit keeps it, although the other saw the conflict', async () => {
+    await createConflict();
+
+    await syncReplicas(tablet, phone);
+
+    expect(await listOverwrittenNames(phone)).toEqual(['Older']);
+  });
+
   test('a tie breaks on content', async () => {
     await putPrimer(phone, 'a', 'B');
     await putPrimer(tablet, 'a', 'A');

@@ -64,7 +64,8 @@ export async function loadRecords(page, { database }) {
   const rows = await database.getAllAsync(
     `SELECT ${RECORD_ROW_COLUMNS} FROM records WHERE origin = 'local' ORDER BY sequence`,
   );
-  await page.waitForFunction(() => window.insertPreviewRows);
+  // The first screen appears after the migrations have created the tables.
+  await page.getByRole('heading').first().waitFor({ state: 'attached' });
   await page.evaluate((json) => window.insertPreviewRows(JSON.parse(json)), JSON.stringify(rows));
   await page.reload();
 }
@@ -73,5 +74,8 @@ export async function loadRecords(page, { database }) {
 export async function saveScreenshot(page, name) {
   const directoryName = test.info().project.name.replace(/^(screenshots|sizes)-/, '');
   await page.waitForTimeout(SCREENSHOT_DELAY_MS);
-  await page.screenshot({ path: `screenshots/${directoryName}/${name}.png` });
+  await page.screenshot({
+    path: `screenshots/${directoryName}/${name}.png`,
+    style: '#simulation-panel { display: none }',
+  });
 }

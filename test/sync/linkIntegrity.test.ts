@@ -1,3 +1,4 @@
+import { inflateRawSync } from 'node:zlib';
 import { createConnectionPair } from '../../dev/fakes/memoryConnection';
 import { readChangePage } from '../../src/data/sync/readChangePage';
 import { runSync } from '../../src/sync/syncEngine';
@@ -48,15 +49,24 @@ function replaceFrameAt(targetIndex, createFrame) {
     frameIndex === targetIndex ? createFrame(frame, frames) : frame;
 }
 
+/** Compression alone would also hide text from a search. */
+function tryInflatePayload(frame) {
+  try {
+    return inflateRawSync(frame.subarray(4));
+  } catch {
+    return frame;
+  }
+}
+
 test('no record text appears in the bytes on the link', async () => {
   await putPrimer(tablet, 'second-id', 'Necrosis');
 
   const { traffic } = await syncOverLink();
 
   expect(await listPrimerNames(phone)).toEqual(['Interleukin', 'Necrosis']);
-  expect(Buffer.concat(traffic).toString('latin1')).not.toMatch(
-    /Interleukin|Necrosis|primer-id|primerTemplate|changeToken/,
-  );
+  expect(
+    Buffer.concat([...traffic, ...traffic.map(tryInflatePayload)]).toString('latin1'),
+  ).not.toMatch(/Interleukin|Necrosis|primer-id|primerTemplate|changeToken/);
 });
 
 test('reassembles frames that arrive one byte at a time', async () => {

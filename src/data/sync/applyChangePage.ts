@@ -2,7 +2,7 @@ import type { Repository, StorageResult } from '../repository';
 import { isNewerVersion, type RecordRow, selectRowsByKey } from '../storage/recordRows';
 import type { RecordStore } from '../storage/recordStore';
 import type { StorageSession } from '../storage/storageSession';
-import type { ChangePage } from './changePage';
+import type { ChangePage, RecordVersion } from './changePage';
 import { insertOverwrittenEdits } from './overwrittenEditRows';
 import { requeueAllRecords } from './requeueAllRecords';
 
@@ -24,18 +24,23 @@ async function applyAcknowledgement(
   return sequence;
 }
 
-async function mergeRows(session: StorageSession, rows: RecordRow[], acknowledgedSequence: number) {
-  const getLocalRow = await selectRowsByKey(session.database, rows);
+function getVersionKey({ type, id, modifiedAt }: RecordVersion): string {
+  return `${type}/${id}/${modifiedAt}`;
+}
+
+async function mergeRows(session: StorageSession, page: ChangePage, acknowledgedSequence: number) {
+  const overwrittenKeys = new Set(page.overwrittenVersions.map(getVersionKey));
+  const getLocalRow = await selectRowsByKey(session.database, page.rows);
   const winningRows: RecordRow[] = [];
   const losingRows: RecordRow[] = [];
-  for (const row of rows) {
+  for (const row of page.rows) {
     const localRow = getLocalRow(row);
     const isWinner = !localRow || isNewerVersion(row, localRow);
     if (isWinner) winningRows.push(row);
     if (!localRow || localRow.json === row.json) continue;
     const isPending = localRow.origin === 'local' && localRow.sequence > acknowledgedSequence;
     if (!isWinner) losingRows.push(row);
-    else if (isPending) losingRows.push(localRow);
+    else if (isPending || overwrittenKeys.has(getVersionKey(localRow))) losingRows.push(localRow);
   }
   return { winningRows, losingRows };
 }
@@ -51,7 +56,7 @@ export function applyChangePage(
 ): StorageResult<void> {
   return repository.runStorageSession(async (session) => {
     const acknowledgedSequence = await applyAcknowledgement(session, repository.store, page);
-    const { winningRows, losingRows } = await mergeRows(session, page.rows, acknowledgedSequence);
+    const { winningRows, losingRows } = await mergeRows(session, page, acknowledgedSequence);
     await insertOverwrittenEdits(session.database, losingRows, 'sync', nowMs);
     await session.writeRows(winningRows, 'peer');
     await session.writeLocalValue('peerChangeToken', page.changeToken);

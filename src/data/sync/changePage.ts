@@ -1,9 +1,13 @@
 import type { RecordRow } from '../storage/recordRows';
 
+export type RecordVersion = Pick<RecordRow, 'type' | 'id' | 'modifiedAt'>;
+
 /** A batch of one device's changes. A page without rows ends the transfer. */
 export type ChangePage = {
   /** A row whose `json` is `null` deletes its record. */
   rows: RecordRow[];
+  /** Versions that lost a conflict against `rows`, so that their author can keep them too. */
+  overwrittenVersions: RecordVersion[];
   /** The receiver commits it with `rows`, and presents it to acknowledge them. */
   changeToken: string;
   /** The last token that the sender has committed from the receiver. */

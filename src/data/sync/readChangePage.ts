@@ -2,7 +2,7 @@ import type { Random } from '../../services/Random';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import type { Repository, StorageResult } from '../repository';
 import { RECORD_ROW_COLUMNS, type RecordRow } from '../storage/recordRows';
-import type { ChangePage } from './changePage';
+import type { ChangePage, RecordVersion } from './changePage';
 import { countChangesAfter } from './countPendingChanges';
 import { requeueAllRecords } from './requeueAllRecords';
 
@@ -10,7 +10,7 @@ const MAX_PAGE_ROW_COUNT = 200;
 /** A page ends with the row that reaches this size. */
 const PAGE_SIZE_BYTES = 192 * 1024;
 
-async function selectPageRows(database: SqlDatabase, startSequence: number) {
+async function findPageEnd(database: SqlDatabase, startSequence: number) {
   const candidates = await database.getAllAsync<{ sequence: number; sizeBytes: number | null }>(
     `SELECT sequence, octet_length(json) AS sizeBytes FROM records
      WHERE origin = 'local' AND sequence > ? ORDER BY sequence LIMIT ?`,
@@ -23,12 +23,24 @@ async function selectPageRows(database: SqlDatabase, startSequence: number) {
     totalSizeBytes += sizeBytes ?? 0;
     if (totalSizeBytes >= PAGE_SIZE_BYTES) break;
   }
+  return endSequence;
+}
+
+async function selectPage(database: SqlDatabase, startSequence: number) {
+  const endSequence = await findPageEnd(database, startSequence);
   const rows = await database.getAllAsync<RecordRow>(
     `SELECT ${RECORD_ROW_COLUMNS} FROM records
      WHERE origin = 'local' AND sequence > ? AND sequence <= ? ORDER BY sequence`,
     [startSequence, endSequence],
   );
-  return { rows, endSequence };
+  const overwrittenVersions = await database.getAllAsync<RecordVersion>(
+    `SELECT type, id, overwritten_edits.modified_at AS modifiedAt
+     FROM overwritten_edits CROSS JOIN records USING (type, id)
+     WHERE cause = 'sync' AND origin = 'local' AND sequence > ? AND sequence <= ?`,
+    [startSequence, endSequence],
+  );
+  const remainingCount = await countChangesAfter(database, endSequence);
+  return { rows, overwrittenVersions, remainingCount, endSequence };
 }
 
 /**
@@ -48,18 +60,20 @@ export function readChangePage(
     if (knownToken) await session.writeLocalValue('acknowledgedSequence', knownToken.sequence);
     else await requeueAllRecords(session, []);
 
-    const { rows, endSequence } = await selectPageRows(session.database, knownToken?.sequence ?? 0);
+    const { endSequence, ...content } = await selectPage(
+      session.database,
+      knownToken?.sequence ?? 0,
+    );
     const newToken = { changeToken: random.createUuid(), sequence: endSequence };
     // The presented token stays valid, because this page may never arrive.
     const validTokens = knownToken ? [knownToken, newToken] : [newToken];
-    const needsNewToken = rows.length > 0 || !knownToken;
+    const needsNewToken = content.rows.length > 0 || !knownToken;
     if (needsNewToken) await session.writeLocalValue('issuedChangeTokens', validTokens);
     return {
-      rows,
+      ...content,
       changeToken: needsNewToken ? newToken.changeToken : presentedToken,
       acknowledgedToken: store.getLocalValue('peerChangeToken'),
       isRestart: !knownToken,
-      remainingCount: await countChangesAfter(session.database, endSequence),
     };
   });
 }

@@ -2,6 +2,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import { deflateSync, inflateSync } from 'fflate';
 import type { z } from 'zod';
 import { SyncError } from '../syncError';
 import { type FrameStream, HANDSHAKE_LIMITS, SESSION_LIMITS } from './frameStream';
@@ -42,8 +43,8 @@ function createCipherSequence(key: Uint8Array) {
 }
 
 /**
- * Encrypts JSON messages with one key per direction, so that a frame that is altered, replayed,
- * reordered or reflected fails to decrypt. `key` and `salt` must never be used together again.
+ * Deflates JSON messages and encrypts them with one key per direction, so that a frame that is
+ * altered, replayed, reordered or reflected fails to decrypt. Never reuse `key` with `salt`.
  */
 export function createSecureChannel(
   stream: FrameStream,
@@ -65,12 +66,15 @@ export function createSecureChannel(
   }
 
   return {
-    sendMessage: (message) => stream.sendFrame(createSendCipher().encrypt(encodeMessage(message))),
+    sendMessage(message) {
+      const plaintext = deflateSync(encodeMessage(message), { level: 1 });
+      return stream.sendFrame(createSendCipher().encrypt(plaintext));
+    },
     async receiveMessage(schema) {
       const frame = await stream.receiveFrame(isAuthenticated ? SESSION_LIMITS : HANDSHAKE_LIMITS);
       const plaintext = decryptFrame(frame);
       isAuthenticated = true;
-      return decodeMessage(plaintext, schema);
+      return decodeMessage(inflateSync(plaintext), schema);
     },
   };
 }

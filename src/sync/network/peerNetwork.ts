@@ -34,7 +34,7 @@ export function createPeerNetwork(
     listeningPort = null;
     isAdvertising = false;
     void peerLink.stop();
-    state.updateState({ serviceNames: [] });
+    state.updateState({ serviceNames: [], localAddress: null });
   }
 
   /** Starts listening and discovery unless they are running. */

@@ -1,6 +1,6 @@
 // Plate records repeat the same `"key":value` fragments hundreds of times. Sending each distinct
-// fragment once shrinks a page about fivefold before encryption, which dominates the cost of a sync
-// on an interpreter. Deflate, written in JavaScript, costs almost as much as it saves.
+// fragment once shrinks a page about fivefold with built-in string functions, before deflate and
+// encryption process it byte by byte on the interpreter.
 import { z } from 'zod';
 import type { RecordRow } from '../../data/storage/recordRows';
 import { isValidRecord, recordVersionFields } from '../../data/storage/validateRecord';
@@ -18,6 +18,7 @@ const encodedPageSchema = z.object({
       fragmentIndexes: z.string().nullable(),
     }),
   ),
+  overwrittenVersions: z.array(z.object(recordVersionFields)),
   changeToken: z.string(),
   acknowledgedToken: z.string(),
   isRestart: z.boolean(),

@@ -36,7 +36,7 @@ export function SyncStatusRow() {
             fraction={activity.progress.transferredCount / activity.progress.totalCount}
           />
         )}
-        <Row isWrapping style={styles.metrics}>
+        <View style={styles.metrics}>
           <MetricValue
             variant="numberMedium"
             label="Waiting"
@@ -50,7 +50,7 @@ export function SyncStatusRow() {
               lastSyncedAt === null ? 'Never' : formatDateTime(lastSyncedAt, clock.getTimeMs())
             }
           />
-        </Row>
+        </View>
       </View>
     </Row>
   );
@@ -59,5 +59,5 @@ export function SyncStatusRow() {
 const styles = StyleSheet.create({
   row: { padding: SPACING.lg },
   content: { flex: 1, gap: SPACING.md, marginTop: -SPACING.xxs },
-  metrics: { columnGap: SPACING.xxxl, rowGap: SPACING.sm },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxxl, rowGap: SPACING.sm },
 });
