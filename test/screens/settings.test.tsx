@@ -102,6 +102,7 @@ test('an edit that sync overwrites can be restored', async () => {
   await putPrimer(tablet, 'a', 'Interleukin 6');
   await renderSettings();
   await pairWithTablet();
+  expect(screen.getByText(/^Sync replaced 1 edit/)).toBeOnTheScreen();
 
   await pressButton(/^Overwritten edits/);
   await pressButton(/^Il6/);
@@ -109,6 +110,24 @@ test('an edit that sync overwrites can be restored', async () => {
   await pressButton('Restore this version');
 
   expect(await listSavedPrimerNames()).toEqual(['Il6']);
+});
+
+test('a synced change updates an open list, but not a form that is being typed in', async () => {
+  await renderSettings();
+  await pairWithTablet();
+  await pressButton(/^Templates/);
+  await pressButton(/^Il6/);
+  await fillField('Gene', 'Il6 exon 2');
+
+  await act(async () => {
+    await putPrimer(tablet, 'a', 'Interleukin 6');
+    tablet.controller.syncNow();
+  });
+
+  expect(await screen.findAllByText('Interleukin 6', { includeHiddenElements: true })).not.toEqual(
+    [],
+  );
+  expect(screen.getByLabelText('Gene')).toHaveDisplayValue('Il6 exon 2');
 });
 
 test('says when runs confirmed on two devices overdraw a sample', async () => {

@@ -7,6 +7,7 @@ import { ListSection } from '../../ui/content/ListSection';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Banner } from '../../ui/feedback/Banner';
 import { Sheet } from '../../ui/sheets/Sheet';
+import { SPACING } from '../../ui/theme/tokens';
 import { formatError } from '../common/formatError';
 import { usePreference } from './usePreference';
 
@@ -47,4 +48,4 @@ export function UnitsSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ control: { width: '54%' } });
+const styles = StyleSheet.create({ control: { width: '54%', marginVertical: SPACING.xs } });

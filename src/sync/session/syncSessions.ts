@@ -20,7 +20,8 @@ import {
   type SyncHandshakeInput,
 } from './syncHandshake';
 
-export type SyncCompletionListener = (receivedTypes: ReadonlySet<RecordType>) => void;
+export type CompletedSync = { startedAt: number; receivedTypes: ReadonlySet<RecordType> };
+export type SyncCompletionListener = (sync: CompletedSync) => void;
 
 /** Returns a replica that reports its progress to `state` and collects the types it receives. */
 function createObservedReplica({ repository, clock, random, state }: SyncContext) {
@@ -73,6 +74,7 @@ export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompl
     transfer: (replica: Replica) => Promise<void>,
   ) {
     const { replica, receivedTypes } = createObservedReplica(context);
+    const startedAt = context.clock.getTimeMs();
     isSessionActive = true;
     startedSessionCount += 1;
     const result = await catchSyncError(async () => {
@@ -82,7 +84,7 @@ export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompl
     isSessionActive = false;
     if (result.ok) {
       state.updateState({ activity: { type: 'completed' } });
-      onCompleted?.(receivedTypes);
+      onCompleted?.({ startedAt, receivedTypes });
     } else if (result.error.code !== 'busy') {
       state.updateState({ activity: { type: 'paused', errorCode: result.error.code } });
     }

@@ -1,10 +1,10 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { ProgressBar } from '../../../ui/content/ProgressBar';
-import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
 import { Sheet } from '../../../ui/sheets/Sheet';
+import { SheetMessage } from '../SheetMessage';
 import { useBackupExport } from './useBackupExport';
 
 export function BackupSheet({ onClose }: { onClose: () => void }) {
@@ -32,10 +32,10 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      <Text color="textSecondary">
+      <SheetMessage>
         One file holds all your experiments, results and templates, and the trash. It isn’t
         encrypted, so keep it somewhere you trust, away from this device.
-      </Text>
+      </SheetMessage>
       {isWorking && <ProgressBar accessibilityLabel="Backup progress" fraction={progress} />}
       {hasFailed && (
         <Banner

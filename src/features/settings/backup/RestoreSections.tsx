@@ -9,25 +9,17 @@ import { ListSection } from '../../../ui/content/ListSection';
 import { SectionHeader } from '../../../ui/content/SectionHeader';
 import { ChoiceRow } from '../../../ui/controls/ChoiceRow';
 import { SELECTION_INDICATOR_SIZE } from '../../../ui/controls/SelectionIndicator';
-import { RECORD_LABELS } from '../recordLabels';
+import { ITEM_NOUNS } from '../../common/itemNouns';
+import { RecordNameRow } from '../RecordNameRow';
 import type { PreferredVersion } from './useRestore';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 50;
 
-const PLURAL_ITEM_LABELS: Record<ItemType, string> = {
-  experiment: 'Experiments',
-  rnaBatch: 'RNA batches',
-  rnaSample: 'RNA samples',
-  rtRun: 'RT runs',
-  plate: 'Plates',
-  resultImport: 'Result imports',
-  analysisPlan: 'Analysis plans',
-  analysisResult: 'Analysis results',
-  primerTemplate: 'Primers',
-  rtTemplate: 'RT protocols',
-  qpcrTemplate: 'qPCR protocols',
-};
+function formatItemsTitle(type: ItemType): string {
+  const { plural } = ITEM_NOUNS[type];
+  return plural.charAt(0).toUpperCase() + plural.slice(1);
+}
 
 export function AddedSection({ preview }: { preview: RestorePreview }) {
   const { addedRecordCount, addedItemCounts, addedToTrashCount } = preview;
@@ -43,7 +35,7 @@ export function AddedSection({ preview }: { preview: RestorePreview }) {
         {types.map((type) => (
           <ListRow
             key={type}
-            title={PLURAL_ITEM_LABELS[type]}
+            title={formatItemsTitle(type)}
             value={formatTrimmed(addedItemCounts.get(type) ?? 0)}
             valueColor="textPrimary"
           />
@@ -62,8 +54,7 @@ export function AddedSection({ preview }: { preview: RestorePreview }) {
 
 function ReferenceRow({ reference }: { reference: RecordReference }) {
   const name = useCatalogQuery(getReferenceName, reference);
-  const label = RECORD_LABELS[reference.type];
-  return <ListRow title={name ?? label} subtitle={name === null ? undefined : label} />;
+  return <RecordNameRow type={reference.type} name={name} />;
 }
 
 type ReferenceSectionProps = { title: string; references: RecordReference[] };

@@ -6,13 +6,14 @@ import { MS_PER_DAY } from '../../../domain/dates';
 import { formatCount } from '../../../domain/formatNumber';
 import { useServices } from '../../../services/Services';
 import { CardListItem } from '../../../ui/content/CardListItem';
-import { ListRow } from '../../../ui/content/ListRow';
 import { VirtualList } from '../../../ui/content/VirtualList';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
+import { useIsTablet } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { QueryScreen } from '../../common/QueryScreen';
-import { RECORD_LABELS } from '../recordLabels';
+import { RecordNameRow } from '../RecordNameRow';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { OverwrittenEditSheet } from './OverwrittenEditSheet';
 
@@ -22,17 +23,13 @@ function EditRow({ edit, onPress }: { edit: OverwrittenEdit; onPress: () => void
   const { clock } = useServices();
   const remainingMs = edit.overwrittenAt + OVERWRITTEN_EDIT_RETENTION_MS - clock.getTimeMs();
   const remainingText = `${formatCount(Math.ceil(remainingMs / MS_PER_DAY), 'day')} left`;
-  const label = RECORD_LABELS[edit.type];
   return (
-    <ListRow
-      title={edit.itemName ?? label}
-      subtitle={edit.itemName === null ? remainingText : `${label} · ${remainingText}`}
-      onPress={onPress}
-    />
+    <RecordNameRow type={edit.type} name={edit.itemName} detail={remainingText} onPress={onPress} />
   );
 }
 
 function EditList({ edits }: { edits: OverwrittenEdit[] }) {
+  const paddingHorizontal = useIsTablet() ? SPACING.xxl : SIZE.screenMargin;
   const [openEditId, setOpenEditId] = useState<number | null>(null);
   const openEdit = edits.find(({ editId }) => editId === openEditId);
   return (
@@ -47,6 +44,11 @@ function EditList({ edits }: { edits: OverwrittenEdit[] }) {
         <VirtualList
           data={edits}
           extraData={edits}
+          contentContainerStyle={{
+            paddingHorizontal,
+            paddingTop: SPACING.xs,
+            paddingBottom: SPACING.xxl,
+          }}
           keyExtractor={({ editId }) => String(editId)}
           renderItem={({ item, index }) => (
             <CardListItem isFirst={index === 0} isLast={index === edits.length - 1}>

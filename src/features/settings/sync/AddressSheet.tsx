@@ -6,9 +6,9 @@ import type { StorageError } from '../../../data/storage/storageError';
 import { useSyncController } from '../../../sync/hooks';
 import { formatPeerAddress, parsePeerAddress } from '../../../sync/network/peerAddress';
 import { ListRow } from '../../../ui/content/ListRow';
-import { Text } from '../../../ui/content/Text';
 import { TextField } from '../../../ui/fields/TextField';
 import { FormSheet } from '../../common/FormSheet';
+import { SheetMessage } from '../SheetMessage';
 import { ADDRESS_FIELD_PROPS, HOTSPOT_HINT } from './addressField';
 import { useLocalAddressText } from './useLocalAddressText';
 
@@ -36,9 +36,9 @@ export function AddressSheet({ peerName, onClose }: { peerName: string; onClose:
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Text color="textSecondary">
+      <SheetMessage>
         {`Campus Wi-Fi often hides devices from each other. On ${peerName}, open Settings, then Paired device, to see its address. ${HOTSPOT_HINT}`}
-      </Text>
+      </SheetMessage>
       <TextField
         {...ADDRESS_FIELD_PROPS}
         control={form.control}

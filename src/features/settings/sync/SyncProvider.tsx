@@ -2,15 +2,12 @@ import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react
 import { AppState } from 'react-native';
 import { purgeExpiredItems } from '../../../data/commands/trash';
 import { useRepository } from '../../../data/hooks';
-import type { RecordType } from '../../../data/records/recordSchemas';
-import type { Repository } from '../../../data/repository';
-import { listOverdrawnSamples } from '../../../data/sync/listOverdrawnSamples';
 import { purgeExpiredEdits } from '../../../data/sync/overwrittenEditRows';
 import { useServices } from '../../../services/Services';
 import { SyncControllerContext } from '../../../sync/hooks';
 import { createSyncController } from '../../../sync/syncController';
 import { useSnackbar } from '../../../ui/feedback/Snackbar';
-import { formatOverdrawnTitle } from './OverdrawnSamplesBanner';
+import { findSyncWarning } from './findSyncWarning';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -20,13 +17,6 @@ function subscribeToAppState(listener: () => void): () => void {
 /** iOS reports `inactive` while it asks for the local-network permission; that is the foreground. */
 function isAppInForeground(): boolean {
   return AppState.currentState !== 'background';
-}
-
-async function findStockWarning(repository: Repository, receivedTypes: ReadonlySet<RecordType>) {
-  if (!receivedTypes.has('rtConfirmation') && !receivedTypes.has('rnaSample')) return null;
-  const samples = await listOverdrawnSamples(repository);
-  if (!samples.ok || samples.value.length === 0) return null;
-  return `${formatOverdrawnTitle(samples.value)} after syncing. See Settings.`;
 }
 
 /**
@@ -40,9 +30,9 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
   const [controller] = useState(() =>
     createSyncController(repository, services, {
-      async onSyncCompleted(receivedTypes) {
+      async onSyncCompleted(sync) {
         await purgeExpiredItems(repository);
-        const message = await findStockWarning(repository, receivedTypes);
+        const message = await findSyncWarning(repository, sync);
         if (message) showSnackbar({ message, isError: true });
       },
     }),
