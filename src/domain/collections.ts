@@ -23,3 +23,10 @@ export function getElement<Item>(items: readonly Item[], index: number): Item {
   if (item === undefined) throw new RangeError(`index ${index} is outside 0..${items.length - 1}`);
   return item;
 }
+
+/** Splits `items` into arrays of `chunkSize` elements. The last one may be shorter. */
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

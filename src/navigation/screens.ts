@@ -7,6 +7,9 @@ import { ReferenceChecksScreen } from '../features/records/checks/ReferenceCheck
 import { RecordDetailScreen } from '../features/records/detail/RecordDetailScreen';
 import { ExperimentRecordsScreen } from '../features/records/list/RecordListScreen';
 import { PlateQcScreen } from '../features/records/plateQc/PlateQcScreen';
+import { AnalysisResultScreen } from '../features/results/AnalysisResultScreen';
+import { GeneResultScreen } from '../features/results/gene/GeneResultScreen';
+import { ResultHistoryScreen } from '../features/results/history/ResultHistoryScreen';
 import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupScreen';
 import { OverwrittenEditsScreen } from '../features/settings/overwrittenEdits/OverwrittenEditsScreen';
 import { PairingScreen } from '../features/settings/pairing/PairingScreen';
@@ -60,6 +63,9 @@ export const DETAIL_SCREENS: {
   StandardCurves: () => StandardCurvesScreen,
 
   // Results
+  AnalysisResult: () => AnalysisResultScreen,
+  GeneResult: () => GeneResultScreen,
+  ResultHistory: () => ResultHistoryScreen,
 
   // Templates
   Templates: () => TemplatesScreen,

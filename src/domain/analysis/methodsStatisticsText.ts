@@ -9,7 +9,7 @@ import { MIN_REPLICATE_COUNT } from './selectModel';
 const BLOCK_CLAUSE =
   'with biological source as a block (repeated measures; sphericity was assumed)';
 
-function formatGeneNames(genes: readonly GeneResult[]): string {
+export function formatGeneNames(genes: readonly GeneResult[]): string {
   return formatNameList(genes.map(({ geneName }) => geneName));
 }
 
@@ -69,7 +69,7 @@ function describeGeneAdjustment(test: CompletedTest, testedGeneCount: number): s
   return `The ${subject} were also adjusted across the ${testedGeneCount} tested genes by the Benjamini–Hochberg method.`;
 }
 
-function describeUnmodelledConditions(
+export function describeUnmodelledConditions(
   testedGenes: readonly GeneResult[],
   { conditions, factors }: ResultContent,
 ): string[] {

@@ -8,7 +8,7 @@ import { describeStatistics } from './methodsStatisticsText';
 import type { ResultContent } from './resultContent';
 
 /** Formats as `3`, or as `2–3` if `counts` differ. */
-function formatCountRange(counts: readonly number[]): string {
+export function formatCountRange(counts: readonly number[]): string {
   const distinctCounts = [...new Set(counts)];
   return [...new Set([Math.min(...distinctCounts), Math.max(...distinctCounts)])].join('–');
 }

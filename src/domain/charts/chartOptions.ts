@@ -11,9 +11,9 @@ export const chartOptionsSchema = z.object({
   isLog2: z.boolean(),
   facetBy: z.enum(['gene', 'group']),
   hasSharedScale: z.boolean(),
-  /** `automatic` is stars on the screen and exact p-values in an exported figure. */
+  /** `automatic` is stars, except for exact p-values on the brackets of an exported figure. */
   significanceLabel: z.enum(['automatic', 'stars', 'pValue', 'none']),
-  /** The user's choices. A series is a level of the compared factor. */
+  /** The user's choices. A series is a condition, or a line of a time course. */
   seriesColors: z.array(z.object({ seriesName: z.string(), colorName: seriesColorNameSchema })),
 });
 
@@ -30,3 +30,5 @@ export const DEFAULT_CHART_OPTIONS: ChartOptions = {
   significanceLabel: 'automatic',
   seriesColors: [],
 };
+
+export const SERIES_COLOR_NAMES = seriesColorNameSchema.options;

@@ -58,6 +58,7 @@ export type StackParams = {
 
   // Results
   AnalysisResult: { resultId: string };
+  GeneResult: { resultId: string; geneIndex: number };
   ResultHistory: { experimentId: string };
 
   // Templates

@@ -1,0 +1,92 @@
+import { type ChartStyle, createText } from './chartStyle';
+import {
+  ASCENT_EM,
+  CENTER_HEIGHT_EM,
+  LINE_HEIGHT_EM,
+  measureText,
+  measureWidestText,
+} from './measureText';
+import type { Block } from './plotArea';
+import type { TextRun } from './richText';
+import { measureWidestWord, wrapText } from './wrapText';
+
+/** A label centered on `x`, with `width` available to it. */
+export type CategoryLabel = { run: TextRun; x: number; width: number };
+
+const LABEL_GAP_EM = 0.2;
+const MAX_LINE_COUNT = 3;
+const REDUCED_FONT_SCALE = 0.88;
+const MAX_ROTATED_LENGTH_EM = 13;
+
+/** Returns `null` if a label needs a split word or more than `MAX_LINE_COUNT` lines. */
+function layoutHorizontal(labels: CategoryLabel[], top: number, style: ChartStyle): Block | null {
+  const { fontSize } = style;
+  const block: Block = { shapes: [], bottom: top };
+  for (const { run, x, width } of labels) {
+    const maxWidth = width - LABEL_GAP_EM * fontSize;
+    if (measureWidestWord(run, style) > maxWidth) return null;
+    const lines = wrapText([run], { maxWidth }, style);
+    if (lines.length > MAX_LINE_COUNT) return null;
+    lines.forEach((line, index) => {
+      const y = top + (ASCENT_EM + index * LINE_HEIGHT_EM) * fontSize;
+      block.shapes.push(createText(line, { x, y }, style));
+    });
+    block.bottom = Math.max(block.bottom, top + lines.length * LINE_HEIGHT_EM * fontSize);
+  }
+  return block;
+}
+
+/** Returns `null` if a label is too long, touches its neighbor or crosses the left edge. */
+function layoutDiagonal(labels: CategoryLabel[], top: number, style: ChartStyle): Block | null {
+  const { fontSize } = style;
+  const canFit = labels.every(({ run, x, width }) => {
+    const maxLength = Math.min(MAX_ROTATED_LENGTH_EM * fontSize, (x - fontSize / 3) * Math.SQRT2);
+    const lineSpacing = width * Math.SQRT1_2;
+    return lineSpacing >= LINE_HEIGHT_EM * fontSize && measureText([run], style) <= maxLength;
+  });
+  if (!canFit) return null;
+  const shapes = labels.map(({ run, x }) => {
+    const position = { x: x + CENTER_HEIGHT_EM * fontSize, y: top + fontSize / 2 };
+    return createText([run], { ...position, anchor: 'end', rotationDegrees: -45 }, style);
+  });
+  const length = measureWidestText(
+    shapes.map(({ text }) => text),
+    style,
+  );
+  return { shapes, bottom: top + length * Math.SQRT1_2 + ASCENT_EM * fontSize };
+}
+
+function layoutVertical(labels: CategoryLabel[], top: number, style: ChartStyle): Block {
+  const lineHeight = LINE_HEIGHT_EM * style.fontSize;
+  const maxWidth = MAX_ROTATED_LENGTH_EM * style.fontSize;
+  const shapes = labels.flatMap(({ run, x, width }) => {
+    // Half a line stays empty, so that adjacent labels do not read as one paragraph.
+    const maxLineCount = Math.floor(width / lineHeight - 0.5);
+    const lines = wrapText([run], { maxWidth, maxLineCount }, style);
+    const firstX = x + CENTER_HEIGHT_EM * style.fontSize - ((lines.length - 1) * lineHeight) / 2;
+    return lines.map((line, index) => {
+      const position = { x: firstX + index * lineHeight, y: top };
+      return createText(line, { ...position, anchor: 'end', rotationDegrees: -90 }, style);
+    });
+  });
+  const length = measureWidestText(
+    shapes.map(({ text }) => text),
+    style,
+  );
+  return { shapes, bottom: top + length };
+}
+
+/** Lays out one row of labels in the most legible way that has no collision. */
+export function layoutCategoryLabels(
+  labels: CategoryLabel[],
+  top: number,
+  style: ChartStyle,
+): Block {
+  const reducedStyle = { ...style, fontSize: style.fontSize * REDUCED_FONT_SCALE };
+  return (
+    layoutHorizontal(labels, top, style) ??
+    layoutHorizontal(labels, top, reducedStyle) ??
+    layoutDiagonal(labels, top, style) ??
+    layoutVertical(labels, top, reducedStyle)
+  );
+}

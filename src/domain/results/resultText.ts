@@ -1,0 +1,64 @@
+import type { ConditionSummary, GeneResult } from '../analysis/geneResult';
+import type { AnovaTerm, Comparison, CompletedTest } from '../analysis/geneTest';
+import { formatCountRange } from '../analysis/methodsText';
+import type { ErrorBarType } from '../charts/chartOptions';
+import {
+  formatFixed,
+  formatFoldChange,
+  formatPValueRelation,
+  formatTrimmed,
+} from '../formatNumber';
+import type { Interval } from '../statistics/tDistribution';
+
+export function formatErrorBarName(errorBarType: ErrorBarType): string {
+  return errorBarType === 'CI' ? '95% CI' : errorBarType;
+}
+
+/** `summary` must have no replicate. */
+export function formatMissingStatus(summary: ConditionSummary): string {
+  return summary.status === 'notDetected' ? 'Not detected' : 'No data';
+}
+
+export function formatFoldChangeInterval({ lower, upper }: Interval): string {
+  return `${formatFoldChange(lower)}–${formatFoldChange(upper)}`;
+}
+
+/** Formats as `n = 4` or `n = 3–4`, over the conditions that have a value. */
+export function formatReplicateCounts(genes: readonly GeneResult[]): string {
+  const counts = genes
+    .flatMap(({ conditions }) => conditions.map(({ replicates }) => replicates.length))
+    .filter((count) => count > 0);
+  return `n = ${counts.length === 0 ? 0 : formatCountRange(counts)}`;
+}
+
+export function formatTestStatistic(value: number): string {
+  return formatFixed(value, Math.abs(value) < 10 ? 2 : 1);
+}
+
+/** Formats as `t(5.8) = 12.3`, or with Tukey's q. */
+export function formatComparisonStatistic(test: CompletedTest, comparison: Comparison): string {
+  const symbol = test.adjustment === 'tukey' ? 'q' : 't';
+  const degreesOfFreedom = formatTrimmed(comparison.degreesOfFreedom, 1);
+  return `${symbol}(${degreesOfFreedom}) = ${formatTestStatistic(comparison.statistic)}`;
+}
+
+/** Formats as `F(1, 12) = 44.7`. */
+export function formatTermStatistic(
+  term: AnovaTerm,
+  residual: { degreesOfFreedom: number },
+): string {
+  return `F(${term.degreesOfFreedom}, ${residual.degreesOfFreedom}) = ${formatTestStatistic(term.fStatistic)}`;
+}
+
+export function formatTermName({ term, label }: AnovaTerm): string {
+  return term === 'interaction' ? 'Interaction' : label;
+}
+
+/** Formats the p-value that answers the plan's question: `p = 0.032`, `Interaction p < 0.0001`. */
+export function formatPrimaryPValue({ test }: GeneResult): string {
+  if (test.status === 'skipped') return 'Not tested';
+  const relation = `p ${formatPValueRelation(test.pValue)}`;
+  const term = test.anova?.terms.find(({ isPrimary }) => isPrimary);
+  if (!term) return relation;
+  return `${term.term === 'firstFactor' ? 'ANOVA' : formatTermName(term)} ${relation}`;
+}

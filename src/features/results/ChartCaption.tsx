@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { formatTestName } from '../../domain/analysis/analysisText';
+import type { ChartInput } from '../../domain/charts/panel';
+import { findCompletedTest } from '../../domain/results/resultDesign';
+import { formatErrorBarName, formatReplicateCounts } from '../../domain/results/resultText';
+import { RichSpans } from '../../ui/charts/RichSpans';
+import { Text } from '../../ui/content/Text';
+import { Row } from '../../ui/layout/Row';
+import { SPACING } from '../../ui/theme/tokens';
+import { useOpenResult } from './resultContext';
+
+/** Formats as `geometric mean, SD · n = 4`. */
+export function formatChartSummary({ result, options }: ChartInput): string {
+  const errorBarName = formatErrorBarName(options.errorBarType);
+  const summary = options.isLog2 ? `mean ± ${errorBarName}` : `geometric mean, ${errorBarName}`;
+  return `${summary} · ${formatReplicateCounts(result.genes)}`;
+}
+
+/** Says what the axis, the bars and the p-values of the charts below it are. */
+export function ChartCaption() {
+  const openResult = useOpenResult();
+  const { result, options, cqTerm } = openResult;
+  const test = findCompletedTest(result);
+  const hasFormula = !options.isLog2 && !result.settings.isEfficiencyCorrected;
+  const quantityName = options.isLog2 ? 'log₂ fold change' : 'Pfaffl ratio';
+  const parts = [
+    hasFormula ? '' : quantityName,
+    formatChartSummary(openResult),
+    test ? formatTestName(test.method) : 'no test',
+  ];
+  return (
+    <Row gap={0} align="flex-start" style={styles.caption}>
+      {hasFormula && (
+        <>
+          <Text variant="footnote" color="textSecondary">
+            2
+          </Text>
+          <Text variant="heatmapLabel" weight="500" color="textSecondary">{`−ΔΔ${cqTerm}`}</Text>
+        </>
+      )}
+      <Text variant="footnote" color="textSecondary" style={styles.text}>
+        <RichSpans text={parts.join(' · ')} />
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SPACING.xs, paddingBottom: 10 },
+  text: { flex: 1 },
+});
