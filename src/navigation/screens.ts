@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
 import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
+import { ResultImportScreen } from '../features/resultImport/ResultImportScreen';
 import { CheckThresholdsScreen } from '../features/records/checks/CheckThresholdsScreen';
 import { ReferenceChecksScreen } from '../features/records/checks/ReferenceChecksScreen';
 import { RecordDetailScreen } from '../features/records/detail/RecordDetailScreen';
@@ -50,6 +51,7 @@ export const DETAIL_SCREENS: {
   // Pipetting
 
   // Result import
+  ResultImport: () => ResultImportScreen,
 
   // Records and data checks
   ExperimentRecords: () => ExperimentRecordsScreen,

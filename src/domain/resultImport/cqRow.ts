@@ -13,6 +13,8 @@ export const cqRowSchema = z.object({
   oddValueText: z.string().nullable(),
   /** The layout gene that the row was assigned to at import. `null` if the well was empty. */
   assignedGeneName: z.string().nullable(),
+  /** The layout had several genes at this position at import. Absent means false. */
+  isMultiplex: z.boolean().optional(),
   /** The user chose another row for this position and gene. */
   isDiscardedDuplicate: z.boolean(),
 });

@@ -16,13 +16,22 @@ export type WellMeasurement = {
 
 type IndexedRow = { row: CqRow; rowIndex: number };
 
+/** Returns the position's only value, unless it was imported as one of several genes. */
+function findSingleplexRow(candidates: IndexedRow[]): IndexedRow | undefined {
+  const rows =
+    candidates.length === 1
+      ? candidates
+      : candidates.filter(({ row }) => row.assignedGeneName !== null);
+  return rows.length === 1 && !rows[0]?.row.isMultiplex ? rows[0] : undefined;
+}
+
 function findRow(well: Well, geneCount: number, candidates: IndexedRow[]): IndexedRow | undefined {
+  const isWellGene = (name: string | null) => name !== null && areNamesEqual(name, well.geneName);
+  const namedRow =
+    candidates.find(({ row }) => isWellGene(row.assignedGeneName)) ??
+    candidates.find(({ row }) => isWellGene(row.assignedGeneName ?? row.geneName ?? row.dyeName));
   // A singleplex value follows its position, so that correcting a gene name keeps the Cq.
-  if (geneCount === 1 && candidates.length === 1) return candidates[0];
-  return candidates.find(({ row }) => {
-    const geneName = row.assignedGeneName ?? row.geneName ?? row.dyeName;
-    return geneName !== null && areNamesEqual(geneName, well.geneName);
-  });
+  return namedRow ?? (geneCount === 1 ? findSingleplexRow(candidates) : undefined);
 }
 
 /** Joins the current layout with an import's `rows`. Wells with a skip note are left out. */

@@ -13,8 +13,8 @@ const FORMULA_TYPE = 0x0006;
 const EOF_TYPE = 0x000a;
 const BOF_TYPE = 0x0809;
 const FORMULA_TOKENS_OFFSET = 22;
-/** BIFF 2–4 strings and formulas, which a compound file does not contain. */
-const OBSOLETE_TYPES = new Set([0x0007, 0x0021, 0x0206, 0x0406]);
+/** BIFF 2–4 records. In a compound file, they appear only after a wrong length. */
+const OBSOLETE_TYPES = new Set([0, 1, 2, 3, 4, 5, 7, 8, 9, 0x0021, 0x0206, 0x0406]);
 
 function hasValidRecordChain(stream: ArrayLike<number>): boolean {
   const readUint16 = (offset: number) => (stream[offset] ?? 0) | ((stream[offset + 1] ?? 0) << 8);

@@ -1,4 +1,4 @@
-import { getPositionAtIndex, parsePosition, type PlateFormat } from '../../domain/plates/positions';
+import { getPositionAtIndex, parsePosition } from '../../domain/plates/positions';
 import type { Cells } from '../containers/workbook';
 import { FileReadException } from '../fileError';
 import { getCell, parseNumber } from '../tables/cellValues';
@@ -52,7 +52,7 @@ function checkLastRow({ sheet }: Table<ResultField>, wellRows: WellRow[]): void 
 }
 
 /** Returns the rows of `table` that describe a well, with their positions. */
-export function listWellRows(table: Table<ResultField>, plateFormat?: PlateFormat): WellRows {
+export function listWellRows(table: Table<ResultField>): WellRows {
   const getPositionText = ({ cells }: TableRow) => getCell(cells, table.columns.position);
   const firstWellText = table.rows
     .map(getPositionText)
@@ -61,7 +61,7 @@ export function listWellRows(table: Table<ResultField>, plateFormat?: PlateForma
   const blockRows = listBlockRows(table, hasWellLabels);
   const numericPositionFormat = hasWellLabels
     ? null
-    : selectNumericPositionFormat(blockRows.map(getPositionText), plateFormat);
+    : selectNumericPositionFormat(blockRows.map(getPositionText));
 
   function getPosition(text: string): string | null {
     if (numericPositionFormat === null) return parsePosition(text);

@@ -1,9 +1,4 @@
-import {
-  formatPosition,
-  parsePosition,
-  PLATE_DIMENSIONS,
-  type PlateFormat,
-} from '../../domain/plates/positions';
+import { formatPosition, parsePosition, PLATE_DIMENSIONS } from '../../domain/plates/positions';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
 import {
   getAttribute,
@@ -110,8 +105,8 @@ function getRunName(run: XmlElement, runIndex: number): string {
   return UUID_PATTERN.test(getId(run)) ? String(runIndex + 1) : `${runIndex + 1}: ${getId(run)}`;
 }
 
-/** Returns one row per `react/data` element. `plateFormat` applies to runs without a grid. */
-export function parseRdml(xml: string, plateFormat?: PlateFormat): ResultFile {
+/** Returns one row per `react/data` element. */
+export function parseRdml(xml: string): ResultFile {
   const [root] = listElements(parseXml(removeCurvePoints(xml)), 'rdml');
   const definitions = {
     samplesById: indexElements(listElements(root, 'sample')),
@@ -122,7 +117,7 @@ export function parseRdml(xml: string, plateFormat?: PlateFormat): ResultFile {
     .filter((run) => getDeclaredColumnCount(run) === null)
     .flatMap((run) => listElements(run, 'react').map(getId))
     .filter((id) => parseWellNumber(id) !== null);
-  const tubeFormat = selectNumericPositionFormat(tubeIds, plateFormat);
+  const tubeFormat = selectNumericPositionFormat(tubeIds);
 
   const rows: ResultRow[] = [];
   const rejectedRows: ResultFile['rejectedRows'] = [];

@@ -1,5 +1,4 @@
 import { groupBy } from '../../domain/collections';
-import type { PlateFormat } from '../../domain/plates/positions';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
 import {
   detectDecimalSeparator,
@@ -60,12 +59,9 @@ function parseWellRow({ cells, position }: WellRow, context: RowContext): Result
 }
 
 /** Returns `null` if no row of `table` names a well. */
-export function parseResultTable(
-  table: Table<ResultField>,
-  plateFormat?: PlateFormat,
-): ResultFile | null {
+export function parseResultTable(table: Table<ResultField>): ResultFile | null {
   const { sheet, sheetName, sheetIndex, headerRowIndex, columns } = table;
-  const { wellRows, rejectedRows, numericPositionFormat } = listWellRows(table, plateFormat);
+  const { wellRows, rejectedRows, numericPositionFormat } = listWellRows(table);
   if (wellRows.length === 0) return null;
   const channels = listChannels(table);
   const decimalSeparator = detectDecimalSeparator(

@@ -6,12 +6,12 @@ import {
 import { readResultFile } from './readResultFile';
 import { readSheetPreview } from './readSheetPreview';
 
-async function readLines(lines, options = {}) {
-  return (await readResultFile(writeLines(lines), options)).value;
+async function readLines(lines) {
+  return (await readResultFile(writeLines(lines))).value;
 }
 
-async function readField(lines, field, options = {}) {
-  return (await readLines(lines, options)).rows.map((row) => row[field]);
+async function readField(lines, field) {
+  return (await readLines(lines)).rows.map((row) => row[field]);
 }
 
 describe('headers', () => {
@@ -180,23 +180,18 @@ describe('values', () => {
   });
 });
 
-describe('well numbers', () => {
-  test.each([
-    ['the smallest format', ['25'], undefined, ['C01'], 96],
-    ['the plate format', ['25'], 384, ['B01'], 384],
-    ['384 wells if one exceeds the plate format', ['25', '97'], 96, ['B01', 'E01'], 384],
-  ])(
-    'are converted in %s',
-    async (_, wellNumbers, plateFormat, expectedPositions, expectedFormat) => {
-      const file = await readLines(['No.,Ct', ...wellNumbers.map((number) => `${number},20`)], {
-        plateFormat,
-      });
+test.each([
+  [[25], ['C01'], 96],
+  [[25, 97], ['B01', 'E01'], 384],
+])(
+  'converts well numbers %j in the smallest format',
+  async (wellNumbers, expectedPositions, expectedFormat) => {
+    const file = await readLines(['No.,Ct', ...wellNumbers.map((number) => `${number},20`)]);
 
-      expect(file.rows.map((row) => row.position)).toEqual(expectedPositions);
-      expect(file.numericPositionFormat).toBe(expectedFormat);
-    },
-  );
-});
+    expect(file.rows.map((row) => row.position)).toEqual(expectedPositions);
+    expect(file.numericPositionFormat).toBe(expectedFormat);
+  },
+);
 
 describe('table extent', () => {
   test('skips an empty first column, empty rows and a footer', async () => {

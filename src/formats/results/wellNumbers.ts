@@ -6,11 +6,7 @@ export function parseWellNumber(text: string): number | null {
   return wellNumber >= 1 && wellNumber <= 384 ? wellNumber : null;
 }
 
-/** Returns `preferredFormat` if it holds every well number, and otherwise 384. */
-export function selectNumericPositionFormat(
-  positionTexts: readonly string[],
-  preferredFormat: PlateFormat = 96,
-): PlateFormat {
-  const isTooSmall = positionTexts.some((text) => (parseWellNumber(text) ?? 0) > preferredFormat);
-  return isTooSmall ? 384 : preferredFormat;
+/** Returns the smallest format that holds every well number. */
+export function selectNumericPositionFormat(positionTexts: readonly string[]): PlateFormat {
+  return positionTexts.some((text) => (parseWellNumber(text) ?? 0) > 96) ? 384 : 96;
 }

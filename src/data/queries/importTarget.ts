@@ -1,0 +1,80 @@
+import { getNameKey } from '../../domain/names';
+import { isMeasurementRole } from '../../domain/plates/wellRoles';
+import { INITIAL_IMPORT_CHOICES } from '../../domain/resultImport/importChoices';
+import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
+import { planImport, type ImportSource } from '../../domain/resultImport/planImport';
+import type { Plate } from '../records/plateRecords';
+import type { RecordReader } from '../storage/recordReader';
+import { getVisibleItem, listPlates, listVisibleItems } from './catalog';
+import { getActiveImport, listWellMeasurements } from './importMeasurements';
+import { getPlateSamples } from './plateSamples';
+
+/** Bounds the number of layouts that a suggestion loads. */
+const MAX_SEARCHED_PLATE_COUNT = 10;
+
+/** The newest plate that has a gene decides its role; a primer template decides for other genes. */
+function collectGeneRoles(reader: RecordReader, experimentId: string | null): Map<string, boolean> {
+  const plates = listPlates(reader, experimentId ?? '').slice(-MAX_SEARCHED_PLATE_COUNT);
+  reader.requireScopes(plates.map((plate) => plate.id));
+  const plateGenes = plates
+    .flatMap((plate) => reader.getScopedRecord('plateLayout', plate.id)?.wells ?? [])
+    .filter((well) => isMeasurementRole(well.role))
+    .map((well) => ({ name: well.geneName, isReference: well.role === 'reference' }));
+  const genes = [...reader.listRecords('primerTemplate'), ...plateGenes];
+  return new Map(genes.map(({ name, isReference }) => [getNameKey(name), isReference]));
+}
+
+/** Returns `null` if the destination's experiment or plate has been deleted. */
+export function getImportTarget(
+  reader: RecordReader,
+  destination: ImportDestination,
+): ImportTarget | null {
+  const plate = getVisibleItem(reader, 'plate', destination.plateId ?? '');
+  const experimentId = plate?.experimentId ?? destination.experimentId;
+  const experiment = getVisibleItem(reader, 'experiment', experimentId ?? '');
+  if ((destination.plateId && !plate) || (experimentId && !experiment)) return null;
+
+  const layout = plate && reader.getScopedRecord('plateLayout', plate.id);
+  const wells = layout?.wells ?? [];
+  const activeImport = plate && getActiveImport(reader, plate.id);
+  return {
+    experiment,
+    plate: plate && { id: plate.id, name: plate.name, format: layout?.format ?? 96 },
+    wells,
+    samplesById: experiment ? getPlateSamples(reader, experiment.id) : new Map(),
+    isReferenceByGeneKey: wells.length === 0 ? collectGeneRoles(reader, experimentId) : new Map(),
+    activeImport: activeImport && {
+      runDate: activeImport.runDate,
+      measurements: listWellMeasurements(reader, activeImport),
+    },
+  };
+}
+
+function isExactMatch(reader: RecordReader, plate: Plate, source: ImportSource): boolean {
+  const target = getImportTarget(reader, { experimentId: null, plateId: plate.id });
+  if (!target || target.wells.length === 0) return false;
+  return planImport(source, target, INITIAL_IMPORT_CHOICES).requiredConfirmations.length === 0;
+}
+
+/**
+ * Suggests the only plate without results whose wells and names all agree with `source`, and
+ * otherwise a new plate. A non-null `experimentId` limits the search.
+ */
+export function suggestDestination(
+  reader: RecordReader,
+  source: ImportSource,
+  experimentId: string | null,
+): ImportDestination {
+  const importedPlateIds = new Set(
+    listVisibleItems(reader, 'resultImport').map(({ plateId }) => plateId),
+  );
+  const plates = listVisibleItems(reader, 'plate')
+    .filter((plate) => !plate.isArchived && !importedPlateIds.has(plate.id))
+    .filter((plate) => experimentId === null || plate.experimentId === experimentId)
+    .sort((first, second) => second.createdAt - first.createdAt)
+    .slice(0, MAX_SEARCHED_PLATE_COUNT);
+  reader.requireScopes(plates.flatMap((plate) => [plate.id, plate.experimentId]));
+  const [plate, otherPlate] = plates.filter((candidate) => isExactMatch(reader, candidate, source));
+  if (!plate || otherPlate) return { experimentId, plateId: null };
+  return { experimentId: plate.experimentId, plateId: plate.id };
+}

@@ -1,0 +1,111 @@
+import { getElement, groupBy } from '../collections';
+import { areNamesEqual, getNameKey, listDistinctNames } from '../names';
+import type { Well } from '../plates/well';
+import type { ImportChoices } from './importChoices';
+import { getChannelName, type IndexedResultRow } from './prepareRows';
+import { removeNoRtSuffix } from './suggestRoles';
+
+export type NamedWell = Omit<Well, 'sampleId'> & { sampleName: string | null };
+
+export type Assignment = { well: NamedWell; row: IndexedResultRow; hasNameConflict: boolean };
+
+/** A layout gene that several rows of its well could belong to. */
+export type ChannelQuestion = {
+  geneName: string;
+  channelNames: string[];
+  /** `undefined` until the user answers; `null` if the file lacks the gene. */
+  answer: string | null | undefined;
+};
+
+export type RowMatch = {
+  assignments: Assignment[];
+  missingWells: NamedWell[];
+  /** Rows with a Cq for an empty well, or for a gene that their well lacks. */
+  surplusRows: IndexedResultRow[];
+  channelQuestions: ChannelQuestion[];
+};
+
+/** Some instruments write the dye in the gene column. */
+export function getGivenGeneName(row: IndexedResultRow): string | null {
+  return row.geneName === row.dyeName ? null : row.geneName;
+}
+
+function hasNameConflict(well: NamedWell, row: IndexedResultRow, sampleKeys: Set<string>): boolean {
+  const geneName = getGivenGeneName(row);
+  if (geneName !== null && well.geneName !== '' && !areNamesEqual(geneName, well.geneName))
+    return true;
+  if (row.sampleName === null) return false;
+  // Controls and standards have arbitrary names in a file, but not that of a sample on the plate.
+  if (well.sampleName === null) return sampleKeys.has(getNameKey(row.sampleName));
+  const sampleName = well.role === 'noRt' ? removeNoRtSuffix(row.sampleName) : row.sampleName;
+  return sampleName !== '' && !areNamesEqual(sampleName, well.sampleName);
+}
+
+/** Pairs the wells and rows of one position. Each row is used at most once. */
+function pairRows(wells: NamedWell[], rows: IndexedResultRow[], choices: ImportChoices) {
+  const rowsByWell = new Map<NamedWell, IndexedResultRow>();
+  const freeRows = new Set(rows);
+  function assignRow(well: NamedWell, isMatch: (channelName: string) => boolean): void {
+    const row = [...freeRows].find((candidate) => isMatch(getChannelName(candidate)));
+    if (!row) return;
+    rowsByWell.set(well, row);
+    freeRows.delete(row);
+  }
+
+  const isSingleplex = wells.length === 1 && rows.length === 1;
+  for (const well of wells)
+    assignRow(well, (name) => isSingleplex || areNamesEqual(name, well.geneName));
+
+  const channelNames = [...freeRows].map(getChannelName);
+  const questions: ChannelQuestion[] = [];
+  for (const well of wells) {
+    if (rowsByWell.has(well) || well.skipNote !== null || channelNames.length === 0) continue;
+    const answer = choices.channelNamesByGeneKey.get(getNameKey(well.geneName));
+    questions.push({ geneName: well.geneName, channelNames, answer });
+    if (typeof answer === 'string') assignRow(well, (name) => areNamesEqual(name, answer));
+  }
+  return { rowsByWell, questions };
+}
+
+function mergeQuestions(questions: ChannelQuestion[]): ChannelQuestion[] {
+  return [...groupBy(questions, ({ geneName }) => getNameKey(geneName)).values()].map((group) => ({
+    ...getElement(group, 0),
+    channelNames: [...new Set(group.flatMap(({ channelNames }) => channelNames))],
+  }));
+}
+
+/** Matches duplicate-free `rows` to a layout. Wells with a skip note, and their rows, are left out. */
+export function matchRows(
+  wells: readonly NamedWell[],
+  rows: readonly IndexedResultRow[],
+  choices: ImportChoices,
+): RowMatch {
+  const sampleKeys = new Set(
+    listDistinctNames(wells.map((well) => well.sampleName ?? '')).map(getNameKey),
+  );
+  const rowsByPosition = groupBy(rows, (row) => row.position);
+  const surplusRows = new Set(rows.filter((row) => row.cq !== null));
+  const assignments: Assignment[] = [];
+  const missingWells: NamedWell[] = [];
+  const allQuestions: ChannelQuestion[] = [];
+
+  for (const [position, positionWells] of groupBy(wells, (well) => well.position)) {
+    const positionRows = rowsByPosition.get(position) ?? [];
+    const { rowsByWell, questions } = pairRows(positionWells, positionRows, choices);
+    allQuestions.push(...questions);
+    for (const well of positionWells) {
+      const row = rowsByWell.get(well);
+      if (well.skipNote !== null)
+        positionRows.forEach((skippedRow) => surplusRows.delete(skippedRow));
+      else if (!row) missingWells.push(well);
+      else assignments.push({ well, row, hasNameConflict: hasNameConflict(well, row, sampleKeys) });
+    }
+  }
+  for (const { row } of assignments) surplusRows.delete(row);
+  return {
+    assignments,
+    missingWells,
+    surplusRows: [...surplusRows],
+    channelQuestions: mergeQuestions(allQuestions),
+  };
+}

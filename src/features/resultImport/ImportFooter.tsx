@@ -1,0 +1,44 @@
+import type { StorageError } from '../../data/storage/storageError';
+import { formatCount } from '../../domain/formatNumber';
+import type { ImportPlan, OpenDecision } from '../../domain/resultImport/planImport';
+import { ValidationSummaryBar } from '../../ui/feedback/ValidationSummaryBar';
+import { BottomActionBar } from '../../ui/layout/BottomActionBar';
+import { SaveButton } from '../common/SaveButton';
+import { getCountNoun, listPlannedWells } from './importText';
+
+const DECISION_LABELS: Record<OpenDecision, string> = {
+  duplicates: 'Duplicates',
+  channels: 'Match genes',
+  wellOnly: 'Match by well',
+  partialImport: 'Partial import',
+  replacement: 'Replace results',
+};
+
+type ImportFooterProps = {
+  plan: ImportPlan;
+  saveError: StorageError | null;
+  onJump: (decision: OpenDecision) => void;
+  onSubmit: () => Promise<void>;
+};
+
+export function ImportFooter({ plan, saveError, onJump, onSubmit }: ImportFooterProps) {
+  const { openDecisions, assignments } = plan;
+  return (
+    <BottomActionBar>
+      <ValidationSummaryBar
+        title={`${openDecisions.length} still to confirm`}
+        items={openDecisions.map((key) => ({
+          key,
+          label: DECISION_LABELS[key],
+          onPress: () => onJump(key),
+        }))}
+      />
+      <SaveButton
+        label={`Import ${formatCount(assignments.length, getCountNoun(listPlannedWells(plan)))}`}
+        error={saveError}
+        isDisabled={openDecisions.length > 0 || assignments.length === 0}
+        onPress={onSubmit}
+      />
+    </BottomActionBar>
+  );
+}

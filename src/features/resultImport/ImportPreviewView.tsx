@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useQuery } from '../../data/hooks';
+import { getImportTarget } from '../../data/queries/importTarget';
+import type { ResultImport } from '../../data/records/importRecords';
+import type { ImportDestination } from '../../domain/resultImport/importTarget';
+import type { ResultFile } from '../../formats/results/resultFile';
+import { useSnackbar } from '../../ui/feedback/Snackbar';
+import { QueryScreen } from '../common/QueryScreen';
+import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
+import { ColumnChooserView } from './ColumnChooserView';
+import { ImportPreviewContent } from './ImportPreviewContent';
+import { useImportDraft } from './useImportDraft';
+import type { NamedContent } from './useResultFile';
+import { useReturnToPlate } from './useReturnToPlate';
+
+type ImportPreviewProps = {
+  input: NamedContent;
+  file: ResultFile;
+  requestedDestination: ImportDestination;
+  onFileChange: (file: ResultFile) => void;
+  onImported: (resultImport: ResultImport) => void;
+};
+
+export function ImportPreviewView({
+  input,
+  file,
+  requestedDestination,
+  onFileChange,
+  onImported,
+}: ImportPreviewProps) {
+  const draft = useImportDraft(file, requestedDestination);
+  const targetQuery = useQuery(getImportTarget, draft.destination ?? requestedDestination);
+  const [isChoosingColumns, setIsChoosingColumns] = useState(false);
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(draft.hasEdits);
+  const returnToPlate = useReturnToPlate();
+  const showSnackbar = useSnackbar();
+
+  function finishImport(resultImport: ResultImport, isLayoutUnnamed: boolean): void {
+    if (!isLayoutUnnamed) return onImported(resultImport);
+    allowLeaving();
+    returnToPlate(resultImport.plateId);
+    showSnackbar({ message: 'Results saved. Now assign samples and genes to the wells.' });
+  }
+
+  return (
+    <>
+      {isChoosingColumns ? (
+        <ColumnChooserView
+          input={input}
+          initialLocation={file.location}
+          onFileRead={onFileChange}
+          onClose={() => setIsChoosingColumns(false)}
+        />
+      ) : (
+        <QueryScreen
+          query={draft.destination ? targetQuery : { status: 'loading' }}
+          title="Import results"
+        >
+          {(target) => (
+            <ImportPreviewContent
+              fileName={input.name}
+              file={file}
+              target={target}
+              draft={draft}
+              canChooseDestination={requestedDestination.plateId === null}
+              onChooseColumns={() => setIsChoosingColumns(true)}
+              onImported={finishImport}
+            />
+          )}
+        </QueryScreen>
+      )}
+      {discardSheet}
+    </>
+  );
+}

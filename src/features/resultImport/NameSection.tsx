@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { listDamagedNames, type DamagedName } from '../../domain/resultImport/prepareRows';
+import { ListRow } from '../../ui/content/ListRow';
+import { ListSection } from '../../ui/content/ListSection';
+import { SwitchRow } from '../../ui/controls/SwitchRow';
+import { formatShortList } from './importText';
+import { PreviewSection } from './PreviewSection';
+import { DraftNameSheet } from './RenamableRow';
+import type { SectionProps } from './useImportDraft';
+
+/** A corrected name leaves the list, and the next one appears. */
+const MAX_SHOWN_NAME_COUNT = 8;
+
+/** Corrects names with undecodable characters, and merges names that differ only by case. */
+export function NameSection({ plan, draft }: SectionProps) {
+  const [editedName, setEditedName] = useState<DamagedName | null>(null);
+  const { nameCorrections, isMergingCaseVariants } = draft.choices;
+  const damagedNames = new Map(
+    plan.rows.flatMap(listDamagedNames).map((name) => [`${name.field}:${name.oldName}`, name]),
+  );
+  const caseVariants = plan.newLayout?.caseVariants ?? [];
+  if (damagedNames.size === 0 && caseVariants.length === 0) return null;
+  return (
+    <PreviewSection title="Names to check">
+      <ListSection>
+        {[...damagedNames].slice(0, MAX_SHOWN_NAME_COUNT).map(([key, name]) => (
+          <ListRow
+            key={key}
+            title={name.oldName}
+            subtitle="Unreadable character"
+            value="Correct"
+            valueColor="warning"
+            onPress={() => setEditedName(name)}
+          />
+        ))}
+        {caseVariants.length > 0 && (
+          <SwitchRow
+            title="Merge samples that differ only by capitals"
+            subtitle={formatShortList(caseVariants.map((names) => names.join(' / ')))}
+            value={isMergingCaseVariants}
+            onChange={(value) => draft.updateChoices({ isMergingCaseVariants: value })}
+          />
+        )}
+      </ListSection>
+      {editedName && (
+        <DraftNameSheet
+          title="Correct the name"
+          initialName={editedName.oldName}
+          onSaved={(newName) =>
+            draft.updateChoices({
+              nameCorrections: [...nameCorrections, { ...editedName, newName }],
+            })
+          }
+          onClose={() => setEditedName(null)}
+        />
+      )}
+    </PreviewSection>
+  );
+}

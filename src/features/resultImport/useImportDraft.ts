@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useRepository } from '../../data/hooks';
+import { suggestDestination } from '../../data/queries/importTarget';
+import { getCalendarDate } from '../../domain/dates';
+import type { PlateFormat } from '../../domain/plates/positions';
+import {
+  INITIAL_IMPORT_CHOICES,
+  type ImportChoices,
+} from '../../domain/resultImport/importChoices';
+import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
+import { planImport, type ImportPlan } from '../../domain/resultImport/planImport';
+import { selectSource } from '../../domain/resultImport/selectSource';
+import type { ResultFile } from '../../formats/results/resultFile';
+import { useServices } from '../../services/Services';
+
+/** Which rows go where. Changing it clears the confirmations. */
+type Selection = {
+  /** `null` while a destination is being suggested. */
+  destination: ImportDestination | null;
+  filePlateName: string | null;
+  /** The user's format for well numbers. */
+  numberingFormat: PlateFormat | null;
+};
+
+/** Holds everything that the user sets in the preview. None of it is stored before the import. */
+export function useImportDraft(file: ResultFile, requestedDestination: ImportDestination) {
+  const repository = useRepository();
+  const { clock } = useServices();
+  const [selection, setSelection] = useState<Selection>({
+    destination: requestedDestination.plateId ? requestedDestination : null,
+    filePlateName: file.rows[0]?.plateName ?? null,
+    numberingFormat: null,
+  });
+  const [choices, setChoices] = useState(INITIAL_IMPORT_CHOICES);
+  const [runDate, setRunDate] = useState(() => file.runDate ?? getCalendarDate(clock.getTimeMs()));
+  const [typedNames, setTypedNames] = useState<{ experiment?: string; plate?: string }>({});
+
+  const applySuggestedDestination = useEffectEvent(async () => {
+    if (selection.destination) return;
+    const source = selectSource(file, selection.filePlateName, null);
+    const result = await repository.runQuery((reader) =>
+      suggestDestination(reader, source, requestedDestination.experimentId),
+    );
+    setSelection({ ...selection, destination: result.ok ? result.value : requestedDestination });
+  });
+  useEffect(() => void applySuggestedDestination(), []);
+
+  function updateChoices(changes: Partial<ImportChoices>): void {
+    setChoices((current) => ({ ...current, ...changes }));
+  }
+
+  function updateSelection(changes: Partial<Selection>): void {
+    setSelection((current) => ({ ...current, ...changes }));
+    updateChoices({ confirmations: [], channelNamesByGeneKey: new Map() });
+    if (changes.filePlateName) updateChoices({ rowIndexesByDuplicateKey: new Map() });
+  }
+
+  const hasEdits =
+    Object.keys(typedNames).length +
+      choices.nameCorrections.length +
+      choices.groupNamesBySampleName.size >
+    0;
+  return {
+    ...selection,
+    choices,
+    runDate,
+    typedNames,
+    hasEdits,
+    updateSelection,
+    updateChoices,
+    setRunDate,
+    setTypedNames,
+  };
+}
+
+export type ImportDraft = ReturnType<typeof useImportDraft>;
+
+/** The props of each section of the preview. */
+export type SectionProps = { plan: ImportPlan; draft: ImportDraft };
+
+export function useImportPlan(file: ResultFile, target: ImportTarget, draft: ImportDraft) {
+  const { filePlateName, choices } = draft;
+  const format = draft.numberingFormat ?? target.plate?.format ?? null;
+  const source = useMemo(
+    () => selectSource(file, filePlateName, format),
+    [file, filePlateName, format],
+  );
+  const plan = useMemo(() => planImport(source, target, choices), [source, target, choices]);
+  return { source, plan };
+}

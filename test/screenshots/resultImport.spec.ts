@@ -1,0 +1,131 @@
+import { excludeWell } from '../../src/data/commands/dataChecks';
+import {
+  chooseFile,
+  expect,
+  getVisibleText,
+  loadRecords,
+  saveScreenshot,
+  setFault,
+  tapButton,
+  test,
+} from '../support/browser';
+import { importRows, insertPlannedPlate } from '../support/importedPlate';
+import {
+  createSimulatedWells,
+  writeLines,
+  writeSimulatedWorkbook,
+} from '../support/simulatedExports';
+import { openTestRepository, seedRecords, unwrapResult } from '../support/testRepository';
+
+const WELLS = createSimulatedWells();
+
+/** In the preview, dropping a file stands in for opening it from another app. */
+async function openFile(page, name, bytes) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await page.evaluate(
+    ([fileName, byteValues]) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([Uint8Array.from(byteValues)], fileName));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    [name, [...bytes]],
+  );
+}
+
+async function saveScreenshotWithText(page, text, name) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await saveScreenshot(page, name);
+}
+
+test('start from a file', async ({ page }) => {
+  await setFault(page, 'fileAccessDenied');
+  await openFile(
+    page,
+    'Lauf 7.csv',
+    writeLines([
+      'Simulierte Daten',
+      'Nr;Kultur;Gen;Messwert',
+      '1;5 \uFFFDM 1;IL6;28,1',
+      '2;WT 1;IL6;27,9',
+      '3;wt 1;IL6;3,2',
+      `4;${'Long name '.repeat(8)};GAPDH;Fehler`,
+    ]),
+  );
+  await saveScreenshotWithText(page, 'Couldn’t open the file', 'import-denied');
+  await setFault(page, null);
+  await tapButton(page, 'Try again');
+  await saveScreenshotWithText(page, 'No table recognised', 'import-unknown-format');
+  await tapButton(page, 'Choose columns');
+  for (const [field, column] of [
+    [/^Well/, /^Nr/],
+    [/^Cq/, /^Messwert/],
+    [/^Sample/, /^Kultur/],
+    [/^Gene/, /^Gen/],
+  ]) {
+    await tapButton(page, field);
+    await page.getByRole('radio', { name: column }).tap();
+  }
+  await saveScreenshot(page, 'import-columns');
+  await tapButton(page, 'Use these columns');
+  await saveScreenshotWithText(page, 'Names to check', 'import-odd-names');
+  await tapButton(page, /^Well lists/);
+  await saveScreenshotWithText(page, 'Wells', 'import-odd-values');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Cancel');
+
+  await openFile(page, 'run.xlsx', writeSimulatedWorkbook().slice(0, 2000));
+  await saveScreenshotWithText(page, 'This file is incomplete or damaged', 'import-damaged');
+  await chooseFile(page, 'Choose another file', {
+    name: 'LPS pilot.xlsx',
+    bytes: writeSimulatedWorkbook(),
+  });
+  await saveScreenshotWithText(page, 'Wells found', 'import-new-plate');
+  await setFault(page, 'storageFull');
+  await tapButton(page, 'Import 36 wells');
+  await saveScreenshotWithText(page, 'Couldn’t save', 'import-failed-save');
+  await setFault(page, null);
+  await tapButton(page, 'Try again');
+  await saveScreenshotWithText(page, '36 wells imported', 'import-done');
+});
+
+test('import to a plate', async ({ page }) => {
+  const storage = await openTestRepository();
+  const { id: plateId } = await seedRecords(storage.repository, insertPlannedPlate);
+  const { id: importId } = unwrapResult(await importRows(storage.repository, WELLS, { plateId }));
+  await excludeWell(storage.repository, { importId, rowIndex: 4, reason: 'Bubble' });
+  await loadRecords(page, storage);
+
+  async function openFileOnPlate(bytes) {
+    await openFile(page, 'LPS_plate2_rerun.xlsx', bytes);
+    await tapButton(page, /^New experiment LPS/);
+    await page.getByRole('radio', { name: 'LPS response' }).tap();
+    await tapButton(page, /^New plate/);
+    await page.getByRole('radio', { name: /^Plate 2/ }).tap();
+  }
+
+  await openFileOnPlate(
+    writeSimulatedWorkbook(WELLS.slice(0, -3).map(({ position, cq }) => ({ position, cq }))),
+  );
+  await saveScreenshotWithText(page, 'Wells matched', 'import-preview');
+  await tapButton(page, 'Partial import');
+  await page.getByRole('checkbox', { name: /^Match by well only/ }).tap();
+  await saveScreenshot(page, 'import-confirmations');
+  await tapButton(page, 'Cancel');
+
+  const dyeRows = ['FAM', 'HEX'].map((dyeName) => ({ ...WELLS[0], geneName: null, dyeName }));
+  const repeatedRows = [
+    { ...WELLS[2], cq: 18.9 },
+    { ...WELLS[3], cq: null },
+  ];
+  await openFileOnPlate(
+    writeSimulatedWorkbook([
+      ...dyeRows,
+      { ...WELLS[1], sampleName: 'LPS 3', isOmitted: true },
+      ...WELLS.slice(2),
+      ...repeatedRows,
+    ]),
+  );
+  await saveScreenshotWithText(page, 'Wells matched', 'import-conflicts');
+  await tapButton(page, 'Duplicates');
+  await saveScreenshot(page, 'import-duplicates');
+});
