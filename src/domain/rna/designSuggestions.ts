@@ -60,14 +60,21 @@ function findIndexNumbers(conditions: readonly DesignSample[][]): number[][] | n
   return isBalanced ? conditions.map((samples) => samples.map((_, index) => index + 1)) : null;
 }
 
-/** Gives replicate n of every condition the source `Donor n`. */
-function suggestMatchedSources(samples: readonly DesignSample[]): DesignSuggestion[] {
+/** Groups `samples` by their levels of all variables. Each condition is in natural name order. */
+function listConditions(samples: readonly DesignSample[]): DesignSample[][] {
   const variables = listVaryingVariables({ samples, groupOrder: [] });
   const samplesByCondition = groupBy(
     sortByName(samples, (sample) => sample.name),
     (sample) => JSON.stringify(variables.map((variable) => getLevelKey(sample, variable))),
   );
-  const conditions = [...samplesByCondition.values()];
+  return [...samplesByCondition.values()];
+}
+
+/** Gives replicate n of every condition the source `Donor n`. */
+function suggestMatchedSources(
+  samples: readonly DesignSample[],
+  conditions: readonly DesignSample[][],
+): DesignSuggestion[] {
   const numbers = (findReplicateNumbers(conditions) ?? findIndexNumbers(conditions))?.flat();
   if (conditions.length < 2 || !numbers) return [];
   const numbersBySample = new Map(
@@ -77,18 +84,27 @@ function suggestMatchedSources(samples: readonly DesignSample[]): DesignSuggesti
   return [{ kind: 'matchedSources', values }];
 }
 
+function suggestSources(samples: readonly DesignSample[]): DesignSuggestion[] {
+  const conditions = listConditions(samples);
+  // A word that repeats within a condition would merge its replicates into one.
+  const wordLists = listRepeatedWords(samples).filter((words) => {
+    const wordsBySample = new Map(samples.map((sample, index) => [sample, words[index] ?? '']));
+    return conditions.every((condition) => {
+      const conditionWords = condition.map((sample) => wordsBySample.get(sample) ?? '');
+      return listDistinctNames(conditionWords).length === condition.length;
+    });
+  });
+  if (wordLists.length === 0) return suggestMatchedSources(samples, conditions);
+  return wordLists.map((values) => ({ kind: 'fromNames', values }));
+}
+
 /** Returns the ways to fill `column` with a different value per sample. `samples` is not empty. */
 export function listDesignSuggestions(
   samples: readonly DesignSample[],
   column: DesignColumn,
 ): DesignSuggestion[] {
+  if (column.kind === 'source') return suggestSources(samples);
   const valueLists =
     column.kind === 'time' ? listTimesInNames(samples) : listRepeatedWords(samples);
-  const suggestions = valueLists.map((values): DesignSuggestion => ({ kind: 'fromNames', values }));
-  if (column.kind !== 'source') return suggestions;
-  // A word that names a group or a time would merge all of its replicates into one source.
-  const sourceSuggestions = suggestions.filter(({ values }) =>
-    values.every((value) => /\d$/.test(String(value))),
-  );
-  return [...sourceSuggestions, ...suggestMatchedSources(samples)];
+  return valueLists.map((values) => ({ kind: 'fromNames', values }));
 }

@@ -23,7 +23,7 @@ type DesignValueSheetProps = {
   onClose: () => void;
 };
 
-type Choice = { label: string; description?: string; onPress: () => void };
+type Choice = { label: string; description?: string; onPress?: () => void };
 
 const SUGGESTION_LABELS = {
   fromNames: 'From the sample names',
@@ -31,7 +31,12 @@ const SUGGESTION_LABELS = {
 };
 
 function listSuggestedChoices({ column, samples, onChoose }: DesignValueSheetProps): Choice[] {
-  return listDesignSuggestions(samples, column).map(({ kind, values }) => {
+  const suggestions = listDesignSuggestions(samples, column);
+  if (column.kind === 'source' && suggestions.length === 0) {
+    const description = 'Needs several groups or time points with matching replicates';
+    return [{ label: SUGGESTION_LABELS.matchedSources, description }];
+  }
+  return suggestions.map(({ kind, values }) => {
     const texts = samples.map((sample, index) =>
       getDesignText(applyDesignValue(sample, column, values[index] ?? null), column),
     );
@@ -60,9 +65,13 @@ export function DesignValueSheet(props: DesignValueSheetProps) {
     <OptionSheet
       title={`${column.name} of ${formatCount(samples.length, 'sample')}`}
       subtitle={column.kind === 'source' && SOURCE_HINT}
-      options={choices.map((choice, index) => ({ ...choice, value: index }))}
+      options={choices.map((choice, index) => ({
+        ...choice,
+        value: index,
+        isDisabled: !choice.onPress,
+      }))}
       value={null}
-      onChange={(index) => choices[index]?.onPress()}
+      onChange={(index) => choices[index]?.onPress?.()}
       onCreate={column.kind === 'time' ? undefined : chooseForAll}
       onClose={onClose}
     />
