@@ -16,7 +16,7 @@ export type CategoryLabel = { run: TextRun; x: number; width: number };
 const LABEL_GAP_EM = 0.2;
 const MAX_LINE_COUNT = 3;
 const REDUCED_FONT_SCALE = 0.88;
-const MAX_ROTATED_LENGTH_EM = 13;
+const MAX_ROTATED_LENGTH_EM = 16;
 
 /** Returns `null` if a label needs a split word or more than `MAX_LINE_COUNT` lines. */
 function layoutHorizontal(labels: CategoryLabel[], top: number, style: ChartStyle): Block | null {

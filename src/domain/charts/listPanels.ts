@@ -12,7 +12,7 @@ import { createPanel, getValueKind } from './createPanel';
 import type { ChartInput, Column, Panel } from './panel';
 import { getPlottedValues } from './plottedValues';
 import { createItalicRun } from './richText';
-import { getSeries } from './series';
+import { getGeneSeries, getSeries } from './series';
 
 const MAX_GENES_PER_PANEL = 6;
 /** One line per color. */
@@ -75,9 +75,10 @@ function listTimeOverlayPanels(input: ChartInput, genes: GeneResult[]): Panel[] 
   );
   return [...conditionsByTitle].flatMap(([text, conditions]) =>
     splitIntoChunks(genes, MAX_GENES_PER_TIME_PANEL).map((chunk) => {
-      const columns = chunk.flatMap((gene) =>
-        conditions.map((condition) => createColumn(input, gene, condition)),
-      );
+      const columns = chunk.flatMap((gene) => {
+        const series = getGeneSeries(result, input.options, gene.geneName);
+        return conditions.map((condition) => ({ ...createColumn(input, gene, condition), series }));
+      });
       return createPanel(input, { title: { text }, gene: null, columns });
     }),
   );

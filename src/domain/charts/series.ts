@@ -40,6 +40,15 @@ function getRank(index: number, controlIndex: number): number {
   return index < controlIndex ? index + 1 : index;
 }
 
+export function getGeneSeries(
+  result: ResultContent,
+  options: ChartOptions,
+  geneName: string,
+): Series {
+  const geneIndex = result.genes.findIndex((gene) => gene.geneName === geneName);
+  return createSeries(createItalicRun(geneName), geneIndex + 1, options);
+}
+
 /**
  * Returns the series of one gene in one condition. A time course has a series per group, or per
  * gene if it has no groups. Every other design has a series per condition.
@@ -49,10 +58,7 @@ export function getSeries(
   options: ChartOptions,
   { geneName, condition }: { geneName: string; condition: Condition },
 ): Series {
-  if (isSingleTimeCourse(result)) {
-    const geneIndex = result.genes.findIndex((gene) => gene.geneName === geneName);
-    return createSeries(createItalicRun(geneName), geneIndex + 1, options);
-  }
+  if (isSingleTimeCourse(result)) return getGeneSeries(result, options, geneName);
   const level = getComparedLevel(result, condition);
   const levelRank = getRank(level.index, level.controlIndex);
   if (isTimeCourse(result)) return createSeries({ text: level.name }, levelRank, options);
@@ -70,13 +76,16 @@ export function listDistinctSeries(seriesList: Series[]): Series[] {
   return [...new Map(seriesList.map((series) => [series.name.text, series])).values()];
 }
 
+/** Returns the series whose color the user can choose. */
 export function listSeries(result: ResultContent, options: ChartOptions): Series[] {
-  const genes = isSingleTimeCourse(result) ? result.genes : result.genes.slice(0, 1);
-  return listDistinctSeries(
-    genes.flatMap(({ geneName }) =>
-      result.conditions.map((condition) => getSeries(result, options, { geneName, condition })),
-    ),
+  const geneSeries = result.genes.map(({ geneName }) => getGeneSeries(result, options, geneName));
+  if (isSingleTimeCourse(result)) return geneSeries;
+  const { geneName } = getElement(result.genes, 0);
+  const conditionSeries = listDistinctSeries(
+    result.conditions.map((condition) => getSeries(result, options, { geneName, condition })),
   );
+  const hasGeneLines = isTimeCourse(result) && options.facetBy === 'group';
+  return hasGeneLines ? [...geneSeries, ...conditionSeries] : conditionSeries;
 }
 
 /** Returns `options.seriesColors` with the color of `seriesName` replaced. */
