@@ -3,6 +3,10 @@ import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
 import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
 import { ResultImportScreen } from '../features/resultImport/ResultImportScreen';
+import { AutoLayoutScreen, NewPlateScreen } from '../features/plates/autoLayout/AutoLayoutScreen';
+import { PlateEditorScreen } from '../features/plates/editor/PlateEditorScreen';
+import { LayoutImportScreen } from '../features/plates/layoutImport/LayoutImportScreen';
+import { ExperimentPlatesScreen } from '../features/plates/PlateList';
 import { CheckThresholdsScreen } from '../features/records/checks/CheckThresholdsScreen';
 import { ReferenceChecksScreen } from '../features/records/checks/ReferenceChecksScreen';
 import { RecordDetailScreen } from '../features/records/detail/RecordDetailScreen';
@@ -47,6 +51,11 @@ export const DETAIL_SCREENS: {
   // Reverse transcription
 
   // Plates
+  ExperimentPlates: () => ExperimentPlatesScreen,
+  NewPlate: () => NewPlateScreen,
+  PlateEditor: () => PlateEditorScreen,
+  AutoLayout: () => AutoLayoutScreen,
+  LayoutImport: () => LayoutImportScreen,
 
   // Pipetting
 

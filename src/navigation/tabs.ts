@@ -8,6 +8,7 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import { type ComponentType, Fragment } from 'react';
 import type { StackParams } from '../features/common/routes';
 import { OverviewScreen } from '../features/overview/OverviewScreen';
+import { PlateList } from '../features/plates/PlateList';
 import { RecordListScreen } from '../features/records/list/RecordListScreen';
 import { BatchList } from '../features/rna/BatchList';
 
@@ -48,7 +49,7 @@ export const TABS: Record<TabName, Tab> = {
   },
   Plates: {
     icon: Grip,
-    getList: () => Fragment,
+    getList: () => PlateList,
     placeholder: { title: 'Choose a plate', message: 'Its layout and mixes appear here.' },
   },
   Records: {

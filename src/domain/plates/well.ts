@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { comparePositions, type PlateFormat } from './positions';
 
 export const positionSchema = z.string().regex(/^[A-P](0[1-9]|1\d|2[0-4])$/);
 export const plateFormatSchema = z.literal([96, 384]);
@@ -23,3 +24,24 @@ export const wellSchema = z.object({
 
 export type Well = z.infer<typeof wellSchema>;
 export type WellRole = Well['role'] | 'empty';
+export type Layout = { format: PlateFormat; wells: Well[] };
+
+/** Fields that `fields` omits are unassigned. */
+export function createWell(position: string, fields: Partial<Well> = {}): Well {
+  return {
+    position,
+    geneName: '',
+    role: 'target',
+    sampleId: null,
+    biologicalReplicate: 1,
+    technicalReplicate: 1,
+    quantity: null,
+    skipNote: null,
+    ...fields,
+  };
+}
+
+/** Returns a copy in row-major order. The genes of a multiplex well keep their order. */
+export function sortWells(wells: readonly Well[]): Well[] {
+  return [...wells].sort(comparePositions);
+}

@@ -1,4 +1,4 @@
-import type { WellRole } from './well';
+import type { Well, WellRole } from './well';
 import type { WellShape } from './wellPaths';
 
 export type PlateColorScheme = 'light' | 'dark';
@@ -68,4 +68,9 @@ export function isMeasurementRole(role: WellRole): role is 'target' | 'reference
 
 export function canHoldSample(role: WellRole): boolean {
   return isMeasurementRole(role) || role === 'noRt';
+}
+
+export function listUsedRoles(wells: readonly Well[]): WellRole[] {
+  const usedRoles = new Set(wells.map((well) => well.role));
+  return ASSIGNABLE_ROLES.filter((role) => usedRoles.has(role));
 }

@@ -1,7 +1,7 @@
-import { formatFieldText } from '../formatNumber';
+import { formatTrimmed } from '../formatNumber';
 import { getWellCoordinates } from './positions';
 import { listRangePositions } from './viewport';
-import type { Well } from './well';
+import type { Layout, Well } from './well';
 import { isMeasurementRole, ROLE_NAMES } from './wellRoles';
 
 /** A sample as plates show it. `number` is the label of its wells on every plate of the experiment. */
@@ -20,8 +20,30 @@ export function countWells(wells: readonly Well[]): number {
   return new Set(wells.map((well) => well.position)).size;
 }
 
+export function formatWellUsage({ format, wells }: Layout): string {
+  return `${countWells(wells)} of ${format} wells`;
+}
+
+/** Formats the quantity of a standard with at most six significant digits. */
+export function formatQuantity(quantity: number): string {
+  const rounded = Number(quantity.toPrecision(6));
+  return rounded >= 1e-4 && rounded < 1e10 ? formatTrimmed(rounded, 10) : rounded.toExponential();
+}
+
+/** Returns the samples that occur in `wells`, ordered by number. */
+export function listUsedSamples(
+  wells: readonly Well[],
+  samplesById: PlateSamplesById,
+): PlateSample[] {
+  const sampleIds = new Set(wells.map((well) => well.sampleId));
+  return [...samplesById.values()].filter((sample) => sampleIds.has(sample.id));
+}
+
 /** Describes the entries of one position: `LPS 2 · Tnf (Target)`. */
-export function formatWellContent(entries: readonly Well[], samplesById: PlateSamplesById): string {
+export function formatWellContent(
+  entries: readonly Well[],
+  samplesById: ReadonlyMap<string, { name: string }>,
+): string {
   const [well] = entries;
   if (!well) return ROLE_NAMES.empty;
   const missingSampleText = isMeasurementRole(well.role) && 'No sample';
@@ -30,7 +52,7 @@ export function formatWellContent(entries: readonly Well[], samplesById: PlateSa
     entries
       .map(({ geneName, role }) => `${geneName || 'No gene'} (${ROLE_NAMES[role]})`)
       .join(' + '),
-    well.quantity !== null && `quantity ${formatFieldText(well.quantity)}`,
+    well.quantity !== null && `quantity ${formatQuantity(well.quantity)}`,
     well.skipNote !== null && `skipped: ${well.skipNote}`,
   ]
     .filter(Boolean)
@@ -43,6 +65,17 @@ function isNextInRow(position: string, nextPosition: string): boolean {
   return nextWell.rowIndex === well.rowIndex && nextWell.columnIndex === well.columnIndex + 1;
 }
 
+/** Returns the first and last position of each run of horizontally adjacent wells. */
+export function listRowRuns(sortedPositions: readonly string[]): { start: string; end: string }[] {
+  const runs: { start: string; end: string }[] = [];
+  for (const position of sortedPositions) {
+    const run = runs.at(-1);
+    if (run && isNextInRow(run.end, position)) run.end = position;
+    else runs.push({ start: position, end: position });
+  }
+  return runs;
+}
+
 /** Formats a rectangle by its corners (`A01–B03`), and other sets as runs (`A01–A03, B07`). */
 export function formatPositionRanges(positions: Iterable<string>): string {
   const sortedPositions = [...new Set(positions)].sort();
@@ -51,12 +84,7 @@ export function formatPositionRanges(positions: Iterable<string>): string {
   if (!first || !last || first === last) return first ?? '';
   const range = { start: getWellCoordinates(first), end: getWellCoordinates(last) };
   if (listRangePositions(range).join() === sortedPositions.join()) return `${first}–${last}`;
-
-  const runs: { start: string; end: string }[] = [];
-  for (const position of sortedPositions) {
-    const run = runs.at(-1);
-    if (run && isNextInRow(run.end, position)) run.end = position;
-    else runs.push({ start: position, end: position });
-  }
-  return runs.map(({ start, end }) => (start === end ? start : `${start}–${end}`)).join(', ');
+  return listRowRuns(sortedPositions)
+    .map(({ start, end }) => (start === end ? start : `${start}–${end}`))
+    .join(', ');
 }

@@ -35,6 +35,9 @@ export type StackParams = {
   ExperimentPlates: { experimentId: string };
   NewPlate: { experimentId?: string };
   PlateEditor: { plateId: string };
+  AutoLayout: { plateId: string };
+  /** Without `plateId`, the layout becomes a new plate. */
+  LayoutImport: { experimentId?: string; plateId?: string };
 
   // Pipetting
   PlateMixes: { plateId: string };

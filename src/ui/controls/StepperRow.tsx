@@ -1,10 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../content/ListRow';
 import { Text } from '../content/Text';
+import { TextInput } from '../fields/TextInput';
 import { createStylesHook } from '../theme/theme';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SIZE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 
 type StepperRowProps = {
@@ -14,9 +16,39 @@ type StepperRowProps = {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  /** Also lets the user type the value, for a large range. */
+  isEditable?: boolean;
 };
 
-export function StepperRow({ title, subtitle, value, min, max, onChange }: StepperRowProps) {
+/** Reports each typed integer, limited to the range, and shows `value` again on losing focus. */
+function ValueInput({ title, value, min, max, onChange }: StepperRowProps) {
+  const styles = useStyles();
+  const [draft, setDraft] = useState<{ text: string; value: number } | null>(null);
+
+  function handleChangeText(text: string) {
+    if (!/^\d*$/.test(text)) return;
+    const nextValue = text === '' ? value : Math.min(Math.max(Number(text), min), max);
+    setDraft({ text: Number(text) > max ? String(max) : text, value: nextValue });
+    onChange(nextValue);
+  }
+
+  return (
+    <TextInput
+      accessibilityLabel={title}
+      variant="numberMedium"
+      inputMode="numeric"
+      enterKeyHint="done"
+      selectTextOnFocus
+      value={draft?.value === value ? draft.text : String(value)}
+      onChangeText={handleChangeText}
+      onBlur={() => setDraft(null)}
+      style={styles.input}
+    />
+  );
+}
+
+export function StepperRow(props: StepperRowProps) {
+  const { title, subtitle, value, min, max, onChange, isEditable = false } = props;
   const styles = useStyles();
   const stepper = (
     <View style={styles.stepper}>
@@ -26,9 +58,13 @@ export function StepperRow({ title, subtitle, value, min, max, onChange }: Stepp
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="numberMedium" align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+      {isEditable ? (
+        <ValueInput {...props} />
+      ) : (
+        <Text variant="numberMedium" align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </Text>
+      )}
       <IconButton
         icon={Plus}
         accessibilityLabel={`Increase ${title}`}
@@ -48,4 +84,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.controlFill,
   },
   value: { minWidth: 26 },
+  input: { width: SIZE.minTouchTarget, height: SIZE.minTouchTarget, textAlign: 'center' },
 }));

@@ -21,7 +21,7 @@ const ZOOM_STEP_FACTOR = 2;
 export function PlateToolbar({ children, zoom, onZoom, wellList }: PlateToolbarProps) {
   const [isListOpen, setIsListOpen] = useState(false);
   return (
-    <Row gap={6} style={styles.toolbar}>
+    <Row gap={SPACING.xs} style={styles.toolbar}>
       <View style={styles.content}>{children}</View>
       <IconButton
         isFilled

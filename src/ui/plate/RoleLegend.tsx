@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import { getRoleAppearance } from '../../domain/plates/layoutAppearances';
 import type { Well, WellRole } from '../../domain/plates/well';
 import { createShapePath, WELL_PITCH, type WellAppearance } from '../../domain/plates/wellPaths';
-import { ASSIGNABLE_ROLES, ROLE_NAMES } from '../../domain/plates/wellRoles';
+import { listUsedRoles, ROLE_NAMES, ROLE_SHAPES } from '../../domain/plates/wellRoles';
 import { countWells } from '../../domain/plates/wellText';
 import { Text } from '../content/Text';
 import { Row } from '../layout/Row';
@@ -13,6 +13,12 @@ import { SPACING } from '../theme/tokens';
 import { WellPath } from './WellLayers';
 
 type LegendItem = { key: string; label: ReactNode; appearance: WellAppearance };
+
+type RoleLegendProps = {
+  wells: readonly Well[];
+  /** For a plate whose colors show something other than roles. */
+  isShapeOnly?: boolean;
+};
 
 export function WellSwatch({
   appearance,
@@ -52,14 +58,16 @@ export function WellLegend({ items }: { items: readonly LegendItem[] }) {
 }
 
 /** Names the roles and marks that occur in `wells`. */
-export function RoleLegend({ wells }: { wells: readonly Well[] }) {
+export function RoleLegend({ wells, isShapeOnly = false }: RoleLegendProps) {
   const { scheme, colors } = useTheme();
-  const usedRoles = new Set(wells.map((well) => well.role));
-  const roles: WellRole[] = [...ASSIGNABLE_ROLES.filter((role) => usedRoles.has(role)), 'empty'];
+  const roles: WellRole[] = [...listUsedRoles(wells), 'empty'];
   const items: LegendItem[] = roles.map((role) => ({
     key: role,
     label: ROLE_NAMES[role],
-    appearance: getRoleAppearance(role, scheme),
+    appearance: {
+      ...getRoleAppearance(isShapeOnly ? 'empty' : role, scheme),
+      shape: ROLE_SHAPES[role],
+    },
   }));
   if (wells.some((well) => well.skipNote !== null)) {
     const { fill, stroke } = getRoleAppearance('empty', scheme);
@@ -74,7 +82,13 @@ export function RoleLegend({ wells }: { wells: readonly Well[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  legend: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
   item: { maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

@@ -1,0 +1,98 @@
+import { createNumberedName, sortByName } from '../../domain/names';
+import { collectGenes, type LayoutGene } from '../../domain/plates/layoutGenes';
+import type { Layout } from '../../domain/plates/well';
+import type { PlateSamplesById } from '../../domain/plates/wellText';
+import type { RecordReader } from '../storage/recordReader';
+import { getVisibleItem, listPlates, listVisibleItems } from './catalog';
+import { getExperiment } from './experiments';
+import { getActiveImport } from './importMeasurements';
+import { getPlateRecipe, getPlating } from './plateMixes';
+import { getPlateSamples } from './plateSamples';
+
+export type PlateStatus = 'notPlated' | 'plated' | 'imported';
+export type LayoutChoices = ReturnType<typeof getLayoutChoices>;
+export type PlateDetail = NonNullable<ReturnType<typeof getPlateDetail>>;
+export type LayoutDestination = NonNullable<ReturnType<typeof getLayoutDestination>>;
+
+/** The layout of a plate whose layout record has not synced yet. */
+const EMPTY_LAYOUT: Layout = { format: 96, wells: [] };
+
+export function getPlateLayout(reader: RecordReader, plateId: string): Layout {
+  return reader.getScopedRecord('plateLayout', plateId) ?? EMPTY_LAYOUT;
+}
+
+export function getNextPlateName(reader: RecordReader, experimentId: string): string {
+  return createNumberedName(
+    'Plate',
+    listPlates(reader, experimentId).map((plate) => plate.name),
+  );
+}
+
+function getPlateStatus(reader: RecordReader, id: string, experimentId: string): PlateStatus {
+  if (getActiveImport(reader, id)) return 'imported';
+  return getPlating(reader, { id, experimentId }) ? 'plated' : 'notPlated';
+}
+
+export function getPlateSummary(reader: RecordReader, plateId: string, experimentId: string) {
+  return {
+    layout: getPlateLayout(reader, plateId),
+    status: getPlateStatus(reader, plateId, experimentId),
+  };
+}
+
+function listKnownGenes(reader: RecordReader, experimentId: string | null): LayoutGene[] {
+  const plateIds = listPlates(reader, experimentId ?? '').map((plate) => plate.id);
+  reader.requireScopes(plateIds);
+  const templates = sortByName(listVisibleItems(reader, 'primerTemplate'), ({ name }) => name);
+  const wellsByPlate = plateIds.map((plateId) => getPlateLayout(reader, plateId).wells);
+  return collectGenes(wellsByPlate, templates);
+}
+
+/** Returns the samples and genes that a layout can use. `samples` omits trashed samples. */
+function getLayoutChoices(reader: RecordReader, experimentId: string | null) {
+  const samplesById: PlateSamplesById =
+    experimentId === null ? new Map() : getPlateSamples(reader, experimentId);
+  return {
+    samplesById,
+    samples: [...samplesById.values()].filter((sample) => !sample.isTrashed),
+    knownGenes: listKnownGenes(reader, experimentId),
+  };
+}
+
+export function getPlateDetail(reader: RecordReader, plateId: string) {
+  const plate = getVisibleItem(reader, 'plate', plateId);
+  const experiment = plate && getExperiment(reader, plate.experimentId);
+  if (!plate || !experiment) return null;
+  const activeImport = getActiveImport(reader, plateId);
+  const cqTable = activeImport && reader.getScopedRecord('cqTable', activeImport.id);
+  return {
+    plate,
+    experiment,
+    choices: getLayoutChoices(reader, experiment.id),
+    layout: getPlateLayout(reader, plateId),
+    recipe: getPlateRecipe(reader, plateId),
+    status: getPlateStatus(reader, plateId, experiment.id),
+    activeImport,
+    cqRows: cqTable?.rows ?? [],
+  };
+}
+
+/** Describes where a new layout goes: onto the plate `plateId`, or else onto new plates. */
+export function getLayoutDestination(
+  reader: RecordReader,
+  experimentId: string | null,
+  plateId: string | null,
+) {
+  if (plateId === null) {
+    const experiment = getExperiment(reader, experimentId ?? '');
+    return {
+      experiment,
+      choices: getLayoutChoices(reader, experiment?.id ?? null),
+      plateDetail: null,
+    };
+  }
+  const plateDetail = getPlateDetail(reader, plateId);
+  return (
+    plateDetail && { experiment: plateDetail.experiment, choices: plateDetail.choices, plateDetail }
+  );
+}

@@ -1,0 +1,44 @@
+import type { CqRow } from '../resultImport/cqRow';
+import { joinWellMeasurements } from '../resultImport/joinWellMeasurements';
+import type { Well } from './well';
+import { isMeasurementRole } from './wellRoles';
+
+/** The positions whose imported values a layout change gives other names, or takes out of use. */
+export type ResultImpact = { reassignedPositions: string[]; removedPositions: string[] };
+
+const RESULT_FIELDS = ['geneName', 'role', 'sampleId', 'quantity'] as const;
+
+/** True for a well in use that still lacks its gene or its sample. */
+export function isWellIncomplete({ skipNote, geneName, role, sampleId }: Well): boolean {
+  return skipNote === null && (geneName === '' || (isMeasurementRole(role) && sampleId === null));
+}
+
+function indexWellsByRow(wells: readonly Well[], cqRows: readonly CqRow[]): Map<number, Well> {
+  return new Map(
+    joinWellMeasurements(wells, cqRows, new Map()).flatMap(({ well, rowIndex }) =>
+      rowIndex === null ? [] : [[rowIndex, well]],
+    ),
+  );
+}
+
+/** Returns `null` if no value is affected. Naming an incomplete well affects none. */
+export function findResultImpact(
+  wells: readonly Well[],
+  nextWells: readonly Well[],
+  cqRows: readonly CqRow[],
+): ResultImpact | null {
+  const nextWellsByRowIndex = indexWellsByRow(nextWells, cqRows);
+  const impact: ResultImpact = { reassignedPositions: [], removedPositions: [] };
+  for (const [rowIndex, well] of indexWellsByRow(wells, cqRows)) {
+    const nextWell = nextWellsByRowIndex.get(rowIndex);
+    if (!nextWell) {
+      impact.removedPositions.push(well.position);
+    } else if (
+      !isWellIncomplete(well) &&
+      RESULT_FIELDS.some((key) => well[key] !== nextWell[key])
+    ) {
+      impact.reassignedPositions.push(well.position);
+    }
+  }
+  return impact.reassignedPositions.length + impact.removedPositions.length > 0 ? impact : null;
+}

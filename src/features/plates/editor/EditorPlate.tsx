@@ -1,0 +1,99 @@
+import Move from 'lucide-react-native/icons/move';
+import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
+import { useMemo, useState } from 'react';
+import type { PlateDetail } from '../../../data/queries/plates';
+import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
+import { createLayoutAppearances } from '../../../domain/plates/layoutAppearances';
+import { formatWellContent, formatWellUsage } from '../../../domain/plates/wellText';
+import { GeneSymbol } from '../../../ui/content/Text';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { Row } from '../../../ui/layout/Row';
+import { PlateGrid } from '../../../ui/plate/PlateGrid';
+import { RoleLegend, WellLegend } from '../../../ui/plate/RoleLegend';
+import { useTheme } from '../../../ui/theme/theme';
+import type { WellColoring } from './useWellColoring';
+import type { WellSelection } from './useWellSelection';
+
+type EditorPlateProps = {
+  detail: PlateDetail;
+  selection: WellSelection;
+  coloring: WellColoring;
+  width: number;
+  maxHeight: number;
+};
+
+const DRAG_MODE_OPTIONS = [
+  { value: false, label: 'Select', icon: SquareDashedMousePointer },
+  { value: true, label: 'Pan', icon: Move },
+];
+const PLAIN_DRAG_MODE_OPTIONS = DRAG_MODE_OPTIONS.map(({ value, label }) => ({ value, label }));
+const MIN_WIDTH_FOR_ICONS = 375;
+const MIN_WIDTH_FOR_INLINE_LEGEND = 700;
+
+function EditorLegend({ detail, coloring }: EditorPlateProps) {
+  if (coloring?.mode !== 'gene')
+    return <RoleLegend wells={detail.layout.wells} isShapeOnly={coloring !== null} />;
+  const items = [...coloring.colorsByKey].map(([geneName, { fill, stroke }]) => ({
+    key: geneName,
+    label: <GeneSymbol>{geneName}</GeneSymbol>,
+    appearance: { shape: 'circle', fill, stroke } as const,
+  }));
+  return <WellLegend items={items} />;
+}
+
+export function EditorPlate(props: EditorPlateProps) {
+  const { detail, selection, coloring, width, maxHeight } = props;
+  const { format, wells } = detail.layout;
+  const { samplesById } = detail.choices;
+  const { positions } = selection;
+  const { scheme } = useTheme();
+  const [isPanMode, setIsPanMode] = useState(false);
+  const getColors = coloring?.getColors;
+  const appearances = useMemo(
+    () =>
+      createLayoutAppearances(wells, {
+        scheme,
+        samplesById,
+        getColors,
+        activePositions: positions,
+      }),
+    [wells, scheme, samplesById, getColors, positions],
+  );
+  const geneRowSpans = useMemo(() => listGeneRowSpans(wells, format), [wells, format]);
+  const describeWell = (position: string) =>
+    formatWellContent(
+      wells.filter((well) => well.position === position),
+      samplesById,
+    );
+
+  const isLegendInline = width >= MIN_WIDTH_FOR_INLINE_LEGEND;
+  const legend = <EditorLegend {...props} />;
+  const toolbarContent = (
+    <Row justify="space-between">
+      {isLegendInline && legend}
+      <SegmentedControl
+        accessibilityLabel="Dragging"
+        options={width >= MIN_WIDTH_FOR_ICONS ? DRAG_MODE_OPTIONS : PLAIN_DRAG_MODE_OPTIONS}
+        value={isPanMode}
+        onChange={setIsPanMode}
+        style={{ maxWidth: '100%' }}
+      />
+    </Row>
+  );
+  return (
+    <PlateGrid
+      format={format}
+      width={width}
+      maxHeight={maxHeight}
+      appearances={appearances}
+      geneRowSpans={geneRowSpans}
+      selectedPositions={positions}
+      isPanMode={isPanMode}
+      accessibilityLabel={`Plate layout, ${formatWellUsage(detail.layout)}`}
+      describeWell={describeWell}
+      legend={!isLegendInline && legend}
+      toolbarContent={toolbarContent}
+      onSelectWells={selection.toggleWells}
+    />
+  );
+}

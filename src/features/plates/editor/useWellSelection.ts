@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import type { StorageError } from '../../../data/storage/storageError';
+import {
+  clearWells,
+  createAssignedWells,
+  replaceWells,
+  setSkipNote,
+  togglePositions,
+  type WellAssignment,
+} from '../../../domain/plates/assignWells';
+import type { LayoutSample } from '../../../domain/plates/layoutSamples';
+import type { Layout, Well } from '../../../domain/plates/well';
+import { useServices } from '../../../services/Services';
+import type { LayoutHistory } from './useLayoutHistory';
+
+/** `draftSamples` holds the sample of `sampleId` if the user has typed a new name. */
+type AssignmentDraft = WellAssignment & { draftSamples?: LayoutSample[] };
+
+export type WellSelection = ReturnType<typeof useWellSelection>;
+
+export type AssignSheetName =
+  | 'sample'
+  | 'gene'
+  | 'multiplex'
+  | 'series'
+  | 'biologicalReplicate'
+  | 'technicalReplicate'
+  | 'skip';
+
+const NO_POSITIONS: ReadonlySet<string> = new Set();
+
+/** The selected wells, the values chosen for them, and the actions that save them. */
+export function useWellSelection({ format, wells }: Layout, { applyChange }: LayoutHistory) {
+  const { device } = useServices();
+  const [positions, setPositions] = useState(NO_POSITIONS);
+  const [draft, setDraft] = useState<AssignmentDraft>({});
+  const [openSheet, setOpenSheet] = useState<AssignSheetName | null>(null);
+  const [saveError, setSaveError] = useState<StorageError | null>(null);
+  const assignedWells = createAssignedWells(wells, positions, draft);
+
+  function resetSelection(): void {
+    setPositions(NO_POSITIONS);
+    setDraft({});
+    setOpenSheet(null);
+    setSaveError(null);
+  }
+
+  function toggleWells(toggledPositions: string[]): void {
+    device.playSelectionHaptic();
+    const nextPositions = togglePositions(positions, toggledPositions);
+    if (nextPositions.size === 0) resetSelection();
+    else setPositions(nextPositions);
+  }
+
+  function saveWells(nextWells: Well[]): Promise<void> {
+    return applyChange({
+      layout: { format, wells: nextWells },
+      draftSamples: draft.draftSamples,
+      onSaved: resetSelection,
+      onFailure: setSaveError,
+    });
+  }
+
+  return {
+    positions,
+    draft,
+    openSheet,
+    saveError,
+    /** The selected wells as they are stored. */
+    storedWells: wells.filter((well) => positions.has(well.position)),
+    /** The selected wells as `saveAssignment` would store them. */
+    assignedWells,
+    setOpenSheet,
+    resetSelection,
+    toggleWells,
+    updateDraft: (changes: AssignmentDraft) => setDraft({ ...draft, ...changes }),
+    saveAssignment: () => saveWells(replaceWells(wells, assignedWells)),
+    clearSelectedWells: () => saveWells(clearWells(wells, positions)),
+    saveSkipNote: (note: string | null) => saveWells(setSkipNote(wells, positions, note)),
+  };
+}
