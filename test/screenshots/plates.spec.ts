@@ -27,7 +27,7 @@ B1,Fed 1,Actb,reference
 B2,Fed 2,Actb,reference
 C1,,Pck1,ntc
 Z9,Fed 1,Pck1,target
-C2,Fed 1,Pck1,calibrator?`;
+C2,Fed 1,Pck1,maybe`;
 
 function insertPlates(transaction) {
   const panel = insertSampledExperiment(transaction, 8, 'Dexamethasone × LPS');
