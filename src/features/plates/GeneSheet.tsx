@@ -108,7 +108,7 @@ export function GeneSheet(props: GeneSheetProps) {
         name="text"
         rules={NAME_LIST_RULES}
         label="Genes, separated by commas"
-        placeholder="Il6, Tnf, Gapdh"
+        placeholder="e.g. Il6, Tnf, Gapdh"
         autoCapitalize="words"
         autoFocus={props.genes.length + props.knownGenes.length === 0}
         multiline

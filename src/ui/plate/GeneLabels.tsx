@@ -24,22 +24,21 @@ function GeneLabel({ span, frame, viewport, liveViewport }: ViewportProps & { sp
   const styles = useStyles();
   const extentStyle = useAnimatedStyle(() => getVisibleExtent(span, frame, liveViewport.get()));
   const labelLengthPt = getVisibleExtent(span, frame, viewport).height;
+  if (labelLengthPt < MIN_LABEL_LENGTH_PT) return null;
   return (
     <Animated.View style={[styles.span, extentStyle]}>
       <View style={styles.bracket} />
-      {labelLengthPt >= MIN_LABEL_LENGTH_PT && (
-        <View style={[styles.rotated, { width: labelLengthPt }]}>
-          <Text
-            variant="caption"
-            weight="600"
-            align="center"
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            <GeneSymbol>{span.geneName}</GeneSymbol>
-          </Text>
-        </View>
-      )}
+      <View style={[styles.rotated, { width: labelLengthPt }]}>
+        <Text
+          variant="caption"
+          weight="600"
+          align="center"
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          <GeneSymbol>{span.geneName}</GeneSymbol>
+        </Text>
+      </View>
     </Animated.View>
   );
 }

@@ -76,7 +76,7 @@ export function AutoLayoutFields({
           name="groupText"
           rules={NAME_LIST_RULES}
           label="Sample groups, separated by commas"
-          placeholder="Control, LPS"
+          placeholder="e.g. Control, LPS"
           enterKeyHint="done"
         />
       )}

@@ -38,28 +38,35 @@ type NewPlateChoicesProps = ContentProps & { onOpenSheet: (name: AutoLayoutSheet
 const PHONE_PREVIEW_HEIGHT = 206;
 const WIDE_PREVIEW_WIDTH_FRACTION = 0.54;
 
-/** The experiment of a new plate, and the two alternatives to auto layout. */
-function NewPlateChoices({ destination, onChangeExperiment, onOpenSheet }: NewPlateChoicesProps) {
+/** The experiment of a new plate, and the alternatives to auto layout until genes are chosen. */
+function NewPlateChoices({
+  form,
+  destination,
+  onChangeExperiment,
+  onOpenSheet,
+}: NewPlateChoicesProps) {
   const navigation = useStackNavigation();
   const experimentId = destination.experiment?.id;
   const buttonProps = { flex: 1, variant: 'secondary', isCompact: true } as const;
   return (
     <View style={styles.section}>
       <ExperimentPickerRow experimentId={experimentId ?? null} onChange={onChangeExperiment} />
-      <Row align="stretch">
-        <Button
-          {...buttonProps}
-          icon={Grip}
-          label="Empty plate"
-          onPress={() => onOpenSheet(experimentId ? 'emptyPlate' : 'experiment')}
-        />
-        <Button
-          {...buttonProps}
-          icon={FileInput}
-          label="From a file"
-          onPress={() => navigation.replace('LayoutImport', { experimentId })}
-        />
-      </Row>
+      {form.settings.genes.length === 0 && (
+        <Row align="stretch">
+          <Button
+            {...buttonProps}
+            icon={Grip}
+            label="Empty plate"
+            onPress={() => onOpenSheet(experimentId ? 'emptyPlate' : 'experiment')}
+          />
+          <Button
+            {...buttonProps}
+            icon={FileInput}
+            label="From a file"
+            onPress={() => navigation.replace('LayoutImport', { experimentId })}
+          />
+        </Row>
+      )}
     </View>
   );
 }

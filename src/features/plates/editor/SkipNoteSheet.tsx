@@ -34,7 +34,7 @@ export function SkipNoteSheet({
         name="note"
         rules={NOTE_RULES}
         label="Note"
-        placeholder="Not enough cDNA"
+        placeholder="e.g. Not enough cDNA"
         maxLength={MAX_NOTE_LENGTH}
         autoFocus
         enterKeyHint="done"

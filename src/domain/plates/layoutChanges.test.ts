@@ -1,0 +1,27 @@
+import { findResultImpact } from './layoutChanges';
+import { createWell } from './well';
+
+const WELLS = ['A01', 'A02', 'A03'].map((position) =>
+  createWell(position, { geneName: 'Il6', sampleId: 's1' }),
+);
+const CQ_ROWS = ['A01', 'A02'].map((position) => ({ position, cq: 20 }));
+
+test('names the reassigned and the skipped wells that have a value', () => {
+  const nextWells = [
+    { ...WELLS[0], sampleId: 's2' },
+    { ...WELLS[1], skipNote: 'Dry' },
+  ];
+
+  expect(findResultImpact(WELLS, nextWells, CQ_ROWS)).toEqual({
+    reassignedPositions: ['A01'],
+    removedPositions: ['A02'],
+  });
+});
+
+test('finds no impact in clearing a well without a value', () => {
+  expect(findResultImpact(WELLS, WELLS.slice(0, 2), CQ_ROWS)).toBeNull();
+});
+
+test('finds no impact in naming a nameless well', () => {
+  expect(findResultImpact([createWell('A01')], WELLS, CQ_ROWS)).toBeNull();
+});
