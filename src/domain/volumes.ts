@@ -28,6 +28,11 @@ export function calculateMixVolumeUl(
   return Big(lossFactor).plus(1).times(volumePerReactionUl).times(reactionCount).toNumber();
 }
 
+/** Returns the water that dilutes `volumeUl` by `dilutionFactor`. */
+export function calculateDiluentVolumeUl(volumeUl: number, dilutionFactor: number): number {
+  return Big(dilutionFactor).minus(1).times(volumeUl).toNumber();
+}
+
 /** Compares at the displayed precision, so an invisible difference needs no review. */
 export function getMarkState(addedVolumeUl: number | null, volumeUl: number): MarkState {
   if (addedVolumeUl === null) return 'unmarked';

@@ -15,6 +15,12 @@ import { PlateQcScreen } from '../features/records/plateQc/PlateQcScreen';
 import { AnalysisResultScreen } from '../features/results/AnalysisResultScreen';
 import { GeneResultScreen } from '../features/results/gene/GeneResultScreen';
 import { ResultHistoryScreen } from '../features/results/history/ResultHistoryScreen';
+import { CdnaDemandScreen } from '../features/pipetting/CdnaDemandScreen';
+import { PipettingGuideScreen } from '../features/pipetting/guide/PipettingGuideScreen';
+import { PlateMixesScreen } from '../features/pipetting/PlateMixesScreen';
+import { NewRtRunScreen } from '../features/reverseTranscription/newRun/NewRtRunScreen';
+import { RtRunScreen } from '../features/reverseTranscription/RtRunScreen';
+import { ExperimentRunsScreen } from '../features/reverseTranscription/RunList';
 import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupScreen';
 import { OverwrittenEditsScreen } from '../features/settings/overwrittenEdits/OverwrittenEditsScreen';
 import { PairingScreen } from '../features/settings/pairing/PairingScreen';
@@ -49,6 +55,9 @@ export const DETAIL_SCREENS: {
   GroupOrder: () => GroupOrderScreen,
 
   // Reverse transcription
+  ExperimentRuns: () => ExperimentRunsScreen,
+  NewRtRun: () => NewRtRunScreen,
+  RtRun: () => RtRunScreen,
 
   // Plates
   ExperimentPlates: () => ExperimentPlatesScreen,
@@ -58,6 +67,9 @@ export const DETAIL_SCREENS: {
   LayoutImport: () => LayoutImportScreen,
 
   // Pipetting
+  PlateMixes: () => PlateMixesScreen,
+  PipettingGuide: () => PipettingGuideScreen,
+  CdnaDemand: () => CdnaDemandScreen,
 
   // Result import
   ResultImport: () => ResultImportScreen,

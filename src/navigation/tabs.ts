@@ -11,6 +11,7 @@ import { OverviewScreen } from '../features/overview/OverviewScreen';
 import { PlateList } from '../features/plates/PlateList';
 import { RecordListScreen } from '../features/records/list/RecordListScreen';
 import { BatchList } from '../features/rna/BatchList';
+import { RunList } from '../features/reverseTranscription/RunList';
 
 export const TAB_NAMES = ['Overview', 'RNA', 'RT', 'Plates', 'Records'] as const;
 
@@ -44,7 +45,7 @@ export const TABS: Record<TabName, Tab> = {
   },
   RT: {
     icon: Dna,
-    getList: () => Fragment,
+    getList: () => RunList,
     placeholder: { title: 'Choose a run', message: 'Its mix table and program appear here.' },
   },
   Plates: {

@@ -41,22 +41,23 @@ export function listRowInputs(reader: RecordReader, run: RtRun): RowInput[] {
     .listScopedRecords('rtRow', run.id)
     .flatMap((row) => {
       const sample = findRunSample(reader, run, row.sampleId);
-      return sample ? { row, sample, typeIndex: row.rowType === 'rt' ? 0 : 1 } : [];
+      const batch = sample && reader.getRecord('rnaBatch', sample.batchId);
+      return batch ? { row, sample, batch, typeIndex: row.rowType === 'rt' ? 0 : 1 } : [];
     })
     .sort(
       (first, second) =>
         first.typeIndex - second.typeIndex || first.sample.sortIndex - second.sample.sortIndex,
     )
-    .map(({ row, sample }) => ({
+    .map(({ row, sample, batch }) => ({
       id: row.id,
       sampleId: sample.id,
       sampleName: sample.name,
-      batchId: sample.batchId,
+      batchId: batch.id,
+      batchName: batch.name,
       rowType: row.rowType,
       portions: row.portions,
       preDilutionFactor: row.preDilutionFactor ?? 1,
-      allowsFractionalPortions:
-        reader.getRecord('rnaBatch', sample.batchId)?.allowsFractionalPortions ?? false,
+      allowsFractionalPortions: batch.allowsFractionalPortions ?? false,
       concentrationNgPerUl: sample.concentrationNgPerUl,
       remainingVolumeUl: getRemainingRnaVolumeUl(reader, sample),
       confirmedRow: confirmedRowsByKey.get(getProductKey(row)) ?? null,

@@ -1,6 +1,6 @@
 import { listRunAdditions } from '../../domain/reverseTranscription/mixTable';
 import type { RunChange } from '../../domain/reverseTranscription/runChanges';
-import { isValidRow, type RowInput } from '../../domain/reverseTranscription/runRow';
+import { isValidRow, listBatchNames } from '../../domain/reverseTranscription/runRow';
 import { multiplyDecimals, sumDecimals } from '../../domain/volumes';
 import type { RtConfirmation, RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
@@ -23,11 +23,6 @@ export type RunSummary = {
   cdnaVolumeUl: number | null;
 };
 
-export function listRowBatchNames(reader: RecordReader, rows: readonly RowInput[]): string[] {
-  const batchIds = new Set(rows.map((row) => row.batchId));
-  return [...batchIds].flatMap((batchId) => reader.getRecord('rnaBatch', batchId)?.name ?? []);
-}
-
 export function sumConfirmedCdnaUl({ rows, dilutionFactor }: RtConfirmation): number {
   const volumesUl = rows.filter((row) => row.rowType === 'rt').map((row) => row.productVolumeUl);
   return multiplyDecimals(sumDecimals(volumesUl), dilutionFactor);
@@ -43,7 +38,7 @@ export function getRunSummary(reader: RecordReader, runId: string): RunSummary |
     run,
     status,
     changes,
-    batchNames: listRowBatchNames(reader, rows),
+    batchNames: listBatchNames(rows),
     sampleIds: rows.filter((row) => row.rowType === 'rt').map((row) => row.sampleId),
     errorRowCount: status === 'draft' ? 0 : rows.filter((row) => !isValidRow(row)).length,
     addedCellCount: states.filter((state) => state === 'added').length,

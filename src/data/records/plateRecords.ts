@@ -38,6 +38,8 @@ export const pipettingMarkSchema = z.object({
   plateId: z.string(),
   /** The volume that was added. `null` after unmarking. */
   addedVolumeUl: z.number().nonnegative().nullable(),
+  /** The wells that received it. Empty for a component of a master mix. */
+  positions: z.array(z.string()),
 });
 
 export type Plate = z.infer<typeof plateSchema>;

@@ -96,3 +96,7 @@ export function calculateQpcrMixes(recipe: QpcrRecipe, wells: readonly Well[]): 
     result: calculateVolumes(recipe, group),
   }));
 }
+
+export function formatMixName(geneNames: readonly string[]): string {
+  return geneNames.join(' + ');
+}

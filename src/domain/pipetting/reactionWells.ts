@@ -1,4 +1,5 @@
 import { getOrCreate } from '../memoize';
+import { comparePositions } from '../plates/positions';
 import type { Well } from '../plates/well';
 import { getProductKey, type RowType } from '../reverseTranscription/runRow';
 
@@ -24,9 +25,7 @@ export function listReactionWells(wells: readonly Well[]): ReactionWell[] {
     if (geneName.trim() !== '') well.geneNames.push(geneName);
     wellsByPosition.set(position, well);
   }
-  return [...wellsByPosition.values()].sort((first, second) =>
-    first.position < second.position ? -1 : 1,
-  );
+  return [...wellsByPosition.values()].sort(comparePositions);
 }
 
 /** Groups wells by the product that they receive. No-RT wells receive the no-RT product. */

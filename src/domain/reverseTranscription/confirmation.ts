@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { multiplyDecimals } from '../volumes';
 import type { RtProtocol } from './rtProtocol';
 import {
@@ -5,6 +6,7 @@ import {
   type ConfirmedRow,
   getProductKey,
   isValidRow,
+  type RunSettings,
   type ValidRow,
 } from './runRow';
 
@@ -27,6 +29,15 @@ export function getDefaultProductVolumeUl(row: ValidRow, previous: Confirmation 
   return previousTotalUl === totalVolumeUl ? confirmedRow.productVolumeUl : totalVolumeUl;
 }
 
+/** Returns the rows of `previous` that are now removed, hidden or invalid. */
+export function listDroppedRows(
+  rows: readonly CalculatedRow[],
+  previous: Confirmation | null,
+): ConfirmedRow[] {
+  const validKeys = new Set(rows.filter(isValidRow).map(getProductKey));
+  return previous?.rows.filter((row) => !validKeys.has(getProductKey(row))) ?? [];
+}
+
 /**
  * Returns the rows of a new confirmation. A row of `previous` that was removed, hidden or has an
  * error keeps its consumed RNA and loses its product. `productVolumesUl` is keyed by row id.
@@ -46,9 +57,19 @@ export function createConfirmedRows(
     consumedRnaVolumeUl: row.result.value.consumedRnaVolumeUl,
     productVolumeUl: productVolumesUl?.get(row.id) ?? getDefaultProductVolumeUl(row, previous),
   }));
-  const confirmedKeys = new Set(confirmedRows.map(getProductKey));
-  const leftOutRows = (previous?.rows ?? [])
-    .filter((row) => !confirmedKeys.has(getProductKey(row)))
-    .map((row) => ({ ...row, productVolumeUl: 0, isLeftOut: true }));
+  const leftOutRows = listDroppedRows(rows, previous).map((row) => ({
+    ...row,
+    productVolumeUl: 0,
+    isLeftOut: true,
+  }));
   return [...confirmedRows, ...leftOutRows];
+}
+
+/** Returns the RNA input per µL of diluted cDNA, or `null` for a draft. */
+export function calculateRnaEquivalentNgPerUl(
+  { rnaInputNg, protocol }: RunSettings,
+  dilutionFactor: number,
+): number | null {
+  if (rnaInputNg === null) return null;
+  return Big(rnaInputNg).div(protocol.reactionVolumeUl).div(dilutionFactor).toNumber();
 }

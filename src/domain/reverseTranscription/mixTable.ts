@@ -17,6 +17,10 @@ const RNA_AND_WATER_COLUMNS: MixColumn[] = [
   { id: 'water', kind: 'water', name: 'Water', stepNumber: 1 },
 ];
 
+export function getMarkId(rowId: string, columnId: string): string {
+  return `${rowId}:${columnId}`;
+}
+
 function getComponentColumnId(component: ReagentComponent): string {
   return `component-${component.id}`;
 }
@@ -45,12 +49,12 @@ export function listAdditions(row: CalculatedRow, column: MixColumn): Addition[]
   const { portions, rnaVolumeUl, waterVolumeUl } = row.result.value;
   switch (column.kind) {
     case 'rna':
-      return [{ markId: `${row.id}:${column.id}`, volumeUl: rnaVolumeUl }];
+      return [{ markId: getMarkId(row.id, column.id), volumeUl: rnaVolumeUl }];
     case 'water':
-      return [{ markId: `${row.id}:${column.id}`, volumeUl: waterVolumeUl }];
+      return [{ markId: getMarkId(row.id, column.id), volumeUl: waterVolumeUl }];
     default:
       return column.components.map((component) => ({
-        markId: `${row.id}:${getComponentColumnId(component)}`,
+        markId: getMarkId(row.id, getComponentColumnId(component)),
         volumeUl: multiplyDecimals(component.volumePerReactionUl, portions),
       }));
   }

@@ -40,3 +40,16 @@ export function calculateAutomaticPortions(input: {
     .toNumber();
   return portions < getMinPortions(input.allowsFractionalPortions) ? null : portions;
 }
+
+/** Returns the portions that all `rows` share. No-RT rows are ignored if the others are automatic. */
+export function findCommonPortions(
+  rows: readonly { rowType: string; portions: number | null }[],
+): number | null | 'mixed' {
+  const [firstRow] = rows;
+  if (!firstRow) return 1;
+  const { portions } = firstRow;
+  const isShared = rows.every(
+    (row) => row.portions === portions || (portions === null && row.rowType === 'noRt'),
+  );
+  return isShared ? portions : 'mixed';
+}

@@ -31,6 +31,7 @@ export type RowInput = {
   sampleId: string;
   sampleName: string;
   batchId: string;
+  batchName: string;
   rowType: RowType;
   /** `null` means automatic. */
   portions: number | null;
@@ -89,4 +90,8 @@ export function getProductKey(product: { sampleId: string; rowType: RowType }): 
 
 export function formatProductName(product: { sampleName: string; rowType: RowType }): string {
   return product.rowType === 'noRt' ? `${product.sampleName} no-RT` : product.sampleName;
+}
+
+export function listBatchNames(rows: readonly RowInput[]): string[] {
+  return [...new Set(rows.map((row) => row.batchName))];
 }

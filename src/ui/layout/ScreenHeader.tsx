@@ -18,6 +18,8 @@ type ScreenHeaderProps = {
   onBack?: () => void;
   /** On a phone: at most two `IconButton`s or one `TextButton`. */
   actions?: ReactNode;
+  /** Left-aligns the title on a phone in landscape, which lifts the limit on `actions`. */
+  hasWideActions?: boolean;
 };
 
 /** Room on each side of a centered title for two icon buttons. */
@@ -37,16 +39,18 @@ export function ScreenHeader({
   backStyle = 'arrow',
   onBack,
   actions,
+  hasWideActions = false,
 }: ScreenHeaderProps) {
   const { isTablet, isDetailRoot, goBack, width } = usePane();
   const handleBack = onBack ?? (isDetailRoot && backStyle === 'arrow' ? null : goBack);
-  const align = isTablet ? 'left' : 'center';
+  const isCentered = !isTablet && !hasWideActions;
+  const align = isCentered ? 'center' : 'left';
   return (
     <View style={[styles.header, isTablet && styles.tabletHeader]}>
-      <View style={[styles.side, !isTablet && styles.fill]}>
+      <View style={[styles.side, isCentered && styles.fill]}>
         {handleBack && <BackButton backStyle={backStyle} onPress={handleBack} />}
       </View>
-      <View style={isTablet ? styles.tabletTitles : { maxWidth: width - 2 * SIDE_WIDTH }}>
+      <View style={isCentered ? { maxWidth: width - 2 * SIDE_WIDTH } : styles.tabletTitles}>
         {Boolean(title) && (
           <Text
             variant={isTablet ? 'title' : 'headline'}
@@ -70,7 +74,7 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.actions, isTablet ? styles.tabletActions : styles.fill]}>
+      <View style={[styles.side, styles.actions, isCentered ? styles.fill : styles.tabletActions]}>
         {actions}
       </View>
     </View>

@@ -1,0 +1,67 @@
+import { createNumberedName } from '../../domain/names';
+import type { RtProtocol } from '../../domain/reverseTranscription/rtProtocol';
+import type { RnaSample } from '../records/rnaRecords';
+import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
+import type { RecordReader } from '../storage/recordReader';
+import { listRuns, listVisibleItems } from './catalog';
+import { listActiveExperiments } from './experiments';
+import { getRemainingRnaVolumeUl } from './rnaStock';
+import { listSamples } from './samples';
+
+const DEFAULT_RNA_INPUT_NG = 1000;
+
+export type RunCandidate = RnaSample & {
+  batchName: string;
+  remainingVolumeUl: number | null;
+  canEnterRun: boolean;
+};
+
+export type NewRunDefaults = {
+  experimentId: string | null;
+  name: string;
+  rnaInputNg: number;
+  protocol: RtProtocol;
+};
+
+export function canEnterRun(sample: RnaSample): boolean {
+  return sample.concentrationNgPerUl !== null && sample.usableVolumeUl !== null;
+}
+
+export function listRunCandidates(
+  reader: RecordReader,
+  experimentId: string | null,
+): RunCandidate[] {
+  if (experimentId === null) return [];
+  return listSamples(reader, experimentId).map((sample) => ({
+    ...sample,
+    batchName: reader.getRecord('rnaBatch', sample.batchId)?.name ?? '',
+    remainingVolumeUl: getRemainingRnaVolumeUl(reader, sample),
+    canEnterRun: canEnterRun(sample),
+  }));
+}
+
+/** Prefills a run from the experiment's previous run. The experiment defaults to the newest. */
+export function getNewRunDefaults(
+  reader: RecordReader,
+  origin: { experimentId?: string; batchId?: string },
+): NewRunDefaults {
+  const experimentId =
+    origin.experimentId ??
+    reader.getRecord('rnaBatch', origin.batchId ?? '')?.experimentId ??
+    listActiveExperiments(reader)[0]?.id ??
+    null;
+  const runs = listRuns(reader, experimentId ?? '');
+  const previousRun = runs.at(-1);
+  const templateName = (previousRun?.protocol ?? DEFAULT_RT_TEMPLATE).name;
+  const templates = listVisibleItems(reader, 'rtTemplate');
+  return {
+    experimentId,
+    name: createNumberedName(
+      'RT run',
+      runs.map((run) => run.name),
+    ),
+    rnaInputNg: previousRun?.rnaInputNg ?? DEFAULT_RNA_INPUT_NG,
+    protocol:
+      templates.find(({ name }) => name === templateName) ?? templates[0] ?? DEFAULT_RT_TEMPLATE,
+  };
+}

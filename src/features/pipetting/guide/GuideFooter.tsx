@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { GuideStep } from '../../../domain/pipetting/guideSteps';
+import { GeneSymbol } from '../../../ui/content/Text';
+import { Button } from '../../../ui/controls/Button';
+import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
+import { Row } from '../../../ui/layout/Row';
+import { useStackNavigation } from '../../common/routes';
+import { usePlatingAction } from '../../common/usePlatingAction';
+import type { Guide } from './useGuide';
+
+export function StepName({ step }: { step: GuideStep }) {
+  return step.kind === 'mix' ? <GeneSymbol>{step.name}</GeneSymbol> : step.name;
+}
+
+function PrimaryButton({ guide }: { guide: Guide }) {
+  const navigation = useStackNavigation();
+  const { isPlated, platingAction } = usePlatingAction(guide.plate);
+  const { step, nextStep, isStepUnmarked, completeStep } = guide;
+  if (step) {
+    const label = nextStep ? (
+      <>
+        Next: <StepName step={nextStep} />
+      </>
+    ) : (
+      'Finish'
+    );
+    return (
+      <Button
+        flex={2}
+        label={label}
+        icon={isStepUnmarked ? Check : undefined}
+        onPress={completeStep}
+      />
+    );
+  }
+  if (isPlated) return <Button flex={2} label="Done" onPress={() => navigation.goBack()} />;
+  return <Button flex={2} label={platingAction.label} onPress={platingAction.onPress} />;
+}
+
+export function GuideFooter({ guide }: { guide: Guide }) {
+  const { previousStep, showStep } = guide;
+  return (
+    <BottomActionBar>
+      <Row align="stretch">
+        {previousStep && (
+          <Button
+            flex={1}
+            variant="secondary"
+            icon={ChevronLeft}
+            label={<StepName step={previousStep} />}
+            accessibilityLabel={`Previous: ${previousStep.name}`}
+            onPress={() => showStep(previousStep.key)}
+          />
+        )}
+        <PrimaryButton guide={guide} />
+      </Row>
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+import { useLocalValue } from '../../data/hooks';
+import { sumConfirmedCdnaUl } from '../../data/queries/runSummary';
+import { formatTrimmed } from '../../domain/formatNumber';
+import { sumRnaMassNg } from '../../domain/reverseTranscription/masterMixes';
+import { isValidRow } from '../../domain/reverseTranscription/runRow';
+import { formatMass } from '../../domain/units';
+import { MetricValue } from '../../ui/content/MetricValue';
+import { Button, type ButtonProps } from '../../ui/controls/Button';
+import { Row } from '../../ui/layout/Row';
+import { SPACING } from '../../ui/theme/tokens';
+import type { RunPartProps } from './runSheet';
+
+function getPrimaryAction({ calculation, openSheet }: RunPartProps): ButtonProps {
+  const { run, rows, status, confirmation } = calculation;
+  const onPress = () => openSheet({ name: 'confirm' });
+  if (run.rnaInputNg === null)
+    return { label: 'Set target', onPress: () => openSheet({ name: 'parameters' }) };
+  if (confirmation && status === 'confirmed') {
+    const label = `${formatTrimmed(sumConfirmedCdnaUl(confirmation))} µL confirmed`;
+    return { label, icon: Check, variant: 'tonal', onPress };
+  }
+  return {
+    label: status === 'stale' ? 'Reconfirm product' : 'Confirm product',
+    isDisabled: !rows.some(isValidRow),
+    onPress,
+  };
+}
+
+/** The run's total RNA beside its primary action. */
+export function RunFooter({ isCompact = false, ...props }: RunPartProps & { isCompact?: boolean }) {
+  const { massUnit } = useLocalValue('units');
+  const { run, rows } = props.calculation;
+  const validRowCount = rows.filter(isValidRow).length;
+  const leftOutCount = run.rnaInputNg === null ? 0 : rows.length - validRowCount;
+  return (
+    <Row gap={SPACING.lg} justify="space-between" style={styles.row}>
+      <MetricValue
+        variant={isCompact ? 'numberMedium' : 'numberLarge'}
+        label={leftOutCount > 0 ? `Total RNA, ${leftOutCount} left out` : 'Total RNA'}
+        value={formatMass(validRowCount > 0 ? sumRnaMassNg(rows) : null, massUnit)}
+        unit={massUnit}
+      />
+      <Button
+        {...getPrimaryAction(props)}
+        isCompact={isCompact}
+        flex={isCompact ? undefined : 1}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACING.xs },
+  button: { maxWidth: 360 },
+});

@@ -1,0 +1,68 @@
+import { formatPipettedVolume } from '../../../domain/formatNumber';
+import { type CalculatedRow, isValidRow } from '../../../domain/reverseTranscription/runRow';
+import { SIZE, SPACING } from '../../../ui/theme/tokens';
+import { formatRowCaption } from '../rowText';
+
+/** Rows have a fixed height, so text in the table grows only up to this factor. */
+export const MAX_TABLE_FONT_SCALE = 1.4;
+const MIN_COLUMN_WIDTH = 72;
+const MIN_FROZEN_WIDTH = 94;
+const MAX_FROZEN_WIDTH = 220;
+const MAX_FROZEN_SHARE = 0.42;
+const DIGIT_WIDTH = 12;
+const NAME_CHARACTER_WIDTH = 8.5;
+const CAPTION_CHARACTER_WIDTH = 6.5;
+
+export type TableLayout = {
+  rowHeight: number;
+  frozenWidth: number;
+  columnWidth: number;
+  bodyWidth: number;
+};
+
+type LayoutInput = {
+  rows: readonly CalculatedRow[];
+  columnCount: number;
+  width: number;
+  fontScale: number;
+};
+
+function estimateSampleCellWidth(row: CalculatedRow): number {
+  const nameWidth = row.sampleName.length * NAME_CHARACTER_WIDTH;
+  return Math.max(nameWidth, formatRowCaption(row).length * CAPTION_CHARACTER_WIDTH) + SPACING.xxl;
+}
+
+/** Sizes the columns so that the widest volume fits and a whole number of columns fills `width`. */
+export function calculateTableLayout({
+  rows,
+  columnCount,
+  width,
+  fontScale,
+}: LayoutInput): TableLayout {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_TABLE_FONT_SCALE);
+  const sampleCellWidth = Math.max(MIN_FROZEN_WIDTH, ...rows.map(estimateSampleCellWidth));
+  const minFrozenWidth = Math.min(
+    sampleCellWidth * scale,
+    MAX_FROZEN_WIDTH,
+    width * MAX_FROZEN_SHARE,
+  );
+
+  const maxVolumeUl = Math.max(
+    0,
+    ...rows.filter(isValidRow).map((row) => row.result.value.totalVolumeUl),
+  );
+  const volumeWidth = formatPipettedVolume(maxVolumeUl).length * DIGIT_WIDTH + SPACING.md;
+  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, volumeWidth) * scale;
+  const viewportWidth = width - minFrozenWidth;
+  const visibleColumnCount = Math.min(
+    Math.max(Math.floor(viewportWidth / minColumnWidth), 1),
+    columnCount,
+  );
+  const columnWidth = Math.floor(viewportWidth / visibleColumnCount);
+  return {
+    rowHeight: Math.round(SIZE.mixTableRowHeight * scale),
+    frozenWidth: width - columnWidth * visibleColumnCount,
+    columnWidth,
+    bodyWidth: columnWidth * columnCount,
+  };
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { createRtRun } from '../../../data/commands/rtRuns';
+import { useCatalogQuery, useLocalValue, useQuery, useRepository } from '../../../data/hooks';
+import {
+  getNewRunDefaults,
+  listRunCandidates,
+  type RunCandidate,
+} from '../../../data/queries/runCandidates';
+import type { StorageError } from '../../../data/storage/storageError';
+import type { RtProtocol } from '../../../domain/reverseTranscription/rtProtocol';
+import { formatError } from '../../common/formatError';
+import { type StackParams, useStackNavigation } from '../../common/routes';
+import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
+import { formatRnaInputText, readRnaInputNg } from '../fields/fieldRules';
+
+/** Until the user chooses `sampleIds`, selects the batch `batchId` or else the last measured one. */
+function selectSamples(
+  candidates: readonly RunCandidate[],
+  sampleIds: readonly string[] | null,
+  batchId: string | undefined,
+): RunCandidate[] {
+  const samples = candidates.filter((candidate) => candidate.canEnterRun);
+  const selectedIds = new Set(sampleIds);
+  if (sampleIds) return samples.filter((sample) => selectedIds.has(sample.id));
+  const defaultBatchId = batchId ?? samples.at(-1)?.batchId;
+  return samples.filter((sample) => sample.batchId === defaultBatchId);
+}
+
+export function useNewRunForm(params: StackParams['NewRtRun']) {
+  const repository = useRepository();
+  const navigation = useStackNavigation();
+  const { massUnit } = useLocalValue('units');
+  const [origin, setOrigin] = useState(params);
+  const [sampleIds, setSampleIds] = useState<readonly string[] | null>(null);
+  const [chosenProtocol, setProtocol] = useState<RtProtocol | null>(null);
+  const [saveError, setSaveError] = useState<StorageError | null>(null);
+
+  const defaults = useCatalogQuery(getNewRunDefaults, origin);
+  const { experimentId } = defaults;
+  const protocol = chosenProtocol ?? defaults.protocol;
+  const candidates = useQuery(listRunCandidates, experimentId);
+  const samples =
+    candidates.status === 'ready' ? selectSamples(candidates.value, sampleIds, origin.batchId) : [];
+  const form = useForm({
+    defaultValues: { name: '', rnaInputText: formatRnaInputText(defaults.rnaInputNg, massUnit) },
+  });
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(
+    form.formState.isDirty || sampleIds !== null,
+  );
+
+  function changeExperiment(newExperimentId: string): void {
+    if (newExperimentId === experimentId) return;
+    setOrigin({ experimentId: newExperimentId });
+    setSampleIds(null);
+  }
+
+  const submitForm = form.handleSubmit(async ({ name, rnaInputText }) => {
+    if (experimentId === null) return;
+    const result = await createRtRun(repository, {
+      experimentId,
+      name: name.trim() || defaults.name,
+      sampleIds: samples.map((sample) => sample.id),
+      rnaInputNg: readRnaInputNg(rnaInputText, massUnit),
+      protocol,
+    });
+    if (result.ok) {
+      allowLeaving();
+      navigation.replace('RtRun', { runId: result.value.id });
+    } else if (result.error.code === 'storageFailed') {
+      setSaveError(result.error);
+    } else {
+      form.setError('name', { message: formatError(result.error) });
+    }
+  });
+
+  return {
+    form,
+    defaultName: defaults.name,
+    experimentId,
+    protocol,
+    candidates,
+    samples,
+    saveError,
+    discardSheet,
+    changeExperiment,
+    setProtocol,
+    setSampleIds,
+    submitForm,
+  };
+}

@@ -1,0 +1,26 @@
+import { applyPreDilutions } from '../../../data/commands/rtRows';
+import { useRepository } from '../../../data/hooks';
+import { suggestPreDilutions } from '../../../domain/reverseTranscription/remedies';
+import { FormSheet } from '../../common/FormSheet';
+import { useSheetSave } from '../../common/useSheetSave';
+import { PreDilutionList } from '../PreDilutionList';
+import type { RunSheetProps } from '../runSheet';
+
+export function PreDilutionSheet({ calculation: { run, rows }, onClose }: RunSheetProps) {
+  const repository = useRepository();
+  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const preDilutions = suggestPreDilutions(rows);
+  return (
+    <FormSheet
+      title="Pre-dilute the RNA"
+      subtitle="Mix these in fresh tubes. The table then shows volumes of the diluted RNA."
+      submitLabel="Use pre-diluted RNA"
+      isDirty={false}
+      saveError={saveError}
+      onSubmit={() => closeAfterSave(applyPreDilutions(repository, run.id, preDilutions))}
+      onClose={onClose}
+    >
+      <PreDilutionList preDilutions={preDilutions} />
+    </FormSheet>
+  );
+}

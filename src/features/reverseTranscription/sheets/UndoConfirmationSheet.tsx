@@ -1,0 +1,23 @@
+import { undoRtConfirmation } from '../../../data/commands/rtConfirmations';
+import { useRepository } from '../../../data/hooks';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { SaveErrorBanner } from '../../common/SaveButton';
+import { useSheetSave } from '../../common/useSheetSave';
+import type { RunSheetProps } from '../runSheet';
+
+export function UndoConfirmationSheet({ calculation: { run }, onClose }: RunSheetProps) {
+  const repository = useRepository();
+  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  return (
+    <ConfirmSheet
+      title="Undo the confirmation?"
+      message="The RNA returns to its samples and the cDNA leaves the stock. The mix table and its ticks stay."
+      confirmLabel="Undo"
+      isDestructive
+      onConfirm={() => closeAfterSave(undoRtConfirmation(repository, run.id))}
+      onClose={onClose}
+    >
+      <SaveErrorBanner error={saveError} />
+    </ConfirmSheet>
+  );
+}
