@@ -10,11 +10,9 @@ const SLOW_READ_DELAY_MS = 3000;
 export async function openPreviewDatabase(): Promise<SqlDatabase> {
   if (isFaultActive('databaseUnavailable')) throw new Error('unable to open database file');
   const database = await openSqliteDatabase();
-  // Browser tests seed their data through this function and then reload the page.
-  Object.assign(window, {
-    insertPreviewRows: (rows: RecordRow[]) =>
-      runSqlTransaction(database, () => upsertRows(database, rows, 'local')),
-  });
+  // Browser tests seed their data here, before the app can start a transaction of its own.
+  const rows = (window as { takePreviewRows?: () => RecordRow[] }).takePreviewRows?.();
+  if (rows) await runSqlTransaction(database, () => upsertRows(database, rows, 'local'));
   return {
     execAsync: (sql) => database.execAsync(sql),
     async runAsync(sql, parameters) {

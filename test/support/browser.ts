@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { RECORD_ROW_COLUMNS } from '../../src/data/storage/recordRows';
 
@@ -66,8 +67,19 @@ export async function loadRecords(page, { database }) {
   );
   // The first screen appears after the migrations have created the tables.
   await page.getByRole('heading').first().waitFor({ state: 'attached' });
-  await page.evaluate((json) => window.insertPreviewRows(JSON.parse(json)), JSON.stringify(rows));
+  await page.addInitScript(
+    ({ json, key }) => {
+      // An init script runs on every reload, but the rows are inserted once.
+      if (sessionStorage.getItem(key)) return;
+      window.takePreviewRows = () => {
+        sessionStorage.setItem(key, 'inserted');
+        return JSON.parse(json);
+      };
+    },
+    { json: JSON.stringify(rows), key: randomUUID() },
+  );
   await page.reload();
+  await page.getByRole('heading').first().waitFor({ state: 'attached' });
 }
 
 /** Writes `screenshots/<device and theme>/<name>.png`. */

@@ -1,6 +1,6 @@
 import { Fragment, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
-import { groupBy } from '../../domain/collections';
+import { splitIntoChunks } from '../../domain/collections';
 import { isUnusualEfficiency } from '../../domain/efficiency';
 import { GeneSymbol, Text } from '../../ui/content/Text';
 import { FieldError } from '../../ui/fields/FieldError';
@@ -91,11 +91,8 @@ export function EfficiencyGrid() {
   const styles = useStyles();
   const { efficiencyFields, activeFieldKey } = usePlanFormContext();
   const columnCount = Math.min(Math.floor(usePane().width / MIN_CELL_WIDTH), MAX_COLUMN_COUNT);
-  const rows = groupBy(efficiencyFields, (field) =>
-    Math.floor(efficiencyFields.indexOf(field) / columnCount),
-  );
 
-  return [...rows].map(([rowIndex, fields]) => {
+  return splitIntoChunks(efficiencyFields, columnCount).map((fields, rowIndex) => {
     const errorMessage = fields
       .map((field) => getVisibleError(field, activeFieldKey))
       .find(Boolean);

@@ -5,13 +5,13 @@ import { listLevelNames } from '../../domain/analysis/designVariables';
 import type { PlanProblem } from '../../domain/analysis/planProblems';
 import { getElement } from '../../domain/collections';
 import { formatCount } from '../../domain/formatNumber';
-import { ProgressBar } from '../../ui/content/ProgressBar';
-import { GeneSymbol, Text } from '../../ui/content/Text';
+import { GeneSymbol } from '../../ui/content/Text';
+import { Button } from '../../ui/controls/Button';
 import { type OpenItem, ValidationSummaryBar } from '../../ui/feedback/ValidationSummaryBar';
 import { BottomActionBar } from '../../ui/layout/BottomActionBar';
+import { AnalysisProgressBar } from '../common/AnalysisProgressBar';
 import { useStackNavigation } from '../common/routes';
 import { SaveErrorBanner } from '../common/SaveButton';
-import { Button } from '../../ui/controls/Button';
 import { getProblemField } from './fieldKeys';
 import { usePlanFormContext } from './usePlanForm';
 
@@ -66,17 +66,7 @@ export function PlanFooter({ saveError, onRun }: PlanFooterProps) {
     <BottomActionBar>
       <MissingInputs />
       <SaveErrorBanner error={saveError} />
-      {progress && (
-        <>
-          <Text variant="subheadline" color="textSecondary">
-            {`Analysed ${progress.completedGeneCount} of ${formatCount(progress.geneCount, 'gene')}`}
-          </Text>
-          <ProgressBar
-            accessibilityLabel="Analysis progress"
-            fraction={progress.completedGeneCount / progress.geneCount}
-          />
-        </>
-      )}
+      {progress && <AnalysisProgressBar progress={progress} />}
       <Button
         label="Run analysis"
         isDisabled={problems.length > 0}
