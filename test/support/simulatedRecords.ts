@@ -22,7 +22,11 @@ function renameImport(transaction, resultImport, fileName) {
 /** Inserts an experiment with one simulated 96-well plate that has two flags. Returns its import. */
 export function insertFlaggedPlate(transaction) {
   const rows = [
-    ...createSimulatedRows({ targetGeneNames: ['Il6', 'Tnf'], referenceGeneNames: ['Gapdh'] }),
+    ...createSimulatedRows({
+      targetGeneNames: ['Il6', 'Tnf'],
+      referenceGeneNames: ['Gapdh'],
+      getLog2FoldChange: (geneIndex, conditionIndex) => conditionIndex * [2.3, 4.6][geneIndex],
+    }),
     ...NTC_GENE_NAMES.flatMap((gene) =>
       Array(NTC_COUNT_PER_GENE).fill({ gene, role: 'ntc', cq: null }),
     ),

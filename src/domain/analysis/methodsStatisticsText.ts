@@ -38,9 +38,9 @@ function describeComparisons(test: CompletedTest, { factors }: ResultContent): s
     case 'none':
       return test.anova ? 'No post-hoc comparisons were made.' : '';
     case 'dunnett':
-      return 'Each group was compared with the control by Dunnett’s two-sided test, with simultaneous 95% confidence intervals.';
+      return 'Each tested group was compared with the control by Dunnett’s two-sided test, with simultaneous 95% confidence intervals.';
     case 'tukey':
-      return 'All pairs of groups were compared by Tukey’s test, with simultaneous 95% confidence intervals.';
+      return 'All pairs of tested groups were compared by Tukey’s test, with simultaneous 95% confidence intervals.';
     case 'holm': {
       const { name, levelNames, controlLevelIndex } = getElement(factors, 1);
       return `Within each level of ${getElement(factors, 0).name}, each level of ${name} was compared with ${getElement(levelNames, controlLevelIndex)} by a two-sided t-test on the model’s residual variance. These p-values were Holm-adjusted as one family per gene; their 95% confidence intervals are unadjusted.`;

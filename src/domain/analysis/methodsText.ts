@@ -1,5 +1,5 @@
 import { getElement, groupBy } from '../collections';
-import { formatCount, formatFixed, formatTrimmed } from '../formatNumber';
+import { formatFixed, formatTrimmed } from '../formatNumber';
 import { formatNameList } from '../names';
 import type { CqTerm } from '../units';
 import { formatLeftOutReason } from './analysisText';
@@ -16,10 +16,11 @@ export function formatCountRange(counts: readonly number[]): string {
 function describeMeasurements(content: ResultContent, cqTerm: CqTerm): string[] {
   const { targetGeneNames, sampleFilters } = content.settings;
   const filters = sampleFilters.map(({ variable, levelName }) => `${variable.name} = ${levelName}`);
+  const runCount = content.runs.length;
   const wellCounts = content.measurements.map(({ wells }) => wells.length);
   return [
     content.isSimulated ? 'These data are simulated.' : '',
-    `Expression of ${formatNameList(targetGeneNames)} was measured by RT-qPCR in ${formatCount(content.runs.length, 'run')}.`,
+    `Expression of ${formatNameList(targetGeneNames)} was measured by RT-qPCR in ${runCount === 1 ? 'a single run' : `${runCount} runs`}.`,
     filters.length > 0 ? `Only samples with ${formatNameList(filters)} were analysed.` : '',
     wellCounts.some((count) => count > 1)
       ? `${cqTerm} values of technical replicates (${formatCountRange(wellCounts)} per sample and gene) were averaged over the detected wells.`

@@ -36,7 +36,7 @@ function listStatusFilters(values: ImportedValue[]) {
 /** Every value of an import, below its summary. */
 export function ValueList({ details, onOpenWell }: ValueListProps) {
   const { rows, checks, samplesById } = details;
-  const { isTablet } = usePane();
+  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
   const cqTerm = useCqTerm();
   const values = useMemo(() => listImportedValues(rows, checks.measurements), [rows, checks]);
   const [filterName, setFilterName] = useState<string | null>(null);
@@ -72,7 +72,8 @@ export function ValueList({ details, onOpenWell }: ValueListProps) {
       estimatedItemSize={SIZE.listRowMinHeight}
       ListHeaderComponent={header}
       contentContainerStyle={{
-        paddingHorizontal: isTablet ? SPACING.xxl : SIZE.screenMargin,
+        paddingLeft: margin,
+        paddingRight: margin,
         paddingBottom: SPACING.xxl,
       }}
       renderItem={({ item, index }) => (
