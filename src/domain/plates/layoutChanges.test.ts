@@ -4,7 +4,13 @@ import { createWell } from './well';
 const WELLS = ['A01', 'A02', 'A03'].map((position) =>
   createWell(position, { geneName: 'Il6', sampleId: 's1' }),
 );
-const CQ_ROWS = ['A01', 'A02'].map((position) => ({ position, cq: 20 }));
+const CQ_ROWS = ['A01', 'A02'].map((position) => ({
+  position,
+  cq: 20,
+  geneName: null,
+  dyeName: null,
+  assignedGeneName: null,
+}));
 
 test('names the reassigned and the skipped wells that have a value', () => {
   const nextWells = [
