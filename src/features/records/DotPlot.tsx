@@ -35,8 +35,8 @@ const MIN_TICK_SPACING = 60;
 const PLOT_PADDING = 12;
 const MAX_FONT_SCALE = 1.2;
 const DOT_COLORS = {
-  normal: { fill: 'accent', stroke: 'surface', text: 'textPrimary' },
-  flagged: { fill: 'warningIndicator', stroke: 'surface', text: 'warning' },
+  normal: { fill: 'accent', stroke: 'accent', text: 'textPrimary' },
+  flagged: { fill: 'warningIndicator', stroke: 'warningIndicator', text: 'warning' },
   excluded: { fill: 'surface', stroke: 'controlBorder', text: 'textSecondary' },
 } as const;
 
@@ -66,7 +66,7 @@ function PlotRow({
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, stroke, text } = DOT_COLORS[row.variant];
-  const radius = row.isEmphasised ? 7.5 : 5;
+  const radius = row.isEmphasised ? 6.5 : 3.5;
   const textProps = {
     variant: 'footnote',
     color: text,

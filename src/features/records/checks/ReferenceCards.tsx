@@ -29,13 +29,14 @@ type CheckCardProps = {
   children: ReactNode;
 };
 
-const LABEL_WIDTH_FRACTION = 0.25;
+const LABEL_WIDTH_FRACTION = 0.3;
+const MAX_LABEL_WIDTH = 160;
 
 function usePlotSize() {
   const pane = usePane();
   const margin = pane.isTablet ? SPACING.xxl : SIZE.screenMargin;
   const width = Math.min(pane.width, SIZE.maxContentWidth) - 2 * (margin + SPACING.lg);
-  return { width, labelWidth: width * LABEL_WIDTH_FRACTION };
+  return { width, labelWidth: Math.min(width * LABEL_WIDTH_FRACTION, MAX_LABEL_WIDTH) };
 }
 
 function CheckCard({ title, isFlagged, statusLabel, finding, children }: CheckCardProps) {

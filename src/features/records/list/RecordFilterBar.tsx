@@ -1,12 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ImportedPlate } from '../../../data/queries/importDetails';
 import { Chip } from '../../../ui/controls/Chip';
 import { OptionSheet } from '../../../ui/sheets/OptionSheet';
-import { createStylesHook } from '../../../ui/theme/theme';
-import { SPACING } from '../../../ui/theme/tokens';
-import { ChipBar } from '../ChipBar';
+import { SIZE, SPACING } from '../../../ui/theme/tokens';
 
 const STATUS_OPTIONS = [
   { status: 'all', label: 'All' },
@@ -27,7 +25,6 @@ type RecordFilterBarProps = {
 };
 
 export function RecordFilterBar({ plates, filter, onChange }: RecordFilterBarProps) {
-  const styles = useStyles();
   const [isChoosingPlate, setIsChoosingPlate] = useState(false);
   const selectedPlate = plates.find(({ plateId }) => plateId === filter.plateId);
   const plateLabel = selectedPlate?.plateName ?? ALL_PLATES_LABEL;
@@ -38,18 +35,17 @@ export function RecordFilterBar({ plates, filter, onChange }: RecordFilterBarPro
   }));
   return (
     <View style={styles.bar}>
-      <ChipBar>
-        <Chip
-          isPill
-          role="button"
-          label={plateLabel}
-          accessibilityLabel={`Filter by plate: ${plateLabel}`}
-          trailingIcon={ChevronDown}
-          isSelected={selectedPlate !== undefined}
-          onPress={() => setIsChoosingPlate(true)}
-          style={styles.plateChip}
-        />
-        <View style={styles.divider} />
+      <Chip
+        isPill
+        role="button"
+        label={plateLabel}
+        accessibilityLabel={`Filter by plate: ${plateLabel}`}
+        trailingIcon={ChevronDown}
+        isSelected={selectedPlate !== undefined}
+        onPress={() => setIsChoosingPlate(true)}
+        style={styles.plateChip}
+      />
+      <View role="radiogroup" aria-label="Status" style={styles.statuses}>
         {STATUS_OPTIONS.map(({ status, label }) => (
           <Chip
             key={status}
@@ -59,7 +55,7 @@ export function RecordFilterBar({ plates, filter, onChange }: RecordFilterBarPro
             onPress={() => onChange({ ...filter, status })}
           />
         ))}
-      </ChipBar>
+      </View>
       {isChoosingPlate && (
         <OptionSheet
           title="Filter by plate"
@@ -73,8 +69,20 @@ export function RecordFilterBar({ plates, filter, onChange }: RecordFilterBarPro
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  bar: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
-  plateChip: { maxWidth: 180 },
-  divider: { width: 1, height: 24, backgroundColor: colors.separator },
-}));
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingLeft: SIZE.screenMargin,
+    paddingBottom: SPACING.md,
+  },
+  plateChip: { maxWidth: 240 },
+  statuses: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: SPACING.xs,
+    rowGap: SPACING.sm,
+  },
+});

@@ -13,6 +13,7 @@ import {
 } from '../../../domain/dataChecks/checkSummary';
 import { Icon } from '../../../ui/content/Icon';
 import { ListRow } from '../../../ui/content/ListRow';
+import { Text } from '../../../ui/content/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { RADIUS, SIZE, SPACING } from '../../../ui/theme/tokens';
 import { useStackNavigation } from '../../common/routes';
@@ -31,8 +32,15 @@ function OutcomeRow({ outcome, onPress }: { outcome: CheckOutcome; onPress?: () 
     <ListRow
       leading={<Icon {...STATUS_ICONS[outcome.status]} size={ICON_SIZE} strokeWidth={2.5} />}
       title={outcome.title}
-      value={outcome.valueText}
-      valueColor={isFlagged ? 'warning' : undefined}
+      trailing={
+        <Text
+          variant="subheadline"
+          color={isFlagged ? 'warning' : 'textSecondary'}
+          weight={isFlagged ? '600' : '400'}
+        >
+          {outcome.valueText}
+        </Text>
+      }
       accessibilityLabel={`${outcome.title}, ${outcome.valueText}${isFlagged ? ', flagged' : ''}`}
       onPress={onPress}
     />

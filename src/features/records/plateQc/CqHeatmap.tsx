@@ -10,18 +10,16 @@ import { areNamesEqual, listDistinctNames } from '../../../domain/names';
 import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
 import { countWells, formatWellContent } from '../../../domain/plates/wellText';
 import type { WellMeasurement } from '../../../domain/resultImport/joinWellMeasurements';
-import { GeneSymbol } from '../../../ui/content/Text';
-import { Chip } from '../../../ui/controls/Chip';
 import { useSnackbar } from '../../../ui/feedback/Snackbar';
 import { CqColorScale } from '../../../ui/heatmap/CqColorScale';
 import { PlateGrid } from '../../../ui/plate/PlateGrid';
 import { WellLegend } from '../../../ui/plate/RoleLegend';
 import { useTheme } from '../../../ui/theme/theme';
 import { type Colors, SPACING } from '../../../ui/theme/tokens';
-import { ChipBar } from '../ChipBar';
 import { useCqTerm } from '../useCqTerm';
 import type { WellKey } from '../well/WellSheet';
 import { createCqAppearance, getStatusAppearances } from './cqAppearances';
+import { GeneSwitch } from './GeneSwitch';
 
 type CqHeatmapProps = {
   details: ImportDetails;
@@ -111,19 +109,12 @@ export function CqHeatmap({
 
   return (
     <View style={styles.heatmap}>
-      {heatmap.geneNames.length > 0 && (
-        <ChipBar>
-          {heatmap.geneNames.map((name) => (
-            <Chip
-              key={name}
-              isPill
-              label={<GeneSymbol>{name}</GeneSymbol>}
-              isSelected={name === heatmap.geneName}
-              onPress={() => onChangeGene(name)}
-              style={styles.geneChip}
-            />
-          ))}
-        </ChipBar>
+      {heatmap.geneName !== undefined && (
+        <GeneSwitch
+          geneNames={heatmap.geneNames}
+          geneName={heatmap.geneName}
+          onChange={onChangeGene}
+        />
       )}
       <PlateGrid
         format={layout.format}
@@ -143,5 +134,4 @@ export function CqHeatmap({
 
 const styles = StyleSheet.create({
   heatmap: { gap: SPACING.xs, paddingBottom: SPACING.md },
-  geneChip: { maxWidth: 180 },
 });

@@ -34,8 +34,11 @@ export function listReviewItems({
   openFlags,
   keptFlags,
 }: ImportChecks): ReviewItem[] {
+  // A weakly expressed gene has many high Cq flags, which must not hide an amplified control.
+  const getRank = ({ finding }: WellFlag) => Number(finding.code === 'highCq');
+  const rankedFlags = [...openFlags].sort((first, second) => getRank(first) - getRank(second));
   return [
-    ...openFlags.map((flag): FlagItem => ({ kind: 'open', ...flag })),
+    ...rankedFlags.map((flag): FlagItem => ({ kind: 'open', ...flag })),
     ...measurements.flatMap((measurement): ExcludedItem[] => {
       const { rowIndex, exclusionReason: reason } = measurement;
       return rowIndex === null || reason === null
