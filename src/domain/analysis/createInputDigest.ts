@@ -38,18 +38,16 @@ function serialiseSet(items: readonly unknown[]): string {
     .join();
 }
 
+/** Omits the names of variables, because renaming a factor changes no number. */
 function serialiseSettings(settings: PlanSettings): string {
   return JSON.stringify([
     settings.question,
     settings.factors.map(({ variable, levelNames, controlLevelName }) => [
       variable.kind,
-      variable.name,
       serialiseSet(levelNames),
       controlLevelName,
     ]),
-    serialiseSet(
-      settings.sampleFilters.map(({ variable, levelName }) => [variable.name, levelName]),
-    ),
+    serialiseSet(settings.sampleFilters.map(({ levelName }) => levelName)),
     settings.isMatchedBySource,
     getAdjustment(settings),
     serialiseSet(settings.targetGeneNames),

@@ -8,7 +8,7 @@ import type { IndexedGene, ReplicateSet } from './wellIndex';
 export type IndexedMeasurement = { index: number; measurement: Measurement };
 
 /** The measurements of one sample and gene: one per run, and the one that the plan uses. */
-export type SampleMeasurements = { all: IndexedMeasurement[]; chosen: IndexedMeasurement | null };
+type SampleMeasurements = { all: IndexedMeasurement[]; chosen: IndexedMeasurement | null };
 
 /** `samples` has the length and order of the result's `samples`. */
 export type GeneMeasurements = { geneName: string; samples: SampleMeasurements[] };

@@ -1,7 +1,9 @@
 import { createExperimentData, createGroupRows } from '../../../test/support/analysisRows';
 import { createSimulatedRows } from '../../../test/support/simulatedAnalysis';
+import { TIME_VARIABLE } from './designVariables';
 import { guessControlLevel } from './guessControlLevel';
 import { createDefaultPlanSettings } from './planDefaults';
+import { setSampleFilter } from './planEdits';
 import { listPlanProblems } from './planProblems';
 import { getTestMethod } from './testMethod';
 import { createWellIndex } from './wellIndex';
@@ -72,6 +74,21 @@ describe('listPlanProblems', () => {
   const data = createExperimentData(ROWS);
   const defaults = prefillPlan(ROWS);
   const updateFactor = (fields) => ({ factors: [{ ...defaults.factors[0], ...fields }] });
+
+  test('samples from different times are pooled only on request', () => {
+    const mixedData = createExperimentData([
+      ...createGroupRows('Control', [4, 5, 6], { timeHours: 2 }),
+      ...[2, 6].flatMap((timeHours) => createGroupRows('LPS', [1, 2, 3], { timeHours })),
+    ]);
+    const settings = createDefaultPlanSettings(mixedData, []);
+    const wellIndex = createWellIndex(mixedData.runs, []);
+    const pooledSettings = setSampleFilter(settings, TIME_VARIABLE, null);
+
+    expect(listPlanProblems(mixedData, wellIndex, settings)).toEqual([
+      { code: 'mixedLevels', variable: TIME_VARIABLE },
+    ]);
+    expect(listPlanProblems(mixedData, wellIndex, pooledSettings)).toEqual([]);
+  });
 
   test.each([
     [[], {}],

@@ -186,6 +186,7 @@ export function createDefaultPlanSettings(
       question,
       factors: [],
       sampleFilters: [],
+      pooledVariables: [],
       isMatchedBySource: false,
       postHocTest: 'dunnett',
       targetGeneNames: genes.filter((gene) => !references.includes(gene)).map(({ name }) => name),

@@ -65,7 +65,7 @@ export function setFactorControl(edit: FactorEdit, controlLevelName: string): Pl
   return { ...edit.settings, factors: updateFactor(edit, { controlLevelName }) };
 }
 
-/** A `levelName` of `null` removes the filter. */
+/** A `levelName` of `null` pools all levels of `variable`. */
 export function setSampleFilter(
   settings: PlanSettings,
   variable: DesignVariable,
@@ -74,8 +74,12 @@ export function setSampleFilter(
   const sampleFilters = settings.sampleFilters.filter(
     (filter) => !areVariablesEqual(filter.variable, variable),
   );
-  if (levelName !== null) sampleFilters.push({ variable, levelName });
-  return { ...settings, sampleFilters };
+  const pooledVariables = settings.pooledVariables.filter(
+    (pooled) => !areVariablesEqual(pooled, variable),
+  );
+  if (levelName === null) pooledVariables.push(variable);
+  else sampleFilters.push({ variable, levelName });
+  return { ...settings, sampleFilters, pooledVariables };
 }
 
 /** Choosing the default run removes the override. */

@@ -1,9 +1,10 @@
 import { groupBy } from '../collections';
 import { areNamesEqual, getNameKey } from '../names';
-import { getLevelName, includesName, listLevelNames } from './designVariables';
+import { areVariablesEqual, getLevelName, includesName, listLevelNames } from './designVariables';
 import type { DesignSample, ExperimentData, SampleDesign } from './experimentData';
 import { findEfficiencyPercent, listPlanGeneNames } from './planGenes';
-import type { PlanSettings } from './planSettings';
+import type { DesignVariable, PlanSettings } from './planSettings';
+import { listMixedVariables } from './planReview';
 import { getConditionKey, listAnalysedSamples } from './resolveDesign';
 import { isTwoLevelQuestion } from './testMethod';
 import { getMeasuredDesign, listIndexedGenes, type WellIndex } from './wellIndex';
@@ -12,6 +13,7 @@ import { getMeasuredDesign, listIndexedGenes, type WellIndex } from './wellIndex
 export type PlanProblem =
   | { code: 'noPlates' | 'noTargets' | 'noReferences' | 'emptyControl' | 'noMatchedSources' }
   | { code: 'invalidLevels' | 'missingControl'; factorIndex: number }
+  | { code: 'mixedLevels'; variable: DesignVariable }
   | { code: 'unmeasuredGene' | 'missingEfficiency'; geneName: string };
 
 /** True if a source appears under several conditions of the plan. */
@@ -52,6 +54,10 @@ function listDesignProblems(design: SampleDesign, settings: PlanSettings): PlanP
     );
   if (problems.length === 0 && !listAnalysedSamples(design.samples, settings).some(isControl)) {
     problems.push({ code: 'emptyControl' });
+  }
+  for (const variable of listMixedVariables(design, settings)) {
+    const isPooled = settings.pooledVariables.some((pooled) => areVariablesEqual(pooled, variable));
+    if (!isPooled) problems.push({ code: 'mixedLevels', variable });
   }
   if (settings.isMatchedBySource && !hasRepeatedSources(design.samples, settings)) {
     problems.push({ code: 'noMatchedSources' });

@@ -23,10 +23,7 @@ export type RepeatedMeasurement = {
 };
 
 /** Returns the variables that differ between samples of the same condition. */
-export function listPooledVariables(
-  design: SampleDesign,
-  settings: PlanSettings,
-): DesignVariable[] {
+export function listMixedVariables(design: SampleDesign, settings: PlanSettings): DesignVariable[] {
   const analysedSamples = listAnalysedSamples(design.samples, settings);
   const conditions = [
     ...groupBy(analysedSamples, (sample) => getConditionKey(sample, settings.factors)).values(),
@@ -41,11 +38,11 @@ export function listFilterVariables(
   design: SampleDesign,
   settings: PlanSettings,
 ): DesignVariable[] {
-  const pooledVariables = listPooledVariables(design, { ...settings, sampleFilters: [] });
+  const mixedVariables = listMixedVariables(design, { ...settings, sampleFilters: [] });
   const otherVariables = settings.sampleFilters
     .map(({ variable }) => variable)
-    .filter((variable) => !pooledVariables.some((pooled) => areVariablesEqual(pooled, variable)));
-  return [...pooledVariables, ...otherVariables];
+    .filter((variable) => !mixedVariables.some((mixed) => areVariablesEqual(mixed, variable)));
+  return [...mixedVariables, ...otherVariables];
 }
 
 /** Returns the measured samples that cannot enter the plan because a factor is blank. */

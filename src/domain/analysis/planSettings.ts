@@ -25,6 +25,8 @@ export const planSettingsSchema = z.object({
   factors: z.array(planFactorSchema).min(1).max(2),
   /** Restricts the plan to one level of a variable that is not a factor. */
   sampleFilters: z.array(z.object({ variable: designVariableSchema, levelName: z.string() })),
+  /** Variables that differ within a condition, and that the user chose to ignore. */
+  pooledVariables: z.array(designVariableSchema),
   /** The biological source is a block. Always true for `paired` and false for `twoGroups`. */
   isMatchedBySource: z.boolean(),
   /** Applies to one-factor ANOVA. A matched design uses Dunnett in place of Tukey. */

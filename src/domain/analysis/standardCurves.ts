@@ -11,7 +11,7 @@ import {
 import type { RunData } from './experimentData';
 import type { ResultRun } from './resultContent';
 
-export type StandardCurve = {
+type StandardCurve = {
   run: ResultRun;
   geneName: string;
   points: StandardPoint[];

@@ -13,6 +13,7 @@ import { getElement } from '../../domain/collections';
 import { ListSection } from '../../ui/content/ListSection';
 import { SwitchRow } from '../../ui/controls/SwitchRow';
 import { ControlRow, LevelsRow, VariableRow } from './FactorRows';
+import { FIELD_KEYS } from './fieldKeys';
 import { PickerRow } from './PickerRows';
 import { usePlanFormContext } from './usePlanForm';
 
@@ -27,9 +28,13 @@ function FilterRow({ variable }: { variable: DesignVariable }) {
   }));
   return (
     <PickerRow<string | null>
-      fieldKey={`filter:${variable.kind}:${variable.name}`}
+      fieldKey={FIELD_KEYS.getFilterKey(variable)}
+      hint="The compared samples also differ in this"
       title={getVariableLabels(variable).levels}
-      options={[{ value: null, label: 'All, pooled' }, ...options]}
+      options={[
+        ...options,
+        { value: null, label: 'All, pooled', description: 'Treats them as replicates' },
+      ]}
       value={filter?.levelName ?? null}
       onChange={(levelName) => updateSettings(setSampleFilter(settings, variable, levelName))}
     />

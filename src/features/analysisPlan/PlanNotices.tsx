@@ -1,10 +1,9 @@
 import { formatSkipReason } from '../../domain/analysis/analysisText';
 import { applyQuestion } from '../../domain/analysis/planDefaults';
 import { hasRepeatedSources } from '../../domain/analysis/planProblems';
-import { listPooledVariables, listUnassignedSamples } from '../../domain/analysis/planReview';
+import { listUnassignedSamples } from '../../domain/analysis/planReview';
 import { getVariableLabels } from '../../domain/analysis/planText';
 import { formatCount } from '../../domain/formatNumber';
-import { formatNameList } from '../../domain/names';
 import { GeneSymbol } from '../../ui/content/Text';
 import { Banner } from '../../ui/feedback/Banner';
 import { useStackNavigation } from '../common/routes';
@@ -52,19 +51,6 @@ function UnmatchedSourcesNotice() {
   );
 }
 
-function PooledVariablesNotice() {
-  const { design, settings } = usePlanFormContext();
-  const names = listPooledVariables(design, settings).map(({ name }) => name);
-  if (names.length === 0) return null;
-  return (
-    <Banner
-      tone="warning"
-      title={`Samples that differ in ${formatNameList(names)} are pooled`}
-      message="Choose one level below, or use a question with a second factor."
-    />
-  );
-}
-
 function SkippedTestsNotice() {
   const { data, settings } = usePlanFormContext();
   const [firstGene, ...otherGenes] = useSkippedGenes(data.experimentData, settings);
@@ -87,7 +73,6 @@ export function PlanNotices() {
     <>
       <UnassignedSamplesNotice />
       <UnmatchedSourcesNotice />
-      <PooledVariablesNotice />
       {isDesignComplete && <SkippedTestsNotice />}
     </>
   );

@@ -1,6 +1,6 @@
 import { includesName } from '../../domain/analysis/designVariables';
 import type { PlanProblem } from '../../domain/analysis/planProblems';
-import type { PlanSettings } from '../../domain/analysis/planSettings';
+import type { DesignVariable, PlanSettings } from '../../domain/analysis/planSettings';
 import { getVariableLabels } from '../../domain/analysis/planText';
 import { getElement } from '../../domain/collections';
 
@@ -12,6 +12,7 @@ export const FIELD_KEYS = {
   sources: 'sources',
   getLevelsKey: (factorIndex: number) => `levels:${factorIndex}`,
   getControlKey: (factorIndex: number) => `control:${factorIndex}`,
+  getFilterKey: ({ kind, name }: DesignVariable) => `filter:${kind}:${name}`,
   getEfficiencyKey: (geneName: string) => `efficiency:${geneName}`,
 };
 
@@ -44,6 +45,11 @@ export function getProblemField(
       return {
         key: FIELD_KEYS.getControlKey(problem.factorIndex),
         label: getLabels(problem.factorIndex).control,
+      };
+    case 'mixedLevels':
+      return {
+        key: FIELD_KEYS.getFilterKey(problem.variable),
+        label: getVariableLabels(problem.variable).levels,
       };
     case 'emptyControl':
       return { key: FIELD_KEYS.getControlKey(0), label: 'A control with samples' };

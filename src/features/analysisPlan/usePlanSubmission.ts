@@ -12,9 +12,11 @@ import { useSnackbar } from '../../ui/feedback/Snackbar';
 import { formatError } from '../common/formatError';
 import { useStackNavigation } from '../common/routes';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
+import { FIELD_KEYS } from './fieldKeys';
 import type { PlanForm } from './usePlanForm';
 
-export function usePlanSubmission({ data, form, settings, efficiencies, automaticName }: PlanForm) {
+export function usePlanSubmission(planForm: PlanForm) {
+  const { data, form, settings, efficiencies, automaticName } = planForm;
   const repository = useRepository();
   const navigation = useStackNavigation();
   const showSnackbar = useSnackbar();
@@ -45,6 +47,10 @@ export function usePlanSubmission({ data, form, settings, efficiencies, automati
   }
 
   async function saveDraft(): Promise<void> {
+    const invalidField = planForm.efficiencyFields.find(({ errorMessage }) => errorMessage);
+    if (settings.isEfficiencyCorrected && invalidField) {
+      return planForm.setActiveFieldKey(FIELD_KEYS.getEfficiencyKey(invalidField.geneName));
+    }
     const result = await savePlan(repository, createDraft());
     if (!result.ok) return showError(result.error);
     allowLeaving();
