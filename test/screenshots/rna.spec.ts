@@ -90,6 +90,7 @@ test('new batch and design table', async ({ page }) => {
   await tapButton(page, /^Experiment/);
   await fillField(page, 'Name', 'Dexamethasone in knockouts');
   await tapButton(page, 'Create experiment');
+  await expect(getVisibleText(page, 'Create batch')).toBeVisible();
   await saveScreenshot(page, 'rna-new-batch');
   await tapButton(page, 'Create batch');
   await expect(getVisibleText(page, 'No samples yet')).toBeVisible();

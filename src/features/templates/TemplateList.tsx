@@ -48,7 +48,6 @@ export function TemplateList({ sections, paddingHorizontal }: TemplateListProps)
       extraData={sections}
       keyExtractor={(entry) => entry.template.id}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xxl }}
       renderItem={({ item }) => <TemplateListItem {...item} />}
     />

@@ -17,7 +17,7 @@ export function BatchSummary({ detail, summary }: { detail: BatchDetail; summary
   const samplesWithoutVolume = detail.samples.filter((sample) => sample.usableVolumeUl === null);
   return (
     <View style={styles.summary}>
-      <Row justify="space-between" isWrapping>
+      <Row align="flex-start" justify="space-between" isWrapping>
         <MetricValue label="Samples" value={String(summary.sampleCount)} />
         <MetricValue
           label="Total yield"

@@ -81,7 +81,6 @@ export function ImportPreview({ detail, readings, header }: ImportPreviewProps) 
           data={plan.rows}
           keyExtractor={(row) => String(row.reading.rowNumber)}
           estimatedItemSize={SIZE.buttonHeight}
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xxl }}
           ListHeaderComponent={<ImportSummary plan={plan} detail={detail} />}
           renderItem={({ item, index }) => (
