@@ -1,18 +1,32 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePane } from '../layout/pane';
 
+/**
+ * Skips updates while the screen is hidden. Hidden rows can measure zero, and the list then mounts
+ * every row to fill its viewport.
+ */
+const FrozenWhileHidden = memo(
+  function FrozenWhileHidden({ children }: { isHidden: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_, nextProps) => nextProps.isHidden,
+);
+
 /** A list that renders only visible rows. Pass `extraData` if a row depends on more than its item. */
 export function VirtualList<Item>(props: LegendListProps<Item>) {
-  const { width } = usePane();
+  const { width, isFocused } = usePane();
   const { height } = useWindowDimensions();
   return (
-    <LegendList
-      estimatedListSize={{ width, height }}
-      recycleItems={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
-      {...props}
-    />
+    <FrozenWhileHidden isHidden={!isFocused}>
+      <LegendList
+        estimatedListSize={{ width, height }}
+        recycleItems={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        {...props}
+      />
+    </FrozenWhileHidden>
   );
 }
