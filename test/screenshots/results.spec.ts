@@ -80,6 +80,7 @@ test('a two-group result', async ({ page }) => {
   await tapControl(page, 'radio', 'Scatter');
   await tapControl(page, 'radio', 'Log₂');
   await tapControl(page, 'switch', 'Same scale for all facets');
+  await expect(page.getByRole('switch')).toBeChecked();
   await saveScreenshot(page, 'result-chart-options');
   await setFault(page, 'storageFull');
   await tapControl(page, 'radio', 'SEM');

@@ -9,10 +9,10 @@ import { createPath, formatOpenRectangle, type Shape } from './shapes';
 /** A label over one column if `left` equals `right`, and otherwise over a bracket. */
 type Annotation = { label: AnnotationLabel; left: number; right: number };
 
-const VERTICAL_GAP_EM = 0.3;
+const VERTICAL_GAP_EM = 0.38;
 const LABEL_MARGIN_EM = 0.08;
 const BRACKET_TICK_EM = 0.4;
-const BRACKET_LABEL_GAP_EM = 0.18;
+const BRACKET_LABEL_GAP_EM = 0.26;
 /** A single bracket in this top fraction of the plot area moves up to the end of the axis. */
 const BRACKET_SNAP_FRACTION = 0.3;
 

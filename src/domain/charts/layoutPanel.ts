@@ -23,7 +23,7 @@ const PANEL_WIDTHS_EM = {
   preferred: { axis: 4, band: 2.6, categoryPanel: 13, timePanel: 22 },
 };
 /** Room for one bracket, so that most panels have the same height. */
-const MIN_TOP_MARGIN_EM = 1.4;
+const MIN_TOP_MARGIN_EM = 1.6;
 
 export function getPanelWidth(
   panel: Panel,

@@ -1,5 +1,6 @@
+import { formatTestName } from '../analysis/analysisText';
 import type { ConditionSummary, GeneResult } from '../analysis/geneResult';
-import type { AnovaTerm, Comparison, CompletedTest } from '../analysis/geneTest';
+import type { AnovaTerm, Comparison, CompletedTest, TestMethod } from '../analysis/geneTest';
 import { formatCountRange } from '../analysis/methodsText';
 import type { ErrorBarType } from '../charts/chartOptions';
 import {
@@ -9,6 +10,17 @@ import {
   formatTrimmed,
 } from '../formatNumber';
 import type { Interval } from '../statistics/tDistribution';
+
+const SHORT_TEST_NAMES: Partial<Record<TestMethod, string>> = {
+  blockedOneWayAnova: 'Matched ANOVA',
+  twoWayAnova: 'Two-way ANOVA',
+  blockedTwoWayAnova: 'Matched two-way ANOVA',
+};
+
+/** Like `formatTestName`, for a caption or a column heading. */
+export function formatShortTestName(method: TestMethod): string {
+  return SHORT_TEST_NAMES[method] ?? formatTestName(method);
+}
 
 export function formatErrorBarName(errorBarType: ErrorBarType): string {
   return errorBarType === 'CI' ? '95% CI' : errorBarType;

@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { formatTestName } from '../../domain/analysis/analysisText';
 import type { ChartInput } from '../../domain/charts/panel';
 import { findCompletedTest } from '../../domain/results/resultDesign';
-import { formatErrorBarName, formatReplicateCounts } from '../../domain/results/resultText';
+import {
+  formatErrorBarName,
+  formatReplicateCounts,
+  formatShortTestName,
+} from '../../domain/results/resultText';
 import { RichSpans } from '../../ui/charts/RichSpans';
 import { Text } from '../../ui/content/Text';
 import { Row } from '../../ui/layout/Row';
@@ -26,7 +29,7 @@ export function ChartCaption() {
   const parts = [
     hasFormula ? '' : quantityName,
     formatChartSummary(openResult),
-    test ? formatTestName(test.method) : 'no test',
+    test ? formatShortTestName(test.method) : 'no test',
   ];
   return (
     <Row gap={0} align="flex-start" style={styles.caption}>

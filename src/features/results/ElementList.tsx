@@ -34,6 +34,7 @@ export function ElementList({
   elements,
   estimatedHeight = ESTIMATED_CARD_HEIGHT,
 }: ElementListProps) {
+  const margin = useHorizontalMargin();
   return (
     <VirtualList
       data={elements}
@@ -42,7 +43,8 @@ export function ElementList({
       renderItem={({ item }) => item}
       estimatedItemSize={estimatedHeight}
       contentContainerStyle={{
-        paddingHorizontal: useHorizontalMargin(),
+        paddingLeft: margin,
+        paddingRight: margin,
         paddingBottom: SPACING.md,
       }}
     />

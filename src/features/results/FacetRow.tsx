@@ -28,7 +28,7 @@ type FacetRowProps = {
 };
 
 export const FACET_PADDING = { card: 14, wide: SPACING.xs };
-const PLOT_HEIGHTS = { card: 132, wide: 230 };
+const PLOT_HEIGHTS = { card: 144, wide: 230 };
 
 function FacetHeading({ panel, indent }: { panel: Panel; indent: number }) {
   const { result } = useOpenResult();

@@ -61,7 +61,7 @@ function ConditionRow({ column }: { column: Column }) {
   );
   const baselineIndex = comparison?.baselineConditionIndex ?? getControlIndex(result);
   const foldChange = comparison?.foldChange ?? summary.foldChange;
-  const testText = comparison ? `p ${formatPValueRelation(comparison.pValue)}` : 'not compared';
+  const testText = comparison ? `p ${formatPValueRelation(comparison.pValue)}` : 'no test';
   return (
     <>
       <Separator />

@@ -22,7 +22,7 @@ export type GeneSummaryProps = { gene: GeneResult; panel: Panel; width: number }
 
 const CHART_WIDTH_FRACTION = 0.52;
 const MAX_CHART_WIDTH = 280;
-const PLOT_HEIGHT = 136;
+const PLOT_HEIGHT = 142;
 
 function Outcome({ test, comparison }: { test: CompletedTest; comparison: Comparison }) {
   const label = getConditionLabel(useOpenResult().result, comparison.conditionIndex);

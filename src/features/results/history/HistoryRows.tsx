@@ -22,12 +22,20 @@ import { useStaleMessage } from '../StaleBanner';
 type RowPosition = { isFirst: boolean; isLast: boolean };
 type HistoryRowProps = RowPosition & {
   item: { id: string; name: string };
+  itemNoun: 'result' | 'plan';
   destination: Destination;
   actions: MenuAction[];
   children: ReactNode;
 };
 
-function HistoryRow({ item, destination, actions, children, ...position }: HistoryRowProps) {
+function HistoryRow({
+  item,
+  itemNoun,
+  destination,
+  actions,
+  children,
+  ...position
+}: HistoryRowProps) {
   const { openDetail, openItemIds } = useListNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -44,7 +52,7 @@ function HistoryRow({ item, destination, actions, children, ...position }: Histo
         <IconButton
           icon={Ellipsis}
           color="textSecondary"
-          accessibilityLabel={`More for ${item.name}`}
+          accessibilityLabel={`More for ${itemNoun} ${item.name}`}
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
@@ -78,6 +86,7 @@ export function ResultRow({ result, ...position }: RowPosition & { result: Analy
     <HistoryRow
       {...position}
       item={result}
+      itemNoun="result"
       destination={{ name: 'AnalysisResult', params: { resultId: result.id } }}
       actions={actions}
     >
@@ -109,12 +118,13 @@ export function PlanRow({
     <HistoryRow
       {...position}
       item={plan}
+      itemNoun="plan"
       destination={{ name: 'PlanEditor', params }}
       actions={[deleteAction]}
     >
       <ManagedRow
         title={plan.name}
-        subtitle={`${formatQuestionName(plan.settings.question)} · ${resultCount > 0 ? results : 'not run yet'}`}
+        subtitle={`${formatQuestionName(plan.settings.question)} · ${resultCount > 0 ? results : 'no result'}`}
       />
     </HistoryRow>
   );

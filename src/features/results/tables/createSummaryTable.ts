@@ -1,4 +1,3 @@
-import { formatTestName } from '../../../domain/analysis/analysisText';
 import type { GeneResult } from '../../../domain/analysis/geneResult';
 import type { AnovaTerm, CompletedTest } from '../../../domain/analysis/geneTest';
 import type { ChartInput } from '../../../domain/charts/panel';
@@ -16,6 +15,7 @@ import {
   formatComparisonStatistic,
   formatFoldChangeInterval,
   formatMissingStatus,
+  formatShortTestName,
   formatTermName,
   formatTermStatistic,
 } from '../../../domain/results/resultText';
@@ -77,7 +77,7 @@ function listTestColumns({ method, anova, benjaminiHochbergPValue }: CompletedTe
         createPValueCell(test.status === 'completed' ? test.benjaminiHochbergPValue : null),
     });
   }
-  return columns.map((column) => ({ ...column, groupTitle: formatTestName(method) }));
+  return columns.map((column) => ({ ...column, groupTitle: formatShortTestName(method) }));
 }
 
 /** Returns a row per gene with its fold changes and its raw and Benjamini–Hochberg p-values. */
