@@ -87,16 +87,3 @@ export function createUniqueName(name: string, usedKeys: ReadonlySet<string>): s
     if (!usedKeys.has(getNameKey(candidate))) return candidate;
   }
 }
-
-/** Returns `name` with `suffix`, then a number if needed, unused and within `MAX_NAME_LENGTH`. */
-export function createSuffixedName(
-  name: string,
-  suffix: string,
-  existingKeys: ReadonlySet<string>,
-): string {
-  for (let number = 1; ; number += 1) {
-    const ending = number === 1 ? ` ${suffix}` : ` ${suffix} ${number}`;
-    const candidate = [...name].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
-    if (!existingKeys.has(getNameKey(candidate))) return candidate;
-  }
-}

@@ -7,6 +7,7 @@ import { useIsTablet } from '../ui/layout/pane';
 import { Screen } from '../ui/layout/Screen';
 import { createStylesHook } from '../ui/theme/theme';
 import { SIZE } from '../ui/theme/tokens';
+import { ListPaneContent } from './ListPaneContent';
 import { ListPaneProvider, StackScreenProvider } from './PaneProviders';
 import { DETAIL_SCREENS, type DetailRouteName } from './screens';
 import type { Tab } from './tabs';
@@ -44,7 +45,7 @@ export function TabStack({ tab }: { tab: Tab }) {
                 stackState={state}
                 dispatchToStack={(action) => navigation.dispatch(action)}
               >
-                {list}
+                <ListPaneContent stackState={state} list={list} />
               </ListPaneProvider>
             </View>
           )}

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { ExperimentHomeScreen } from '../features/overview/ExperimentHomeScreen';
+import { ExperimentListScreen } from '../features/overview/ExperimentListScreen';
+import { TrashScreen } from '../features/trash/TrashScreen';
 import { PlanEditorScreen } from '../features/analysisPlan/PlanEditorScreen';
 import { StandardCurvesScreen } from '../features/analysisPlan/StandardCurvesScreen';
 import type { RouteName, ScreenProps } from '../features/common/routes';
@@ -43,6 +46,8 @@ export const DETAIL_SCREENS: {
   [Name in DetailRouteName]?: () => ComponentType<ScreenProps<Name>>;
 } = {
   // Overview
+  ExperimentList: () => ExperimentListScreen,
+  ExperimentHome: () => ExperimentHomeScreen,
 
   // RNA
   ExperimentBatches: () => ExperimentBatchesScreen,
@@ -96,6 +101,7 @@ export const DETAIL_SCREENS: {
 
   // Settings
   Settings: () => SettingsScreen,
+  Trash: () => TrashScreen,
 
   // Sync
   Pairing: () => PairingScreen,

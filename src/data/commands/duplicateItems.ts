@@ -1,4 +1,4 @@
-import { createSuffixedName, getNameKey } from '../../domain/names';
+import { collectNameKeys, createUniqueName, getNameKey } from '../../domain/names';
 import { listVisibleItems } from '../queries/catalog';
 import { listSamples } from '../queries/samples';
 import type { RnaBatch } from '../records/rnaRecords';
@@ -19,11 +19,11 @@ const BLANK_MEASUREMENTS = {
 /** A copy is a new extraction: it keeps the design and the volumes, and has no measurements. */
 function copySamples(transaction: Transaction, sourceBatchId: string, batch: RnaBatch): void {
   const samples = listSamples(transaction, batch.experimentId);
-  const nameKeys = new Set(samples.map((sample) => getNameKey(sample.name)));
+  const nameKeys = collectNameKeys(samples);
   const copies = samples
     .filter((sample) => sample.batchId === sourceBatchId)
     .map((sample) => {
-      const name = createSuffixedName(sample.name, 'copy', nameKeys);
+      const name = createUniqueName(`${sample.name} copy`, nameKeys);
       nameKeys.add(getNameKey(name));
       return { ...sample, ...BLANK_MEASUREMENTS, name };
     });
@@ -55,11 +55,7 @@ function insertCopy(
   const siblings = listVisibleItems(transaction, type).filter(
     (item) => item.experimentId === source.experimentId,
   );
-  const name = createSuffixedName(
-    source.name,
-    'copy',
-    new Set(siblings.map((item) => getNameKey(item.name))),
-  );
+  const name = createUniqueName(`${source.name} copy`, collectNameKeys(siblings));
   const copy = { ...source, ...createListItemFields(transaction, type, name) };
   transaction.putRecord(type, copy);
   if ('extractionDate' in copy) copySamples(transaction, sourceId, copy);

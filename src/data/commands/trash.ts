@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../../domain/dates';
-import { createSuffixedName, getNameKey } from '../../domain/names';
-import { listAncestorIds } from '../queries/catalog';
+import { collectNameKeys, createUniqueName, getNameKey } from '../../domain/names';
+import { listAncestorIds, listVisibleItems } from '../queries/catalog';
 import { listSamples } from '../queries/samples';
 import {
   getPurgeTimeMs,
@@ -71,14 +71,25 @@ function renameRestoredSamples(
   previousSamples: readonly RnaSample[],
 ): void {
   const previousIds = new Set(previousSamples.map((sample) => sample.id));
-  const previousKeys = new Set(previousSamples.map((sample) => getNameKey(sample.name)));
+  const previousKeys = collectNameKeys(previousSamples);
   for (const sample of listSamples(transaction, experimentId)) {
     if (previousIds.has(sample.id) || !previousKeys.has(getNameKey(sample.name))) continue;
     transaction.putRecord('rnaSample', {
       ...sample,
-      name: createSuffixedName(sample.name, 'restored', previousKeys),
+      name: createUniqueName(`${sample.name} restored`, previousKeys),
     });
   }
+}
+
+/** A gene has one primer, so that its efficiency is unambiguous. */
+function renameRestoredPrimer(transaction: Transaction, primerId: string): void {
+  const primer = transaction.getRecord('primerTemplate', primerId);
+  if (!primer) return;
+  const otherPrimers = listVisibleItems(transaction, 'primerTemplate').filter(
+    ({ id }) => id !== primerId,
+  );
+  const name = createUniqueName(primer.name, collectNameKeys(otherPrimers));
+  transaction.putRecord('primerTemplate', { ...primer, name });
 }
 
 /** Restores each item with its ancestors. Siblings that were trashed separately stay trashed. */
@@ -97,6 +108,7 @@ export function restoreItems(
         ...listAncestorIds(getTrashedItem(transaction, entry) ?? { id }),
       ]);
       if (experimentId) renameRestoredSamples(transaction, experimentId, previousSamples);
+      else renameRestoredPrimer(transaction, id);
     }
   });
 }

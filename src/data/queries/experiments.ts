@@ -12,3 +12,26 @@ export function listActiveExperiments(reader: RecordReader): Experiment[] {
     .filter((experiment) => !experiment.isArchived)
     .sort((first, second) => second.createdAt - first.createdAt);
 }
+
+const ACTIVITY_TYPES = ['rnaBatch', 'rtRun', 'plate', 'resultImport', 'analysisResult'] as const;
+
+/** Returns the active experiments, starting with the one that most recently gained an item. */
+export function listRecentExperiments(
+  reader: RecordReader,
+): { experiment: Experiment; activityTimeMs: number }[] {
+  const timesMsByExperimentId = new Map<string, number>();
+  for (const type of ACTIVITY_TYPES) {
+    for (const { experimentId, createdAt } of reader.listRecords(type)) {
+      timesMsByExperimentId.set(
+        experimentId,
+        Math.max(createdAt, timesMsByExperimentId.get(experimentId) ?? 0),
+      );
+    }
+  }
+  return listActiveExperiments(reader)
+    .map((experiment) => ({
+      experiment,
+      activityTimeMs: timesMsByExperimentId.get(experiment.id) ?? experiment.createdAt,
+    }))
+    .sort((first, second) => second.activityTimeMs - first.activityTimeMs);
+}

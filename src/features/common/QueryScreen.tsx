@@ -1,5 +1,3 @@
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import type { QueryState } from '../../data/storage/queryObserver';
@@ -8,8 +6,8 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SkeletonRows } from '../../ui/feedback/SkeletonRows';
 import { Screen, type ScreenSurface } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { formatError } from './formatError';
 import { useListNavigation } from './listNavigation';
+import { LoadErrorState } from './LoadErrorState';
 
 type QueryScreenProps<Value> = {
   /** A `null` value means that the item has been deleted. */
@@ -27,16 +25,7 @@ export function QueryScreen<Value>({ query, title, surface, children }: QueryScr
   return (
     <Screen surface={surface} header={<ScreenHeader title={title} />}>
       {query.status === 'loading' && <SkeletonRows />}
-      {query.status === 'error' && (
-        <EmptyState
-          tone="error"
-          icon={DatabaseZap}
-          title="Couldn’t load this"
-          message={`${formatError(query.error)} Nothing was changed.`}
-        >
-          <Button label="Try again" icon={RefreshCw} onPress={query.retry} />
-        </EmptyState>
-      )}
+      {query.status === 'error' && <LoadErrorState error={query.error} onRetry={query.retry} />}
       {query.status === 'ready' && (
         <EmptyState
           tone="neutral"

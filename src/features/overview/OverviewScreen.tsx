@@ -1,10 +1,8 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
 import { useCatalogQuery } from '../../data/hooks';
-import { listActiveExperiments } from '../../data/queries/experiments';
-import { ListRow } from '../../ui/content/ListRow';
-import { VirtualList } from '../../ui/content/VirtualList';
+import { listVisibleItems } from '../../data/queries/catalog';
 import { Button } from '../../ui/controls/Button';
 import { FloatingActionButton } from '../../ui/controls/FloatingActionButton';
 import { IconButton } from '../../ui/controls/IconButton';
@@ -12,12 +10,13 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { LargeTitleHeader } from '../../ui/layout/LargeTitleHeader';
 import { Screen } from '../../ui/layout/Screen';
 import { useListNavigation } from '../common/listNavigation';
-import { NewExperimentSheet } from '../common/NewExperimentSheet';
+import { RecentExperiments } from './RecentExperiments';
+import { useExperimentCreation } from './useExperimentCreation';
 
 export function OverviewScreen() {
   const { openDetail, isListPane } = useListNavigation();
-  const experiments = useCatalogQuery(listActiveExperiments);
-  const [isCreating, setIsCreating] = useState(false);
+  const { openNewExperimentSheet, openExample, newExperimentSheet } = useExperimentCreation();
+  const hasExperiments = useCatalogQuery(listVisibleItems, 'experiment').length > 0;
   const settingsButton = !isListPane && (
     <IconButton
       icon={Settings}
@@ -29,31 +28,33 @@ export function OverviewScreen() {
     <Screen
       header={<LargeTitleHeader title="Overview" actions={settingsButton} />}
       floatingAction={
-        experiments.length > 0 && (
-          <FloatingActionButton label="New experiment" onPress={() => setIsCreating(true)} />
+        hasExperiments && (
+          <FloatingActionButton label="New experiment" onPress={openNewExperimentSheet} />
         )
       }
     >
-      {experiments.length > 0 ? (
-        <VirtualList
-          data={experiments}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ListRow title={item.name} />}
-        />
+      {hasExperiments ? (
+        <RecentExperiments />
       ) : (
         <EmptyState
-          title="From RNA to figure"
-          message="Plan the mix, lay out the plate and analyse the run. No account, no network needed."
+          title={isListPane ? 'No experiments yet' : 'From RNA to figure'}
+          message={
+            isListPane
+              ? 'Start with your samples, or with a finished run.'
+              : 'Plan the mix, lay out the plate and analyse the run. No account, no network needed.'
+          }
         >
-          <Button label="New experiment" icon={Plus} onPress={() => setIsCreating(true)} />
+          <Button label="New experiment" icon={Plus} onPress={openNewExperimentSheet} />
+          <Button
+            variant="tonal"
+            label="Start from a result file"
+            icon={FileInput}
+            onPress={() => openDetail({ name: 'ResultImport', params: {} })}
+          />
+          <Button variant="tonal" label="Open the example experiment" onPress={openExample} />
         </EmptyState>
       )}
-      {isCreating && (
-        <NewExperimentSheet
-          onCreated={() => setIsCreating(false)}
-          onClose={() => setIsCreating(false)}
-        />
-      )}
+      {newExperimentSheet}
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import Flag from 'lucide-react-native/icons/flag';
+import { listPlates } from '../../../data/queries/catalog';
+import { getImportChecks } from '../../../data/queries/dataChecks';
+import { listActiveImports } from '../../../data/queries/importMeasurements';
+import { getPlating } from '../../../data/queries/plateMixes';
+import type { ResultImport } from '../../../data/records/importRecords';
+import type { RecordReader } from '../../../data/storage/recordReader';
+import { formatCount } from '../../../domain/formatNumber';
+import type { NextStep, Stage } from './stage';
+
+function listImportSteps(
+  reader: RecordReader,
+  experimentId: string,
+  imports: readonly ResultImport[],
+): NextStep[] {
+  return listPlates(reader, experimentId)
+    .filter((plate) => !plate.isArchived && getPlating(reader, plate))
+    .filter((plate) => imports.every(({ plateId }) => plateId !== plate.id))
+    .map((plate) => ({
+      title: `Import results for ${plate.name}`,
+      icon: FileInput,
+      destination: { name: 'ResultImport', params: { experimentId, plateId: plate.id } },
+    }));
+}
+
+function countFlaggedWells(reader: RecordReader, resultImport: ResultImport): number {
+  const { openFlags } = getImportChecks(reader, resultImport);
+  return new Set(openFlags.map(({ measurement }) => measurement.well.position)).size;
+}
+
+export function getResultsStage(reader: RecordReader, experimentId: string): Stage {
+  const imports = listActiveImports(reader, experimentId);
+  const nextSteps = listImportSteps(reader, experimentId, imports);
+  const shownImport =
+    imports.find((resultImport) => countFlaggedWells(reader, resultImport) > 0) ?? imports[0];
+  if (!shownImport) {
+    return {
+      label: 'Results',
+      state: 'notStarted',
+      headline: 'Nothing imported',
+      detail: 'The instrument’s export',
+      destination: { name: 'ResultImport', params: { experimentId } },
+      nextSteps,
+    };
+  }
+
+  const checksDestination = { name: 'PlateQc', params: { importId: shownImport.id } } as const;
+  const flaggedCount = imports.reduce(
+    (count, resultImport) => count + countFlaggedWells(reader, resultImport),
+    0,
+  );
+  if (flaggedCount > 0) {
+    nextSteps.push({
+      title: `Review ${formatCount(flaggedCount, 'flagged well')}`,
+      icon: Flag,
+      isWarning: true,
+      destination: checksDestination,
+    });
+  }
+  return {
+    label: 'Results',
+    state: nextSteps.length > 0 ? 'inProgress' : 'done',
+    headline: `${imports.length} imported`,
+    detail: 'No flagged wells',
+    warning: flaggedCount > 0 ? `${formatCount(flaggedCount, 'well')} flagged` : null,
+    picture: { kind: 'heatmap', resultImport: shownImport },
+    destination:
+      imports.length > 1
+        ? { name: 'ExperimentRecords', params: { experimentId } }
+        : checksDestination,
+    nextSteps,
+  };
+}
