@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { createSuffixedName, getNameKey } from '../names';
+import { createUniqueName, getNameKey } from '../names';
 
 export type LayoutSample = { id: string; name: string; groupName: string };
 
@@ -16,7 +16,7 @@ export function createDraftSamples(
   const usedKeys = new Set<string>();
   return groupNames.flatMap((groupName) =>
     Array.from({ length: replicateCount }, (_, index) => {
-      const name = createSuffixedName(groupName, String(index + 1), usedKeys);
+      const name = createUniqueName(`${groupName} ${index + 1}`, usedKeys);
       usedKeys.add(getNameKey(name));
       return { id: createDraftSampleId(name), name, groupName };
     }),
