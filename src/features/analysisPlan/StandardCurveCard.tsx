@@ -31,14 +31,16 @@ function FitMetrics({ fit }: { fit: StandardCurveFit }) {
     ? `${formatFixed(interval.lower, 1)}–${formatFixed(interval.upper, 1)} %`
     : MISSING_VALUE;
   return (
-    <Row align="flex-start" gap={SPACING.xl} isWrapping>
-      <View style={styles.efficiency}>
-        <MetricValue label="Efficiency" value={formatFixed(fit.efficiencyPercent, 1)} unit="%" />
-        <Text variant="footnote" color="textSecondary">{`95% CI ${intervalText}`}</Text>
-      </View>
-      <MetricValue label="Slope" value={formatFixed(fit.slope, 3)} variant="numberMedium" />
-      <MetricValue label="R²" value={formatFixed(fit.rSquared, 4)} variant="numberMedium" />
-    </Row>
+    <View>
+      <Row align="flex-start" gap={SPACING.lg} isWrapping>
+        <View style={styles.efficiency}>
+          <MetricValue label="Efficiency" value={formatFixed(fit.efficiencyPercent, 1)} unit="%" />
+        </View>
+        <MetricValue label="Slope" value={formatFixed(fit.slope, 3)} variant="numberMedium" />
+        <MetricValue label="R²" value={formatFixed(fit.rSquared, 4)} variant="numberMedium" />
+      </Row>
+      <Text variant="footnote" color="textSecondary">{`95% CI ${intervalText}`}</Text>
+    </View>
   );
 }
 

@@ -19,8 +19,8 @@ const CARD_GAP = SPACING.md;
 function StandardCurveList({ curves }: Pick<StandardCurvesData, 'curves'>) {
   const { width, isWide, isTablet } = usePane();
   const columnCount = isWide ? 2 : 1;
-  const paddingHorizontal = (isTablet ? SPACING.xxl : SIZE.screenMargin) - CARD_GAP / 2;
-  const cardWidth = (width - 2 * paddingHorizontal) / columnCount - CARD_GAP;
+  const padding = (isTablet ? SPACING.xxl : SIZE.screenMargin) - CARD_GAP / 2;
+  const cardWidth = (width - 2 * padding) / columnCount - CARD_GAP;
   return (
     <VirtualList
       key={columnCount}
@@ -29,7 +29,11 @@ function StandardCurveList({ curves }: Pick<StandardCurvesData, 'curves'>) {
       numColumns={columnCount}
       keyExtractor={({ run, geneName }) => `${run.importId}:${geneName}`}
       estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-      contentContainerStyle={{ paddingHorizontal, paddingTop: SPACING.xs }}
+      contentContainerStyle={{
+        paddingLeft: padding,
+        paddingRight: padding,
+        paddingTop: SPACING.xs,
+      }}
       renderItem={({ item }) => <StandardCurveCard curve={item} width={cardWidth} />}
     />
   );
