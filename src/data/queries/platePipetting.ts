@@ -4,7 +4,8 @@ import {
   type GuideMark,
   type GuideStep,
   type GuideTask,
-  listGuideSteps,
+  listCdnaSteps,
+  listMixSteps,
 } from '../../domain/pipetting/guideSteps';
 import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
@@ -39,14 +40,18 @@ export function getPlatePipetting(reader: RecordReader, plateId: string): PlateP
   };
   const recipe = getPlateRecipe(reader, plateId);
   const samplesById = getPlateSamples(reader, plate.experimentId);
+  const mixes = calculateQpcrMixes(recipe, layout.wells);
   const plating = getPlating(reader, plate);
   return {
     plate,
     layout,
     recipe,
     samplesById,
-    mixes: calculateQpcrMixes(recipe, layout.wells),
-    steps: listGuideSteps(recipe, layout.wells, samplesById),
+    mixes,
+    steps: [
+      ...listMixSteps(mixes),
+      ...listCdnaSteps(recipe.cdnaVolumeUl, layout.wells, samplesById),
+    ],
     hasChangedSincePlating:
       plating !== null &&
       !areProductVolumesEqual(plating.usedVolumes, getPlateDemand(reader, plateId)),

@@ -1,14 +1,13 @@
 import { groupBy } from '../collections';
 import { formatFieldText } from '../formatNumber';
-import type { QpcrRecipe } from '../plates/qpcrRecipe';
 import type { Well } from '../plates/well';
 import { canHoldSample } from '../plates/wellRoles';
 import type { PlateSamplesById } from '../plates/wellText';
 import { formatProductName, getProductKey } from '../reverseTranscription/runRow';
 import { getMarkState, type MarkState } from '../volumes';
 import {
-  calculateQpcrMixes,
   formatMixName,
+  type QpcrMix,
   type QpcrMixComponent,
   type QpcrMixVolumes,
 } from './qpcrMixes';
@@ -28,8 +27,9 @@ function listPositions(wells: readonly ReactionWell[]): string[] {
   return wells.map((well) => well.position);
 }
 
-function listMixSteps(recipe: QpcrRecipe, wells: readonly Well[]): GuideStep[] {
-  return calculateQpcrMixes(recipe, wells).flatMap(({ key, geneNames, positions, result }) => {
+/** Returns a step for each master mix that fits its wells. */
+export function listMixSteps(mixes: readonly QpcrMix[]): GuideStep[] {
+  return mixes.flatMap(({ key, geneNames, positions, result }) => {
     if (!result.ok) return [];
     const mix = result.value;
     return {
@@ -72,9 +72,9 @@ function listStandardSteps(wells: readonly ReactionWell[]) {
     }));
 }
 
-/** Returns a step for each valid master mix, then one for each sample, standard and the NTCs. */
-export function listGuideSteps(
-  recipe: QpcrRecipe,
+/** Returns a step for each sample, for each standard and for the water of the NTCs. */
+export function listCdnaSteps(
+  cdnaVolumeUl: number,
   wells: readonly Well[],
   samplesById: PlateSamplesById,
 ): GuideStep[] {
@@ -83,7 +83,7 @@ export function listGuideSteps(
     (well) => well.sampleId === null && canHoldSample(well.role),
   );
   const ntcWells = reactionWells.filter((well) => well.role === 'ntc');
-  const templateSteps = [
+  return [
     ...listSampleSteps(reactionWells, samplesById),
     {
       kind: 'unassigned' as const,
@@ -95,8 +95,7 @@ export function listGuideSteps(
     { kind: 'ntc' as const, key: 'ntc', name: 'NTC', positions: listPositions(ntcWells) },
   ]
     .filter((step) => step.positions.length > 0)
-    .map((step) => ({ ...step, volumeUl: recipe.cdnaVolumeUl }));
-  return [...listMixSteps(recipe, wells), ...templateSteps];
+    .map((step) => ({ ...step, volumeUl: cdnaVolumeUl }));
 }
 
 export function getComponentTask(step: GuideStep, component: QpcrMixComponent): GuideTask {

@@ -47,6 +47,8 @@ export function listRunChanges(
   const changes = new Set<RunChange>();
   if (current.rnaInputNg !== confirmation.rnaInputNg) changes.add('rnaInput');
   if (getRecipeKey(current.protocol) !== getRecipeKey(confirmation.protocol)) changes.add('recipe');
+  // Differences in the rows would be consequences of these two.
+  if (changes.size > 0) return [...changes];
   for (const change of current.rows.map(findRowChange)) {
     if (change) changes.add(change);
   }

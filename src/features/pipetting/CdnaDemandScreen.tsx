@@ -100,7 +100,7 @@ function DemandHeader({ demand: { balances, unplatedPlates, staleRuns } }: { dem
         </ListSection>
       )}
       <SectionHeader
-        title="Needed, of stock"
+        title="Needed per sample"
         detail={formatCount(unplatedPlates.length, 'unplated plate')}
       />
     </View>

@@ -1,4 +1,5 @@
 import Pipette from 'lucide-react-native/icons/pipette';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/hooks';
 import { getPlatePipetting, type PlatePipetting } from '../../data/queries/platePipetting';
 import { formatTrimmed } from '../../domain/formatNumber';
@@ -6,14 +7,15 @@ import { formatMixName, type QpcrMix, type QpcrMixVolumes } from '../../domain/p
 import { ListSection } from '../../ui/content/ListSection';
 import { SectionHeader } from '../../ui/content/SectionHeader';
 import { GeneSymbol } from '../../ui/content/Text';
+import { VirtualList } from '../../ui/content/VirtualList';
 import { VolumeRow } from '../../ui/content/VolumeRow';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
 import { BottomActionBar } from '../../ui/layout/BottomActionBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { MenuButton } from '../../ui/sheets/MenuSheet';
+import { SIZE, SPACING } from '../../ui/theme/tokens';
 import { CdnaDemandRow } from '../common/CdnaDemandRow';
 import { QueryScreen } from '../common/QueryScreen';
 import { formatRecipeError } from '../common/recipeForm/recipeFormValues';
@@ -22,6 +24,8 @@ import { usePlatingAction } from '../common/usePlatingAction';
 import { ComponentName, formatMixSize } from './mixText';
 import { MissingGeneBanner, PlatingChangeBanner } from './PlateBanners';
 import { RecipeSection } from './RecipeSection';
+
+const ESTIMATED_MIX_HEIGHT = 340;
 
 function formatWellVolume(volumeUl: number): string {
   return `${formatTrimmed(volumeUl, 3)} µL per well`;
@@ -56,7 +60,7 @@ function MixSection({
   lossFactor: number;
 }) {
   return (
-    <>
+    <View style={styles.section}>
       <SectionHeader
         title={<GeneSymbol>{formatMixName(geneNames)}</GeneSymbol>}
         detail={formatMixSize(positions.length, lossFactor)}
@@ -70,13 +74,34 @@ function MixSection({
           message={`${formatRecipeError(result.error)} Change the recipe.`}
         />
       )}
-    </>
+    </View>
+  );
+}
+
+function MixesHeader({ pipetting }: { pipetting: PlatePipetting }) {
+  const { plate, layout, recipe, mixes } = pipetting;
+  return (
+    <View style={styles.section}>
+      <PlatingChangeBanner pipetting={pipetting} />
+      <ListSection>
+        <CdnaDemandRow experimentId={plate.experimentId} />
+      </ListSection>
+      <RecipeSection plateId={plate.id} recipe={recipe} />
+      <MissingGeneBanner wells={layout.wells} />
+      {mixes.length === 0 && (
+        <Banner
+          tone="neutral"
+          title="No mixes yet"
+          message="Give the plate’s wells a gene to get a master mix for each."
+        />
+      )}
+    </View>
   );
 }
 
 function PlateMixes({ pipetting }: { pipetting: PlatePipetting }) {
   const navigation = useStackNavigation();
-  const { plate, layout, recipe, mixes } = pipetting;
+  const { plate, recipe, mixes } = pipetting;
   const { isPlated, platingAction } = usePlatingAction(plate);
   const header = (
     <ScreenHeader
@@ -94,24 +119,14 @@ function PlateMixes({ pipetting }: { pipetting: PlatePipetting }) {
   );
   return (
     <Screen header={header} footer={footer}>
-      <ScrollContent>
-        <PlatingChangeBanner pipetting={pipetting} />
-        <ListSection>
-          <CdnaDemandRow experimentId={plate.experimentId} />
-        </ListSection>
-        <RecipeSection plateId={plate.id} recipe={recipe} />
-        <MissingGeneBanner wells={layout.wells} />
-        {mixes.length === 0 && (
-          <Banner
-            tone="neutral"
-            title="No mixes yet"
-            message="Give the plate’s wells a gene to get a master mix for each."
-          />
-        )}
-        {mixes.map((mix) => (
-          <MixSection key={mix.key} mix={mix} lossFactor={recipe.lossFactor} />
-        ))}
-      </ScrollContent>
+      <VirtualList
+        data={mixes}
+        extraData={mixes}
+        keyExtractor={(mix) => mix.key}
+        estimatedItemSize={ESTIMATED_MIX_HEIGHT}
+        ListHeaderComponent={<MixesHeader pipetting={pipetting} />}
+        renderItem={({ item }) => <MixSection mix={item} lossFactor={recipe.lossFactor} />}
+      />
     </Screen>
   );
 }
@@ -123,3 +138,7 @@ export function PlateMixesScreen({ route }: ScreenProps<'PlateMixes'>) {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md, paddingHorizontal: SIZE.screenMargin, paddingBottom: SPACING.lg },
+});

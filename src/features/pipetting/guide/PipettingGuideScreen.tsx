@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useQuery } from '../../../data/hooks';
 import { getPlatePipetting, type PlatePipetting } from '../../../data/queries/platePipetting';
 import { formatCount } from '../../../domain/formatNumber';
+import { ProgressBar } from '../../../ui/content/ProgressBar';
+import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
@@ -27,6 +29,19 @@ const MAX_PLATE_HEIGHT_SHARE = 0.36;
 /** On a phone in landscape the plate stands beside the tasks. */
 const SIDE_PLATE_SHARES = { width: 0.48, height: 0.6 };
 
+function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
+  const doneCount = steps.length - pendingSteps.length;
+  return (
+    <View style={styles.progress}>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+      >{`${doneCount} of ${steps.length} steps done`}</Text>
+      <ProgressBar accessibilityLabel="Steps done" fraction={doneCount / steps.length} />
+    </View>
+  );
+}
+
 function GuideSummary({ guide }: { guide: Guide }) {
   const { steps, pendingSteps, layout, showStep } = guide;
   const [firstPendingStep] = pendingSteps;
@@ -42,7 +57,7 @@ function GuideSummary({ guide }: { guide: Guide }) {
       ) : (
         <Banner
           tone="accent"
-          title={`All ${steps.length} steps done`}
+          title="The plate is complete"
           message="A plate marked as plated takes its cDNA from stock."
         />
       )}
@@ -76,6 +91,7 @@ function GuideContent({ pipetting }: { pipetting: PlatePipetting }) {
             ) : (
               <GuideSummary guide={guide} />
             )}
+            <GuideProgress guide={guide} />
             <CdnaDemandRow experimentId={pipetting.plate.experimentId} />
           </ScrollContent>
         </View>
@@ -141,5 +157,6 @@ export function PipettingGuideScreen({ route }: ScreenProps<'PipettingGuide'>) {
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm },
   sideBySide: { flexDirection: 'row' },
+  progress: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   tasks: { flex: 1 },
 });

@@ -14,7 +14,8 @@ export function useGuide(pipetting: PlatePipetting) {
   const repository = useRepository();
   const { device } = useServices();
   const showSaveFailure = useSaveFailureSnackbar();
-  const query = useQuery(listTaskStates, plate.id, steps);
+  const tasks = steps.map(({ key, volumeUl, positions }) => ({ key, volumeUl, positions }));
+  const query = useQuery(listTaskStates, plate.id, tasks);
   const stepStates = query.status === 'ready' ? query.value : [];
   const pendingSteps = steps.filter((_, index) => stepStates[index] !== 'added');
   const [stepKey, showStep] = useState(pendingSteps[0]?.key ?? null);

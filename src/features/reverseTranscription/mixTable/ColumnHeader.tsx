@@ -27,10 +27,17 @@ const TITLE_COLORS = { unmarked: undefined, added: 'onAccent', changed: 'warning
 function ColumnTitle({ name, unit, color }: { name: string; unit: string; color?: ColorName }) {
   const isSingleWord = !name.includes(' ');
   return (
-    <TableText variant="footnote" weight="600" color={color} align="right" numberOfLines={3}>
+    <TableText
+      variant="footnote"
+      weight="600"
+      color={color}
+      align="right"
+      numberOfLines={3}
+      style={{ lineHeight: 15 }}
+    >
       {name}
       <Span color={color ?? 'textSecondary'} weight="400">
-        {isSingleWord ? `\n${unit}` : `\u00A0${unit}`}
+        {isSingleWord ? `\n${unit}` : ` ${unit}`}
       </Span>
     </TableText>
   );

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useLocalValue } from '../../../data/hooks';
-import { groupBy } from '../../../domain/collections';
 import type { MixColumn } from '../../../domain/reverseTranscription/mixTable';
 import { Icon } from '../../../ui/content/Icon';
 import { usePane } from '../../../ui/layout/pane';
@@ -12,6 +11,7 @@ import { createStylesHook } from '../../../ui/theme/theme';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import type { RunPartProps } from '../runSheet';
 import { ColumnHeader, MassColumnHeader } from './ColumnHeader';
+import { StepLabels } from './StepLabels';
 import type { TableLayout } from './tableLayout';
 import { TableText } from './TableText';
 
@@ -63,19 +63,12 @@ export const MixTableHeader = memo(function MixTableHeader({
       <CornerCell width={frozenWidth} />
       <View style={styles.viewport}>
         <Animated.View style={[{ width: bodyWidth }, scrollStyle]}>
-          <View style={styles.row}>
-            {[...groupBy(columns, (column) => column.stepNumber)].map(
-              ([stepNumber, { length }]) => (
-                <View key={stepNumber} style={[styles.step, { width: length * columnWidth }]}>
-                  <TableText variant="caption" weight="600" color="textSecondary">
-                    {[stepNumber, run.protocol.stepNames[stepNumber - 1]]
-                      .filter(Boolean)
-                      .join(' · ')}
-                  </TableText>
-                </View>
-              ),
-            )}
-          </View>
+          <StepLabels
+            columns={columns}
+            stepNames={run.protocol.stepNames}
+            columnWidth={columnWidth}
+            scrollX={scrollX}
+          />
           <View style={styles.row}>
             {columns.map((column) => (
               <ColumnHeader
@@ -126,7 +119,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRightColor: colors.separator,
   },
   viewport: { flex: 1, overflow: 'hidden' },
-  step: { paddingHorizontal: SPACING.sm, paddingTop: 6, paddingBottom: SPACING.xxs },
   separator: {
     position: 'absolute',
     top: 0,

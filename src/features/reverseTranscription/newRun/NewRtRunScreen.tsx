@@ -1,4 +1,3 @@
-import { useLocalValue } from '../../../data/hooks';
 import { formatCount } from '../../../domain/formatNumber';
 import { ListSection } from '../../../ui/content/ListSection';
 import { Text } from '../../../ui/content/Text';
@@ -17,9 +16,8 @@ import { SampleSelection } from './SampleSelection';
 import { useNewRunForm } from './useNewRunForm';
 
 export function NewRtRunScreen({ route, navigation }: ScreenProps<'NewRtRun'>) {
-  const { massUnit } = useLocalValue('units');
   const newRun = useNewRunForm(route.params);
-  const { experimentId, samples } = newRun;
+  const { experimentId, samples, massUnit } = newRun;
   const { control } = newRun.form;
   const footer = (
     <BottomActionBar>

@@ -30,7 +30,8 @@ function selectSamples(
 export function useNewRunForm(params: StackParams['NewRtRun']) {
   const repository = useRepository();
   const navigation = useStackNavigation();
-  const { massUnit } = useLocalValue('units');
+  // The typed target keeps its unit if the setting changes in another tab.
+  const [massUnit] = useState(useLocalValue('units').massUnit);
   const [origin, setOrigin] = useState(params);
   const [sampleIds, setSampleIds] = useState<readonly string[] | null>(null);
   const [chosenProtocol, setProtocol] = useState<RtProtocol | null>(null);
@@ -76,6 +77,7 @@ export function useNewRunForm(params: StackParams['NewRtRun']) {
 
   return {
     form,
+    massUnit,
     defaultName: defaults.name,
     experimentId,
     protocol,

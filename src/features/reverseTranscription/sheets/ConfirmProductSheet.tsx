@@ -25,6 +25,7 @@ import { readFieldNumber } from '../../common/numberRules';
 import { formatProductNames } from '../../common/stockProblems';
 import { useSheetSave } from '../../common/useSheetSave';
 import { DILUTION_FACTOR_RULES } from '../fields/fieldRules';
+import { formatRowError } from '../rowText';
 import type { RunSheetProps } from '../runSheet';
 import { type ProductFormValues, ProductRow } from './ProductRow';
 
@@ -70,15 +71,22 @@ function StockTotal({
 }
 
 function LeftOutBanners({ calculation: { rows, confirmation } }: { calculation: RunCalculation }) {
+  const { massUnit } = useLocalValue('units');
+  const errors = rows.flatMap(({ result }) => (result.ok ? [] : result.error));
+  const [firstError] = errors;
   const errorRows = rows.filter((row) => !row.result.ok);
   const droppedCount = listDroppedRows(rows, confirmation).filter((row) => !row.isLeftOut).length;
   return (
     <>
-      {errorRows.length > 0 && (
+      {firstError && (
         <Banner
           tone="warning"
           title={`${formatProductNames(errorRows)} ${errorRows.length === 1 ? 'is' : 'are'} left out`}
-          message="The mix table says why."
+          message={
+            errors.length === 1
+              ? formatRowError(firstError, massUnit).title
+              : 'The mix table says why.'
+          }
         />
       )}
       {droppedCount > 0 && (

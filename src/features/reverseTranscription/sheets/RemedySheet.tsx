@@ -19,7 +19,7 @@ import { useSheetSave } from '../../common/useSheetSave';
 import { formatMassWithUnit, formatPortionCount, formatRowError } from '../rowText';
 import type { OpenSheet, RunSheetProps } from '../runSheet';
 import { useMarkedRowCells } from '../useMarkedRowCells';
-import { RemoveRowButton } from './RowSheet';
+import { RemoveRowButton } from './RemoveRowButton';
 
 type RemedySheetProps = RunSheetProps & {
   row: CalculatedRow;
@@ -120,7 +120,7 @@ export function RemedySheet(props: RemedySheetProps) {
         {remedies.map((remedy, index) => (
           <ListRow key={remedy.title} {...remedy} titleColor={index === 0 ? 'accent' : undefined} />
         ))}
-        <RemoveRowButton runId={run.id} rowId={row.id} onClose={onClose} />
+        <RemoveRowButton runId={run.id} row={row} onRemoved={onClose} />
       </ListSection>
     </Sheet>
   );

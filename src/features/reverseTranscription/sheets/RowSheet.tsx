@@ -1,14 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
-import { removeRtRow, updateRtRow } from '../../../data/commands/rtRows';
+import { updateRtRow } from '../../../data/commands/rtRows';
 import { useLocalValue, useRepository } from '../../../data/hooks';
 import { formatFieldText } from '../../../domain/formatNumber';
 import type { PortionsError } from '../../../domain/reverseTranscription/portions';
 import { type CalculatedRow, formatProductName } from '../../../domain/reverseTranscription/runRow';
-import { ListRow } from '../../../ui/content/ListRow';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { Row } from '../../../ui/layout/Row';
-import { formatError } from '../../common/formatError';
 import { FormSheet } from '../../common/FormSheet';
 import { readFieldNumber } from '../../common/numberRules';
 import { useSheetSave } from '../../common/useSheetSave';
@@ -20,6 +17,7 @@ import {
 } from '../fields/fieldRules';
 import { describeRnaStock, formatPortionsError } from '../rowText';
 import type { RunSheetProps } from '../runSheet';
+import { RemoveRowButton } from './RemoveRowButton';
 
 export function RowSheet({
   calculation: { run },
@@ -77,30 +75,7 @@ export function RowSheet({
         />
       </Row>
       <FieldHint>{AUTOMATIC_PORTIONS_HINT}</FieldHint>
-      <RemoveRowButton runId={run.id} rowId={row.id} onClose={onClose} />
+      <RemoveRowButton runId={run.id} row={row} onRemoved={onClose} />
     </FormSheet>
-  );
-}
-
-export function RemoveRowButton({
-  runId,
-  rowId,
-  onClose,
-}: {
-  runId: string;
-  rowId: string;
-  onClose: () => void;
-}) {
-  const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
-  return (
-    <ListRow
-      icon={Trash}
-      title="Remove from this run"
-      subtitle={saveError && `Couldn’t remove it. ${formatError(saveError)}`}
-      titleColor="error"
-      hasChevron={false}
-      onPress={() => closeAfterSave(removeRtRow(repository, runId, rowId))}
-    />
   );
 }
