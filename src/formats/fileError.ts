@@ -29,3 +29,11 @@ export class FileReadException extends Error {
     this.fileError = fileError;
   }
 }
+
+export function checkPartSize(
+  sizeBytes: number,
+  maxSizeBytes = MAX_WORKBOOK_PART_SIZE_BYTES,
+): void {
+  if (sizeBytes <= maxSizeBytes) return;
+  throw new FileReadException({ code: 'inflatedPartTooLarge', maxSizeBytes });
+}

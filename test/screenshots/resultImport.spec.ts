@@ -7,6 +7,7 @@ import {
   saveScreenshot,
   setFault,
   tapButton,
+  tapControl,
   test,
 } from '../support/browser';
 import { importRows, insertPlannedPlate } from '../support/importedPlate';
@@ -19,17 +20,9 @@ import { openTestRepository, seedRecords, unwrapResult } from '../support/testRe
 
 const WELLS = createSimulatedWells();
 
-/** In the preview, dropping a file stands in for opening it from another app. */
 async function openFile(page, name, bytes) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await page.evaluate(
-    ([fileName, byteValues]) => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([Uint8Array.from(byteValues)], fileName));
-      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-    },
-    [name, [...bytes]],
-  );
+  await tapControl(page, 'tab', 'Records');
+  await chooseFile(page, 'Import results', { name, bytes });
 }
 
 async function saveScreenshotWithText(page, text, name) {
@@ -63,7 +56,7 @@ test('start from a file', async ({ page }) => {
     [/^Gene/, /^Gen/],
   ]) {
     await tapButton(page, field);
-    await page.getByRole('radio', { name: column }).tap();
+    await tapControl(page, 'radio', column);
   }
   await saveScreenshot(page, 'import-columns');
   await tapButton(page, 'Use these columns');
@@ -98,9 +91,9 @@ test('import to a plate', async ({ page }) => {
   async function openFileOnPlate(bytes) {
     await openFile(page, 'LPS_plate2_rerun.xlsx', bytes);
     await tapButton(page, /^New experiment LPS/);
-    await page.getByRole('radio', { name: 'LPS response' }).tap();
+    await tapControl(page, 'radio', 'LPS response');
     await tapButton(page, /^New plate/);
-    await page.getByRole('radio', { name: /^Plate 2/ }).tap();
+    await tapControl(page, 'radio', /^Plate 2/);
   }
 
   await openFileOnPlate(
@@ -108,7 +101,7 @@ test('import to a plate', async ({ page }) => {
   );
   await saveScreenshotWithText(page, 'Wells matched', 'import-preview');
   await tapButton(page, 'Partial import');
-  await page.getByRole('checkbox', { name: /^Match by well only/ }).tap();
+  await tapControl(page, 'checkbox', /^Match by well only/);
   await saveScreenshot(page, 'import-confirmations');
   await tapButton(page, 'Cancel');
 

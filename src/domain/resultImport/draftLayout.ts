@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { getOrCreate } from '../memoize';
 import { getNameKey, listDistinctNames, sortByName } from '../names';
+import { comparePositions } from '../plates/positions';
 import type { ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
 import { listFileWells, type FileWell } from './listFileWells';
@@ -141,10 +142,8 @@ export function draftLayout(
   target: ImportTarget,
   choices: ImportChoices,
 ): LayoutDraft {
-  const fileWells = listFileWells(rows).sort(
-    (first, second) =>
-      Number(first.row.position > second.row.position) -
-      Number(first.row.position < second.row.position),
+  const fileWells = listFileWells(rows).sort((first, second) =>
+    comparePositions(first.row, second.row),
   );
   const wells = choices.isMergingCaseVariants ? mergeCaseVariants(fileWells) : fileWells;
   const samples = draftSamples(wells, target, choices);

@@ -28,7 +28,7 @@ export function NameSection({ plan, draft }: SectionProps) {
             key={key}
             title={name.oldName}
             subtitle="Unreadable character"
-            value="Correct"
+            value="Edit"
             valueColor="warning"
             onPress={() => setEditedName(name)}
           />

@@ -1,5 +1,5 @@
 import { CFB } from '@e965/xlsx';
-import { FileReadException } from '../fileError';
+import { checkPartSize, FileReadException } from '../fileError';
 
 type Container = object;
 /** SheetJS exports its compound file reader without types. */
@@ -43,6 +43,7 @@ function hasValidRecordChain(stream: ArrayLike<number>): boolean {
 export function checkXlsRecords(compoundFileBytes: Uint8Array): void {
   const reader = CFB as CompoundFileReader;
   const stream = reader.find(reader.parse(compoundFileBytes), '/Workbook');
-  if (stream && !hasValidRecordChain(stream.content))
-    throw new FileReadException({ code: 'damagedFile' });
+  if (!stream) return;
+  checkPartSize(stream.content.length);
+  if (!hasValidRecordChain(stream.content)) throw new FileReadException({ code: 'damagedFile' });
 }

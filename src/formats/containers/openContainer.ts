@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { FileReadException, MAX_FILE_SIZE_BYTES } from '../fileError';
+import { checkPartSize, FileReadException, MAX_FILE_SIZE_BYTES } from '../fileError';
 import { reportProgress, type FileContent, type ReadOptions } from '../runReader';
 import { checkXlsRecords } from './checkXlsRecords';
 import { openSheetJsWorkbook } from './openSheetJsWorkbook';
@@ -55,7 +55,9 @@ function openXml(xml: string): Container {
   if (!/<\/(\w+:)?(rdml|Workbook)>/.test(xml.slice(-TEXT_PREFIX_LENGTH))) {
     throw new FileReadException({ code: 'damagedFile' });
   }
-  return isRdml ? { type: 'rdml', xml } : { type: 'workbook', workbook: openSheetJsWorkbook(xml) };
+  if (isRdml) return { type: 'rdml', xml };
+  checkPartSize(xml.length);
+  return { type: 'workbook', workbook: openSheetJsWorkbook(xml) };
 }
 
 function openText(text: string, options: ReadOptions): Container {

@@ -1,5 +1,5 @@
 import { Inflate, Unzip, UnzipPassThrough, unzipSync } from 'fflate';
-import { FileReadException } from '../fileError';
+import { checkPartSize, FileReadException } from '../fileError';
 
 const DEFLATE_METHOD = 8;
 const SCAN_CHUNK_SIZE_BYTES = 64 * 1024;
@@ -43,19 +43,15 @@ function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
 
 /** Counts the bytes actually inflated against `maxSizeBytes`; the declared size can be false. */
 function inflateEntry(entry: ZipEntry, maxSizeBytes: number): Uint8Array {
-  const checkSize = (sizeBytes: number) => {
-    if (sizeBytes <= maxSizeBytes) return;
-    throw new FileReadException({ code: 'inflatedPartTooLarge', maxSizeBytes });
-  };
   const storedBytes = concatenateChunks(entry.chunks);
-  checkSize(storedBytes.length);
+  checkPartSize(storedBytes.length, maxSizeBytes);
   if (!entry.isDeflated) return storedBytes;
 
   const inflatedChunks: Uint8Array[] = [];
   let inflatedSizeBytes = 0;
   const inflate = new Inflate((chunk) => {
     inflatedSizeBytes += chunk.length;
-    checkSize(inflatedSizeBytes);
+    checkPartSize(inflatedSizeBytes, maxSizeBytes);
     inflatedChunks.push(chunk);
   });
   for (let offset = 0; offset < storedBytes.length; offset += INFLATE_CHUNK_SIZE_BYTES) {

@@ -1,10 +1,15 @@
 import { XMLParser } from 'fast-xml-parser';
+import { BYTES_PER_MB, checkPartSize } from '../fileError';
+
+/** A parsed tree takes many times the memory of its text. 10,000 RDML reactions take 2 MB. */
+const MAX_XML_LENGTH = 4 * BYTES_PER_MB;
 
 /** Child elements are arrays under their local name; attributes have the prefix `@`. */
 export type XmlElement = { readonly [name: string]: XmlElement[] | string | undefined };
 
 /** Returns the document node, whose only child element is the root. */
 export function parseXml(xml: string): XmlElement {
+  checkPartSize(xml.length, MAX_XML_LENGTH);
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '@',
