@@ -26,7 +26,7 @@ const SAMPLES = [
   { name: 'Fed 3', concentrationNgPerUl: 1312.5 },
   { name: 'Fasted 1', concentrationNgPerUl: 224.6 },
   { name: 'Fasted 2', concentrationNgPerUl: 115, usableVolumeUl: 30 },
-  { name: 'Fasted 3', concentrationNgPerUl: null },
+  { name: 'Fasted 3', concentrationNgPerUl: null, a260A280Ratio: null, a260A230Ratio: null },
   { name: LONG_NAME, concentrationNgPerUl: 187.2, groupName: 'Fasted' },
 ].map((sample) => ({
   ...MEASURED_VALUES,

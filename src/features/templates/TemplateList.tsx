@@ -8,7 +8,7 @@ import { SWATCH_SIZE, TemplateRow } from './TemplateRow';
 import type { Template, TemplateSection } from './templateSections';
 
 type TemplateEntry = { section: TemplateSection; template: Template };
-type TemplateListProps = { sections: readonly TemplateSection[]; paddingHorizontal: number };
+type TemplateListProps = { sections: readonly TemplateSection[]; margin: number };
 
 const ESTIMATED_ROW_HEIGHT = 64;
 const PRIMER_SEPARATOR_INSET = SPACING.lg + SWATCH_SIZE + SPACING.md;
@@ -38,7 +38,7 @@ function TemplateListItem({ section, template }: TemplateEntry) {
   );
 }
 
-export function TemplateList({ sections, paddingHorizontal }: TemplateListProps) {
+export function TemplateList({ sections, margin }: TemplateListProps) {
   const entries = sections.flatMap((section) =>
     section.templates.map((template) => ({ section, template })),
   );
@@ -48,7 +48,11 @@ export function TemplateList({ sections, paddingHorizontal }: TemplateListProps)
       extraData={sections}
       keyExtractor={(entry) => entry.template.id}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xxl }}
+      contentContainerStyle={{
+        paddingLeft: margin,
+        paddingRight: margin,
+        paddingBottom: SPACING.xxl,
+      }}
       renderItem={({ item }) => <TemplateListItem {...item} />}
     />
   );

@@ -29,7 +29,7 @@ import { listTemplateSections, type TemplateTab } from './templateSections';
 type LibraryContentProps = {
   tab: TemplateTab;
   searchText: string;
-  paddingHorizontal: number;
+  margin: number;
   onClearSearch: () => void;
 };
 
@@ -70,18 +70,13 @@ function CreateBar({ tab }: { tab: TemplateTab }) {
   );
 }
 
-function LibraryContent({
-  tab,
-  searchText,
-  paddingHorizontal,
-  onClearSearch,
-}: LibraryContentProps) {
+function LibraryContent({ tab, searchText, margin, onClearSearch }: LibraryContentProps) {
   const searchTerms = parseSearchTerms(searchText);
   const sections = useCatalogQuery(listTemplateSections, tab, searchTerms);
   if (sections.some((section) => section.templates.length > 0)) {
     return (
       <SearchTermsContext value={searchTerms}>
-        <TemplateList key={tab} sections={sections} paddingHorizontal={paddingHorizontal} />
+        <TemplateList key={tab} sections={sections} margin={margin} />
       </SearchTermsContext>
     );
   }
@@ -101,7 +96,7 @@ function LibraryContent({
 }
 
 export function TemplatesScreen() {
-  const paddingHorizontal = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
+  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
   const [tab, setTab] = useState<TemplateTab>('primers');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
@@ -117,7 +112,7 @@ export function TemplatesScreen() {
       header={<ScreenHeader title="Templates" actions={searchButton} />}
       footer={<CreateBar tab={tab} />}
     >
-      <View style={{ paddingHorizontal, paddingVertical: SPACING.xs, gap: SPACING.sm }}>
+      <View style={{ paddingHorizontal: margin, paddingVertical: SPACING.xs, gap: SPACING.sm }}>
         <SegmentedControl
           accessibilityLabel="Kind of template"
           options={TAB_OPTIONS}
@@ -136,7 +131,7 @@ export function TemplatesScreen() {
       <LibraryContent
         tab={tab}
         searchText={searchText ?? ''}
-        paddingHorizontal={paddingHorizontal}
+        margin={margin}
         onClearSearch={() => setSearchText('')}
       />
     </Screen>

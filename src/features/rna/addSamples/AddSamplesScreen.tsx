@@ -103,6 +103,7 @@ function AddSamplesContent({ detail }: { detail: BatchDetail }) {
           <ListSection>
             <StepperRow
               title="Biological replicates"
+              isEditable
               value={replicateCount}
               min={1}
               max={MAX_REPLICATE_COUNT}

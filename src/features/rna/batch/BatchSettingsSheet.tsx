@@ -2,23 +2,17 @@ import { useState } from 'react';
 import { type BatchChanges, updateBatch } from '../../../data/commands/batches';
 import { useRepository } from '../../../data/hooks';
 import type { RnaBatch } from '../../../data/records/rnaRecords';
-import type { StorageError } from '../../../data/storage/storageError';
 import { ListSection } from '../../../ui/content/ListSection';
 import { DateRow } from '../../../ui/controls/DateRow';
 import { SwitchRow } from '../../../ui/controls/SwitchRow';
 import { FormSheet } from '../../common/FormSheet';
+import { useSheetSave } from '../../common/useSheetSave';
 
 export function BatchSettingsSheet({ batch, onClose }: { batch: RnaBatch; onClose: () => void }) {
   const repository = useRepository();
   const [changes, setChanges] = useState<BatchChanges>({});
-  const [saveError, setSaveError] = useState<StorageError | null>(null);
+  const { saveError, closeAfterSave } = useSheetSave(onClose);
   const draft = { ...batch, ...changes };
-
-  async function saveChanges(): Promise<void> {
-    const result = await updateBatch(repository, batch.id, changes);
-    if (result.ok) onClose();
-    else setSaveError(result.error);
-  }
 
   return (
     <FormSheet
@@ -26,7 +20,7 @@ export function BatchSettingsSheet({ batch, onClose }: { batch: RnaBatch; onClos
       submitLabel="Save"
       isDirty={Object.keys(changes).length > 0}
       saveError={saveError}
-      onSubmit={saveChanges}
+      onSubmit={() => closeAfterSave(updateBatch(repository, batch.id, changes))}
       onClose={onClose}
     >
       <ListSection>

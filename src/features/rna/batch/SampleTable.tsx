@@ -29,6 +29,8 @@ type SampleTableProps = {
 };
 
 const ROW_HEIGHT = 64;
+/** A longer name gets a line of its own, so that its distinguishing end is not cut off. */
+const MAX_INLINE_NAME_LENGTH = 16;
 const MIN_REGULAR_WIDTH = 380;
 const REGULAR_METRICS = { margin: SPACING.xl, cellWidth: 76, variant: 'numberMedium' } as const;
 const NARROW_METRICS = { margin: SPACING.lg, cellWidth: 58, variant: 'numberSmall' } as const;
@@ -62,13 +64,14 @@ function SampleRow({ sample, onPress }: { sample: RnaSample; onPress: () => void
   const { columns, margin, cellWidth, variant } = useTableLayout();
   const { rating, reasons } = assessQuality(sample);
   const { usableVolumeUl } = sample;
+  const isNameInline = sample.name.length <= MAX_INLINE_NAME_LENGTH;
+  const name = <Text weight="600">{sample.name}</Text>;
   return (
     <Touchable onPress={onPress} style={[styles.row, { marginHorizontal: margin }]}>
+      {!isNameInline && name}
       <Row gap={SPACING.xs}>
         <View style={styles.nameCell}>
-          <Text weight="600" numberOfLines={3}>
-            {sample.name}
-          </Text>
+          {isNameInline && name}
           <Text variant="footnote" color="textSecondary">
             {usableVolumeUl === null ? 'No volume' : `${formatTrimmed(usableVolumeUl)} µL usable`}
           </Text>

@@ -55,7 +55,7 @@ function ImportSummary({ plan, detail }: { plan: ImportPlan; detail: BatchDetail
 }
 
 export function ImportPreview({ detail, readings, header }: ImportPreviewProps) {
-  const paddingHorizontal = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
+  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
   const plan = useImportPlan(detail, readings);
   const { form, submitForm, saveError, discardSheet } = useImportForm(detail, plan);
   const [openRow, setOpenRow] = useState<PlannedRow | null>(null);
@@ -81,7 +81,11 @@ export function ImportPreview({ detail, readings, header }: ImportPreviewProps) 
           data={plan.rows}
           keyExtractor={(row) => String(row.reading.rowNumber)}
           estimatedItemSize={SIZE.buttonHeight}
-          contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xxl }}
+          contentContainerStyle={{
+            paddingLeft: margin,
+            paddingRight: margin,
+            paddingBottom: SPACING.xxl,
+          }}
           ListHeaderComponent={<ImportSummary plan={plan} detail={detail} />}
           renderItem={({ item, index }) => (
             <CardListItem isFirst={index === 0} isLast={index === plan.rows.length - 1}>

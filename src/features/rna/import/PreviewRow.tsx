@@ -42,6 +42,9 @@ function formatAction({ action, reading }: PlannedRow, unit: ConcentrationUnit):
   const { name, concentrationNgPerUl } = action.sample;
   if (action.kind === 'update') return `Fills in ${name}`;
   const verb = action.kind === 'replace' ? 'Replaces' : 'Keeps';
+  if (concentrationNgPerUl === null || concentrationNgPerUl === reading.concentrationNgPerUl) {
+    return `${verb} the ratios of ${name}`;
+  }
   return `${verb} ${formatConcentration(concentrationNgPerUl, unit)} ${unit} of ${name}`;
 }
 
