@@ -43,7 +43,7 @@ export type DetailRouteName = Exclude<RouteName, 'TabRoot'>;
 
 /** Each entry is a function, so that a screen's module is evaluated when it first opens. */
 export const DETAIL_SCREENS: {
-  [Name in DetailRouteName]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in DetailRouteName]: () => ComponentType<ScreenProps<Name>>;
 } = {
   // Overview
   ExperimentList: () => ExperimentListScreen,

@@ -19,6 +19,7 @@ export function NextStepList({ title, steps }: { title: string; steps: readonly 
             key={index}
             title={step.title}
             subtitle={step.detail}
+            maxSubtitleLineCount={2}
             leading={
               <IconBadge
                 icon={step.icon}

@@ -24,12 +24,12 @@ function formatContainedCounts(
   itemTypes: ItemType[],
 ): string {
   const records = listContainedRecords(reader, entry);
-  return itemTypes
-    .map((itemType) => {
-      const { singular, plural } = ITEM_NOUNS[itemType];
-      return formatCount(records.filter(({ type }) => type === itemType).length, singular, plural);
-    })
-    .join(', ');
+  const countTexts = itemTypes.flatMap((itemType) => {
+    const { singular, plural } = ITEM_NOUNS[itemType];
+    const count = records.filter(({ type }) => type === itemType).length;
+    return count > 0 ? formatCount(count, singular, plural) : [];
+  });
+  return countTexts.join(', ') || 'empty';
 }
 
 function formatDetail(reader: RecordReader, entry: TrashEntry): string {

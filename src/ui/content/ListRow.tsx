@@ -12,6 +12,7 @@ export type ListRowProps = {
   /** `title`, `subtitle` and `value` take a string or `Span`s. */
   title: ReactNode;
   subtitle?: ReactNode;
+  maxSubtitleLineCount?: number;
   value?: ReactNode;
   /** Also colors `icon`. */
   titleColor?: ColorName;
@@ -32,6 +33,7 @@ export type ListRowProps = {
 function RowContent({
   title,
   subtitle,
+  maxSubtitleLineCount,
   value,
   titleColor,
   valueColor,
@@ -51,7 +53,7 @@ function RowContent({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="subheadline" color="textSecondary">
+          <Text variant="subheadline" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         )}

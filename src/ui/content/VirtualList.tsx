@@ -1,7 +1,12 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { usePane } from '../layout/pane';
+
+/** Only the native scroll view accepts this prop. */
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled' as const },
+});
 
 /**
  * Skips updates while the screen is hidden. Hidden rows can measure zero, and the list then mounts
@@ -14,7 +19,10 @@ const FrozenWhileHidden = memo(
   (_, nextProps) => nextProps.isHidden,
 );
 
-/** A list that renders only visible rows. Pass `extraData` if a row depends on more than its item. */
+/**
+ * A list that renders only visible rows. Pass `extraData` if a row depends on more than its item.
+ * In `contentContainerStyle`, use `paddingLeft` and `paddingRight`, not `paddingHorizontal`.
+ */
 export function VirtualList<Item>(props: LegendListProps<Item>) {
   const { width, isFocused } = usePane();
   const { height } = useWindowDimensions();
@@ -23,7 +31,7 @@ export function VirtualList<Item>(props: LegendListProps<Item>) {
       <LegendList
         estimatedListSize={{ width, height }}
         recycleItems={false}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_PROPS}
         style={{ flex: 1 }}
         {...props}
       />

@@ -48,7 +48,7 @@ export function Screen({
           <FooterHeightContext value={hasFooter ? footerHeight - insets.bottom : 0}>
             {children}
           </FooterHeightContext>
-          <View style={styles.overlay}>
+          <View style={isListPane && floatingAction ? styles.listPaneAction : styles.overlay}>
             {isFocused && !isListPane && <Snackbar />}
             {floatingAction}
           </View>
@@ -68,6 +68,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  listPaneAction: { paddingHorizontal: SIZE.screenMargin, paddingVertical: SPACING.md },
   overlay: {
     position: 'absolute',
     left: SIZE.screenMargin,

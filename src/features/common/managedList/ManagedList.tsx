@@ -52,6 +52,7 @@ function ListRows<Type extends ListItemType>({
 }: ListBodyProps<Type>) {
   const { openDetail, openItemIds, isListPane } = useListNavigation();
   const isSelecting = list.mode === 'select';
+  const sideMargin = isListPane ? SPACING.sm : SIZE.screenMargin;
   return (
     <SearchTermsContext value={list.searchTerms}>
       <VirtualList
@@ -59,7 +60,7 @@ function ListRows<Type extends ListItemType>({
         extraData={[list, openItemIds]}
         keyExtractor={(entry) => entry.id}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        contentContainerStyle={{ paddingHorizontal: isListPane ? SPACING.sm : SIZE.screenMargin }}
+        contentContainerStyle={{ paddingLeft: sideMargin, paddingRight: sideMargin }}
         ListFooterComponent={<ManagedListFooter list={list} onClearFilter={filter?.onClear} />}
         renderItem={({ item: entry, index }) => (
           <SelectableRow
