@@ -57,6 +57,6 @@ test('each question exports a PNG and an SVG on white from the dark theme', asyn
     expect(readPrintSize(png).resolutionDpi).toBeGreaterThanOrEqual(300);
     expect(whiteFraction).toBeGreaterThan(0.7);
     expect(whiteFraction).toBeLessThan(0.99);
-    expect(svg.toString()).toMatch(/width="88mm".*>Tgfb1<.*simulated data/s);
+    expect(svg.toString()).toMatch(/width="88mm".*>Il6<.*simulated data/s);
   }
 });

@@ -21,7 +21,7 @@ const ROW_GAP_PT = 11;
 /** The panels of one page fit a journal page. This also bounds the size of its bitmap. */
 const MAX_PANELS_HEIGHT_PT = 235 * PT_PER_MM;
 /** A panel is at most this multiple of its preferred width, however wide the figure is. */
-const MAX_PANEL_STRETCH = 2.3;
+const MAX_PANEL_STRETCH = 2.5;
 const LEGEND_STYLE = { ...FIGURE_STYLE, textColor: '#222222' };
 const LEGEND_LINE_HEIGHT_PT = 9.8;
 

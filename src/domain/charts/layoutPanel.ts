@@ -20,7 +20,7 @@ export type PanelLayout = {
 /** Widths in em. Below `min`, labels would collide; `preferred` decides the facets per row. */
 const PANEL_WIDTHS_EM = {
   min: { axis: 6.5, band: 1.25, categoryPanel: 11, timePanel: 16 },
-  preferred: { axis: 4, band: 2.6, categoryPanel: 13, timePanel: 22 },
+  preferred: { axis: 4, band: 2.3, categoryPanel: 12, timePanel: 22 },
 };
 /** Room for one bracket, so that most panels have the same height. */
 const MIN_TOP_MARGIN_EM = 1.6;

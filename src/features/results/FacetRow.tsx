@@ -27,10 +27,12 @@ type FacetRowProps = {
   isWideLayout: boolean;
 };
 
+type FacetHeadingProps = { panel: Panel; indent: number; hasFoldChange: boolean };
+
 export const FACET_PADDING = { card: 14, wide: SPACING.xs };
 const PLOT_HEIGHTS = { card: 144, wide: 230 };
 
-function FacetHeading({ panel, indent }: { panel: Panel; indent: number }) {
+function FacetHeading({ panel, indent, hasFoldChange }: FacetHeadingProps) {
   const { result } = useOpenResult();
   const { gene } = panel;
   return (
@@ -39,7 +41,7 @@ function FacetHeading({ panel, indent }: { panel: Panel; indent: number }) {
         <Text variant="sectionTitle" numberOfLines={1} style={{ flex: 1 }}>
           <RichSpans text={panel.title} />
         </Text>
-        {gene?.conditions.length === 2 && (
+        {hasFoldChange && gene?.conditions.length === 2 && (
           <FoldChangeValue summary={findLargestChange(result, gene)} />
         )}
       </Row>
@@ -77,6 +79,7 @@ export function FacetRow({ panels, panelsPerRow, isFirst, isLast, isWideLayout }
       <View style={[styles.facet, { width, marginHorizontal: FACET_PADDING[variant] }]}>
         <FacetHeading
           panel={panel}
+          hasFoldChange={!isWideLayout}
           indent={isWideLayout ? getElement(layouts, index).plotLeft : 0}
         />
         <PanelDrawing panel={panel} drawing={getElement(drawings, index)} width={width} />
@@ -106,7 +109,7 @@ export function FacetRow({ panels, panelsPerRow, isFirst, isLast, isWideLayout }
 }
 
 const useStyles = createStylesHook((colors) => ({
-  facet: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  facet: { gap: SPACING.sm, paddingVertical: SPACING.md },
   divider: {
     position: 'absolute',
     top: 0,

@@ -32,7 +32,7 @@ type ViewContext = {
 };
 
 /** A longer table is split, so that its rows mount as they scroll into view. */
-const MAX_GENES_PER_TABLE = 12;
+const MAX_GENES_PER_TABLE = 8;
 
 function listTimeCourseOverviews({ input }: ViewContext): ReactElement[] {
   const geneCount = input.result.genes.filter((gene) => gene.hasFoldChanges).length;

@@ -43,9 +43,16 @@ function TestSummary({ gene }: { gene: GeneResult }) {
       <Text variant="subheadline" weight="600" align="right">
         <RichSpans text={formatPrimaryPValue(gene)} />
       </Text>
-      <Text variant="footnote" color="textSecondary" align="right">
-        <RichSpans text={details.filter(Boolean).join(' · ')} />
-      </Text>
+      <Row gap={0} justify="flex-end" isWrapping style={styles.testDetails}>
+        {details.map(
+          (detail) =>
+            detail && (
+              <Text key={detail} variant="footnote" color="textSecondary">
+                <RichSpans text={detail} />
+              </Text>
+            ),
+        )}
+      </Row>
     </View>
   );
 }
@@ -131,6 +138,7 @@ export function MultiGroupSummary({ gene, panel, width }: GeneSummaryProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  testDetails: { columnGap: SPACING.md },
   testSummary: { maxWidth: '68%' },
   values: { alignItems: 'flex-end', maxWidth: '50%', paddingLeft: SPACING.xs },
 });

@@ -37,13 +37,15 @@ function createFoldChangeCell(gene: GeneResult, conditionIndex: number): TableCe
 
 function listFoldChangeColumns({ result, options }: ChartInput): GeneColumn[] {
   const { geneName } = getElement(result.genes, 0);
+  const hasTwoGroups = result.conditions.length === 2;
+  const hasMarkers = !hasTwoGroups && !isTimeCourse(result);
+  const groupTitle = hasTwoGroups ? 'Fold change' : `Fold change vs ${getControlLabel(result)}`;
   return result.conditions.flatMap((condition, conditionIndex) => {
     if (condition.isControl) return [];
-    const hasMarker = result.conditions.length > 2 && !isTimeCourse(result);
     return {
-      title: result.conditions.length === 2 ? 'Fold change' : condition.label,
-      groupTitle: `${result.conditions.length === 2 ? condition.label : 'Fold change'} vs ${getControlLabel(result)}`,
-      series: hasMarker ? getSeries(result, options, { geneName, condition }) : undefined,
+      title: condition.label,
+      groupTitle,
+      series: hasMarkers ? getSeries(result, options, { geneName, condition }) : undefined,
       createCell: (gene) => createFoldChangeCell(gene, conditionIndex),
     };
   });

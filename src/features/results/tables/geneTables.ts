@@ -81,11 +81,9 @@ export function createAnovaTable({ terms, residual }: NonNullable<CompletedTest[
 
 export function createComparisonTable(result: ResultContent, test: CompletedTest): Table {
   const isAdjusted = test.adjustment !== 'none';
-  const pValueTitles = isAdjusted
-    ? [`${formatAdjustmentName(test.adjustment)} p`, 'Unadjusted p']
-    : ['p'];
+  const pValueTitles = isAdjusted ? [`${formatAdjustmentName(test.adjustment)} p`, 'Raw p'] : ['p'];
   return {
-    labelTitle: 'Comparison',
+    labelTitle: 'Group',
     columns: ['Fold change', ...pValueTitles].map((title) => ({ title })),
     rows: test.comparisons.map((comparison) => ({
       label: { text: getConditionLabel(result, comparison.conditionIndex) },
