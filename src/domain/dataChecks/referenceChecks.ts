@@ -21,7 +21,7 @@ export type ReferenceDrift = {
   isFlagged: boolean;
 };
 
-export type ReferenceAgreement = { geneName: string; stabilityM: number; isFlagged: boolean };
+type ReferenceAgreement = { geneName: string; stabilityM: number; isFlagged: boolean };
 
 export type ReferenceChecks = {
   geneNames: string[];

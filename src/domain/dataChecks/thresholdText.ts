@@ -1,7 +1,7 @@
 import type { CqTerm } from '../units';
 import type { CheckThresholds } from './checkThresholds';
 
-export type ThresholdText = {
+type ThresholdText = {
   name: keyof CheckThresholds;
   label: string;
   unit: string;

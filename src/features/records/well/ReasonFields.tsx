@@ -49,5 +49,5 @@ export function ReasonFields({ control }: { control: Control<ReasonValues> }) {
 
 const styles = StyleSheet.create({
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  reason: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  reason: { flexGrow: 1, minWidth: '26%', paddingHorizontal: SPACING.md },
 });
