@@ -91,4 +91,10 @@ test('a time × group plan over several runs', async ({ page }) => {
   await saveScreenshot(page, 'plan-runs');
   await tapButton(page, /^Measured again/);
   await saveScreenshot(page, 'plan-repeated-runs');
+  await tapButton(page, 'Done');
+
+  await tapControl(page, 'switch', 'Correct for efficiency');
+  await tapButton(page, 'Standard curves');
+  await expect(getVisibleText(page, 'No standard curves yet')).toBeVisible();
+  await saveScreenshot(page, 'standard-curves-empty');
 });
