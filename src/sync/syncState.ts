@@ -20,6 +20,7 @@ export type SyncState = {
   activity: SyncActivity;
   pendingChangeCount: number;
   isPermissionDenied: boolean;
+  hasNetworkFailed: boolean;
   serviceNames: string[];
   localAddress: PeerAddress | null;
   offer: PairingOffer | null;
@@ -33,6 +34,7 @@ export function createSyncStateStore() {
     activity: { type: 'connecting' },
     pendingChangeCount: 0,
     isPermissionDenied: false,
+    hasNetworkFailed: false,
     serviceNames: [],
     localAddress: null,
     offer: null,

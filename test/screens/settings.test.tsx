@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryNetwork } from '../../dev/fakes/memoryNetwork';
 import { insertExperiment } from '../../src/data/commands/experiments';
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
@@ -44,8 +44,8 @@ async function enterCode(code) {
   await pressButton(/^Pair (a device|again)/);
   await pressButton('Enter a code instead');
   await fillField('Pairing code', code);
-  await pressButton('Pair');
-  await flushPendingWork();
+  // Pairing continues on timers, so the caller waits for its outcome with a `findBy` query.
+  fireEvent.press(screen.getByRole('button', { name: 'Pair' }));
 }
 
 async function pairWithTablet() {
@@ -55,6 +55,12 @@ async function pairWithTablet() {
 
 const listSavedPrimerNames = async () =>
   listPrimerNames(await openReplica({ database: phone.database }));
+
+async function renameOnTablet(name) {
+  await putPrimer(tablet, 'a', name);
+  tablet.controller.syncNow();
+  await waitFor(async () => expect(await listSavedPrimerNames()).toEqual([name]));
+}
 
 async function expireTrashedPrimer() {
   await trashPrimer(phone, 'a');
@@ -80,6 +86,18 @@ test('an expired code gets a message and stays in its field', async () => {
 
   expect(await screen.findByText(/^That code has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue(code);
+});
+
+test('shows no code when the device cannot listen', async () => {
+  const peerLink = {
+    ...network.createPeerLink('192.0.2.1'),
+    start: () => Promise.reject(new Error('EPERM')),
+  };
+
+  await renderApp({ route: { name: 'Pairing' }, serviceOverrides: { peerLink } });
+
+  expect(screen.getByText('Couldn’t use the network')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Pairing code/)).toBeNull();
 });
 
 test('shows Sync paused without a network, and unpairing keeps the data', async () => {
@@ -116,17 +134,12 @@ test('a synced change updates an open list, but not a form that is being typed i
   await renderSettings();
   await pairWithTablet();
   await pressButton(/^Templates/);
-  await pressButton(/^Il6/);
+
+  await renameOnTablet('Interleukin 6');
+  await pressButton(/^Interleukin 6/);
   await fillField('Gene', 'Il6 exon 2');
+  await renameOnTablet('IL6');
 
-  await act(async () => {
-    await putPrimer(tablet, 'a', 'Interleukin 6');
-    tablet.controller.syncNow();
-  });
-
-  expect(await screen.findAllByText('Interleukin 6', { includeHiddenElements: true })).not.toEqual(
-    [],
-  );
   expect(screen.getByLabelText('Gene')).toHaveDisplayValue('Il6 exon 2');
 });
 

@@ -37,18 +37,26 @@ export function createPeerNetwork(
     state.updateState({ serviceNames: [], localAddress: null });
   }
 
+  function stopAfterFailure(): void {
+    stop();
+    state.updateState({ hasNetworkFailed: true });
+  }
+
   /** Starts listening and discovery unless they are running. */
   async function start(): Promise<void> {
+    state.updateState({ hasNetworkFailed: false });
     listeningPort ??= peerLink.start(DEFAULT_PORT, {
       onConnection: (connection) => void acceptConnection(connection),
       onServicesChange: (serviceNames) => state.updateState({ serviceNames }),
       onPermissionChange: (isPermissionDenied) => state.updateState({ isPermissionDenied }),
-      onFailure: stop,
+      onFailure: stopAfterFailure,
     });
+    const pendingPort = listeningPort;
     try {
-      await withTimeout(listeningPort, CONNECT_TIMEOUT_MS);
+      await withTimeout(pendingPort, CONNECT_TIMEOUT_MS);
     } catch (error) {
-      stop();
+      // `stop` also rejects a pending start, and a newer one may be running by now.
+      if (listeningPort === pendingPort) stopAfterFailure();
       throw error;
     }
     await refreshLocalAddress();

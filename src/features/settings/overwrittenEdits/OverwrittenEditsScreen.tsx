@@ -8,7 +8,6 @@ import { useServices } from '../../../services/Services';
 import { CardListItem } from '../../../ui/content/CardListItem';
 import { VirtualList } from '../../../ui/content/VirtualList';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
-import { useIsTablet } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
@@ -29,7 +28,6 @@ function EditRow({ edit, onPress }: { edit: OverwrittenEdit; onPress: () => void
 }
 
 function EditList({ edits }: { edits: OverwrittenEdit[] }) {
-  const paddingHorizontal = useIsTablet() ? SPACING.xxl : SIZE.screenMargin;
   const [openEditId, setOpenEditId] = useState<number | null>(null);
   const openEdit = edits.find(({ editId }) => editId === openEditId);
   return (
@@ -44,11 +42,7 @@ function EditList({ edits }: { edits: OverwrittenEdit[] }) {
         <VirtualList
           data={edits}
           extraData={edits}
-          contentContainerStyle={{
-            paddingHorizontal,
-            paddingTop: SPACING.xs,
-            paddingBottom: SPACING.xxl,
-          }}
+          contentContainerStyle={{ padding: SIZE.screenMargin, paddingTop: SPACING.xs }}
           keyExtractor={({ editId }) => String(editId)}
           renderItem={({ item, index }) => (
             <CardListItem isFirst={index === 0} isLast={index === edits.length - 1}>

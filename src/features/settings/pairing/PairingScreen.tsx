@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useLocalValue } from '../../../data/hooks';
-import { useSnackbar } from '../../../ui/feedback/Snackbar';
 import { useIsTablet } from '../../../ui/layout/pane';
 import type { ScreenProps } from '../../common/routes';
 import { useKeepScreenAwake } from '../../common/useKeepScreenAwake';
@@ -8,7 +7,6 @@ import { EnterCodeView } from './EnterCodeView';
 import { ShowCodeView } from './ShowCodeView';
 
 export function PairingScreen({ navigation }: ScreenProps<'Pairing'>) {
-  const showSnackbar = useSnackbar();
   const deviceName = useIsTablet() ? 'Tablet' : 'Phone';
   const pairedDevice = useLocalValue('pairedDevice');
   const [previousDevice] = useState(pairedDevice);
@@ -16,10 +14,8 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>) {
   useKeepScreenAwake();
 
   useEffect(() => {
-    if (!pairedDevice || pairedDevice === previousDevice) return;
-    showSnackbar({ message: `Paired with ${pairedDevice.name}` });
-    navigation.goBack();
-  }, [pairedDevice, previousDevice, navigation, showSnackbar]);
+    if (pairedDevice && pairedDevice !== previousDevice) navigation.goBack();
+  }, [pairedDevice, previousDevice, navigation]);
 
   return isEnteringCode ? (
     <EnterCodeView deviceName={deviceName} onShowCode={() => setIsEnteringCode(false)} />

@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useSyncController, useSyncState } from '../../../sync/hooks';
 import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
@@ -16,16 +16,12 @@ export function ShowCodeView({ deviceName, onEnterCode }: ShowCodeViewProps) {
   const offer = useSyncState('offer');
   const addressText = useLocalAddressText();
   const otherDevice = useIsTablet() ? 'phone' : 'tablet';
-  const [hasNetworkFailed, setHasNetworkFailed] = useState(false);
-  const showNewCode = useCallback(
-    () => showCode(deviceName).then((result) => setHasNetworkFailed(!result.ok)),
-    [showCode, deviceName],
-  );
+  const hasNetworkFailed = useSyncState('hasNetworkFailed');
 
   useEffect(() => {
-    void showNewCode();
+    void showCode(deviceName);
     return withdrawCode;
-  }, [showNewCode, withdrawCode]);
+  }, [showCode, withdrawCode, deviceName]);
 
   return (
     <PairingLayout
@@ -33,7 +29,12 @@ export function ShowCodeView({ deviceName, onEnterCode }: ShowCodeViewProps) {
       message="Open Settings, then Pair a device. Keep both on the same Wi-Fi."
       actions={
         <>
-          <Button variant="secondary" icon={RefreshCw} label="New code" onPress={showNewCode} />
+          <Button
+            variant="secondary"
+            icon={RefreshCw}
+            label="New code"
+            onPress={() => showCode(deviceName)}
+          />
           <Button variant="tonal" label="Enter a code instead" onPress={onEnterCode} />
         </>
       }
