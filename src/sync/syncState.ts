@@ -9,7 +9,7 @@ export type SyncProgress = {
 };
 
 /** What sync is doing on a paired device. */
-export type SyncActivity =
+type SyncActivity =
   | { type: 'connecting' }
   | { type: 'syncing'; progress: SyncProgress }
   | { type: 'completed' }

@@ -31,7 +31,7 @@ export function selectScopeRows(
   );
 }
 
-export type RecordKey = Pick<RecordRow, 'type' | 'id'>;
+type RecordKey = Pick<RecordRow, 'type' | 'id'>;
 export type StoredRow = RecordRow & { origin: RowOrigin; sequence: number };
 
 /** Reads the rows of `keys`, tombstones included, and returns a function that looks one up. */

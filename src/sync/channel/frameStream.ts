@@ -2,7 +2,7 @@ import type { PeerConnection } from '../../services/PeerLink';
 import { SyncError } from '../syncError';
 import { withTimeout } from './withTimeout';
 
-export type FrameLimits = { maxSizeBytes: number; timeoutMs: number };
+type FrameLimits = { maxSizeBytes: number; timeoutMs: number };
 
 /** Applies until the other end has proved that it holds the key. */
 export const HANDSHAKE_LIMITS: FrameLimits = { maxSizeBytes: 1024, timeoutMs: 10_000 };
