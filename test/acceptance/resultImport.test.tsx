@@ -66,7 +66,7 @@ test('a duplicate, well-only matching, a partial import and a replacement each b
   await chooseFile(app, writeLines(['Well,Cq', 'A1,18.1', 'A2,18.2', 'A2,18.3']));
 
   for (const [role, name] of [
-    ['radio', /entry 2 of 2/],
+    ['radio', /^A02, entry 2/],
     ['checkbox', /^Match by well only/],
     ['checkbox', /^Partial import/],
     ['checkbox', /^Replace old results/],

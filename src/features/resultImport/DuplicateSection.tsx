@@ -65,7 +65,7 @@ export function DuplicateSection({
             <ChoiceRow
               key={row.rowIndex}
               role="radio"
-              title={`${position}, entry ${index + 1} of ${rows.length}`}
+              title={`${position}, entry ${index + 1}`}
               subtitle={[
                 formatRowNames(row),
                 row.geneName && row.dyeName,

@@ -72,6 +72,6 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row' },
   separated: { borderTopWidth: 1, borderColor: colors.separator },
   rowNumber: { width: 54, paddingVertical: SPACING.sm },
-  cell: { width: 86, padding: SPACING.sm },
+  cell: { width: 86, flexGrow: 1, padding: SPACING.sm },
   chosen: { backgroundColor: colors.accentSubtle },
 }));

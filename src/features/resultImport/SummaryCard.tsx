@@ -20,6 +20,7 @@ import { listFindings, PROBLEM_KINDS, type FindingKind, type Findings } from './
 
 const MAX_THUMBNAIL_WIDTH = 240;
 const THUMBNAIL_PANE_FRACTION = 0.4;
+const MIN_FOUR_COLUMN_WIDTH = 350;
 
 function createAppearances(findings: Findings, colors: Colors): WellAppearances {
   // A later entry covers an earlier one in the same well.
@@ -80,13 +81,14 @@ export function SummaryCard({ plan, file }: { plan: ImportPlan; file: ResultFile
       >
         <View style={styles.counts}>
           {PROBLEM_KINDS.map((kind) => (
-            <MetricValue
-              key={kind}
-              variant="numberMedium"
-              label={kind}
-              value={String(findings[kind].length)}
-              color={findings[kind].length > 0 ? 'warning' : undefined}
-            />
+            <View key={kind} style={width < MIN_FOUR_COLUMN_WIDTH && styles.halfWidth}>
+              <MetricValue
+                variant="numberMedium"
+                label={kind}
+                value={String(findings[kind].length)}
+                color={findings[kind].length > 0 ? 'warning' : undefined}
+              />
+            </View>
           ))}
         </View>
         <Icon icon={ChevronRight} color="controlBorder" size={18} />
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   texts: { flex: 1, gap: SPACING.xs },
+  halfWidth: { width: '48%' },
   countsRow: {
     flexDirection: 'row',
     alignItems: 'center',

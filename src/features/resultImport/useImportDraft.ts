@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useRepository } from '../../data/hooks';
 import { suggestDestination } from '../../data/queries/importTarget';
 import { getCalendarDate } from '../../domain/dates';
@@ -35,15 +35,17 @@ export function useImportDraft(file: ResultFile, requestedDestination: ImportDes
   const [runDate, setRunDate] = useState(() => file.runDate ?? getCalendarDate(clock.getTimeMs()));
   const [typedNames, setTypedNames] = useState<{ experiment?: string; plate?: string }>({});
 
-  const applySuggestedDestination = useEffectEvent(async () => {
+  const { experimentId } = requestedDestination;
+  useEffect(() => {
     if (selection.destination) return;
     const source = selectSource(file, selection.filePlateName, null);
-    const result = await repository.runQuery((reader) =>
-      suggestDestination(reader, source, requestedDestination.experimentId),
-    );
-    setSelection({ ...selection, destination: result.ok ? result.value : requestedDestination });
-  });
-  useEffect(() => void applySuggestedDestination(), []);
+    void repository
+      .runQuery((reader) => suggestDestination(reader, source, experimentId))
+      .then((result) => {
+        const destination = result.ok ? result.value : { experimentId, plateId: null };
+        setSelection({ ...selection, destination });
+      });
+  }, [repository, file, selection, experimentId]);
 
   function updateChoices(changes: Partial<ImportChoices>): void {
     setChoices((current) => ({ ...current, ...changes }));
