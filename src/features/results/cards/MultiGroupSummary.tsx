@@ -43,7 +43,7 @@ function TestSummary({ gene }: { gene: GeneResult }) {
       <Text variant="subheadline" weight="600" align="right">
         <RichSpans text={formatPrimaryPValue(gene)} />
       </Text>
-      <Row gap={0} justify="flex-end" isWrapping style={styles.testDetails}>
+      <View style={styles.testDetails}>
         {details.map(
           (detail) =>
             detail && (
@@ -52,7 +52,7 @@ function TestSummary({ gene }: { gene: GeneResult }) {
               </Text>
             ),
         )}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -138,7 +138,12 @@ export function MultiGroupSummary({ gene, panel, width }: GeneSummaryProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  testDetails: { columnGap: SPACING.md },
+  testDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
   testSummary: { maxWidth: '68%' },
   values: { alignItems: 'flex-end', maxWidth: '50%', paddingLeft: SPACING.xs },
 });

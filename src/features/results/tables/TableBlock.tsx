@@ -100,8 +100,14 @@ function ValueRow({ row, columns, labelWidth }: TableBlockProps & { row: TableRo
   const content = (
     <>
       <View style={{ width: labelWidth }}>
-        <TableText text={row.label} variant="label" color="textPrimary" align="left" />
-        <TableText text={row.detail} align="left" />
+        <TableText
+          text={row.label}
+          numberOfLines={4}
+          variant="label"
+          color="textPrimary"
+          align="left"
+        />
+        <TableText text={row.detail} numberOfLines={3} align="left" />
       </View>
       {columns.map((column) => (
         <ValueCell key={column.index} cell={getElement(row.cells, column.index)} column={column} />

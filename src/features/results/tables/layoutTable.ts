@@ -10,8 +10,8 @@ export type SizedColumn = TableColumn & { index: number; width: number };
 
 export const CELL_GAP = 10;
 const MARKER_WIDTH = 16;
-/** A longer column title or row label wraps. */
-const MAX_TITLE_WIDTH = 80;
+const MAX_UNWRAPPED_TITLE_WIDTH = 56;
+const MAX_TITLE_WORD_WIDTH = 96;
 const MIN_WRAPPED_LABEL_WIDTH = 72;
 const MAX_LABEL_WIDTH_FRACTION = 0.38;
 
@@ -21,13 +21,22 @@ function measureWidth(text: string | undefined, variant: TextVariant): number {
   return measureText([{ text: (text ?? '').replace(/\d/g, '0') }], font);
 }
 
+/** A long title wraps, so only its widest word must fit. */
+function measureTitleWidth({ title, series }: TableColumn): number {
+  const width = Math.max(
+    Math.min(measureWidth(title, 'unit'), MAX_UNWRAPPED_TITLE_WIDTH),
+    ...title.split(' ').map((word) => Math.min(measureWidth(word, 'unit'), MAX_TITLE_WORD_WIDTH)),
+  );
+  return series ? width + MARKER_WIDTH : width;
+}
+
 function measureColumns({ columns, rows }: Table, fontScale: number): SizedColumn[] {
   return columns.map((column, index) => {
     const cells = rows.flatMap((row) => row.cells[index] ?? []);
-    const titleWidth = Math.min(measureWidth(column.title, 'unit'), MAX_TITLE_WIDTH);
+
     const groupSize = columns.filter(({ groupTitle }) => groupTitle === column.groupTitle).length;
     const contentWidth = Math.max(
-      titleWidth + (column.series ? MARKER_WIDTH : 0),
+      measureTitleWidth(column),
       groupSize === 1 ? measureWidth(column.groupTitle, 'label') : 0,
       ...cells.map((cell) => measureWidth(cell.text, getCellVariant(cell))),
       ...cells.map((cell) => measureWidth(cell.detail, 'caption')),
@@ -49,16 +58,16 @@ export function sumWidths(columns: SizedColumn[]): number {
   return calculateSum(columns.map(({ width }) => width));
 }
 
-/** The columns under one group title stay in one block if they fit in one. */
+/** A group of columns starts a new block unless all of it fits in the current one. */
 function splitIntoBlocks(columns: SizedColumn[], maxWidth: number): SizedColumn[][] {
-  const units = [...groupBy(columns, ({ groupTitle }) => groupTitle).values()].flatMap((group) =>
-    sumWidths(group) <= maxWidth ? [group] : group.map((column) => [column]),
-  );
   const blocks: SizedColumn[][] = [];
-  for (const unit of units) {
-    const block = blocks.at(-1);
-    if (block && sumWidths([...block, ...unit]) <= maxWidth) block.push(...unit);
-    else blocks.push(unit);
+  for (const group of groupBy(columns, ({ groupTitle }) => groupTitle).values()) {
+    for (const [index, column] of group.entries()) {
+      const block = blocks.at(-1);
+      const requiredWidth = index === 0 ? sumWidths(group) : column.width;
+      if (block && sumWidths(block) + requiredWidth <= maxWidth) block.push(column);
+      else blocks.push([column]);
+    }
   }
   return blocks;
 }
