@@ -5,13 +5,13 @@ import type { LayoutSample } from '../../domain/plates/layoutSamples';
 import type { PlateFormat } from '../../domain/plates/positions';
 import type { Layout, Well } from '../../domain/plates/well';
 import { listBatches } from '../queries/catalog';
-import { getPlateDemand, getPlating } from '../queries/plateMixes';
 import { getNextPlateName, getPlateLayout } from '../queries/plates';
 import type { Plate } from '../records/plateRecords';
 import type { Repository, StorageResult } from '../repository';
 import type { Transaction } from '../storage/transaction';
 import { insertBatch, insertSamples } from './insertSamples';
 import { insertPlate } from './plates';
+import { putPlatedVolumes } from './plating';
 
 export type LayoutDraft = {
   format: PlateFormat;
@@ -41,16 +41,6 @@ function insertDraftSamples(
   }));
   const samples = insertSamples(transaction, batch, newSamples);
   return new Map(draftSamples.map(({ id }, index) => [id, getElement(samples, index).id]));
-}
-
-function putPlatedVolumes(transaction: Transaction, plateId: string): void {
-  const plate = transaction.getRecord('plate', plateId);
-  const plating = plate && getPlating(transaction, plate);
-  if (plating)
-    transaction.putRecord('plating', {
-      ...plating,
-      usedVolumes: getPlateDemand(transaction, plateId),
-    });
 }
 
 function putLayout(transaction: Transaction, plateId: string, { format, wells }: Layout): void {

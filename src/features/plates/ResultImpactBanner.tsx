@@ -9,7 +9,7 @@ export function ResultImpactBanner({ impact }: { impact: ResultImpact }) {
   const { reassignedPositions, removedPositions } = impact;
   const sentences = [
     reassignedPositions.length > 0 &&
-      `${formatPositionRanges(reassignedPositions)} will count as newly assigned.`,
+      `${formatPositionRanges(reassignedPositions)} will count towards the new sample, gene or role.`,
     removedPositions.length > 0 &&
       `${formatPositionRanges(removedPositions)} will be left out of checks and analyses.`,
     'Saved results that use them are kept, and marked as out of date.',

@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/collections';
+import { getElement, groupBy } from '../../domain/collections';
 import { formatPipettedVolume } from '../../domain/formatNumber';
 import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
@@ -11,6 +11,8 @@ import {
 } from '../../domain/plates/wellText';
 
 export type KeyEntry = { term: string; text: string };
+
+const MAX_SEPARATE_ROW_COUNT = 14;
 
 function listComponents(mix: QpcrMix) {
   return mix.result.ok ? mix.result.value.components : [];
@@ -28,13 +30,23 @@ function createMixRow(mix: QpcrMix, componentNames: readonly string[]): string[]
   return [...leadingCells, ...volumeCells, formatPipettedVolume(mix.result.value.totalVolumeUl)];
 }
 
-/** Returns one row of plain text per master mix. */
+function mergeEqualRows(rows: readonly string[][]): string[][] {
+  const groups = groupBy(rows, (row) => row.slice(1).join(' '));
+  return [...groups.values()].map((group) => [
+    group.map(([geneText]) => geneText).join(', '),
+    ...getElement(group, 0).slice(1),
+  ]);
+}
+
+/** Returns one row of plain text per mix. In a long table, mixes with equal volumes share a row. */
 export function createMixTable(recipe: QpcrRecipe, wells: readonly Well[]) {
   const mixes = calculateQpcrMixes(recipe, wells);
   const componentNames = [...new Set(mixes.flatMap(listComponents).map(({ name }) => name))];
+  const rows = mixes.map((mix) => createMixRow(mix, componentNames));
+  const isLong = rows.length > MAX_SEPARATE_ROW_COUNT;
   return {
-    headers: ['Gene', 'Wells', ...componentNames, 'Total'],
-    rows: mixes.map((mix) => createMixRow(mix, componentNames)),
+    headers: [isLong ? 'One mix for each of' : 'Gene', 'Wells', ...componentNames, 'Total'],
+    rows: isLong ? mergeEqualRows(rows) : rows,
   };
 }
 

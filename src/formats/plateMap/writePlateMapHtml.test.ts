@@ -58,6 +58,19 @@ test('lists the primer volume for each gene of a multiplex mix', () => {
   ]);
 });
 
+test('lists 96 equal mixes in one row with the volumes of one mix', () => {
+  const wells = listPositions(96).map((position) => createWell(position, { geneName: position }));
+
+  expect(listCells(writeMap(wells)).slice(1)).toEqual([
+    '1',
+    '5.50',
+    '2.42',
+    '0.44',
+    '0.44',
+    '8.80',
+  ]);
+});
+
 test('escapes all text that the user typed', () => {
   const text = '<img src=x>';
   const wells = [

@@ -9,6 +9,10 @@ import { GENE_LABEL_WIDTH } from './plateFrame';
 type ViewportProps = { frame: PlateFrame; viewport: Viewport; liveViewport: SharedValue<Viewport> };
 
 const MIN_LABEL_LENGTH_PT = 24;
+const MIN_FONT_SIZE = 8;
+const MAX_FONT_SIZE = 11;
+/** An upper estimate of the mean glyph width, as a fraction of the font size. */
+const GLYPH_WIDTH = 0.7;
 
 /** Returns the vertical extent of the visible part of `span`. */
 function getVisibleExtent(span: GeneRowSpan, frame: PlateFrame, viewport: Viewport) {
@@ -25,6 +29,7 @@ function GeneLabel({ span, frame, viewport, liveViewport }: ViewportProps & { sp
   const extentStyle = useAnimatedStyle(() => getVisibleExtent(span, frame, liveViewport.get()));
   const labelLengthPt = getVisibleExtent(span, frame, viewport).height;
   if (labelLengthPt < MIN_LABEL_LENGTH_PT) return null;
+  const fittingFontSize = labelLengthPt / (span.geneName.length * GLYPH_WIDTH);
   return (
     <Animated.View style={[styles.span, extentStyle]}>
       <View style={styles.bracket} />
@@ -35,6 +40,7 @@ function GeneLabel({ span, frame, viewport, liveViewport }: ViewportProps & { sp
           align="center"
           numberOfLines={1}
           allowFontScaling={false}
+          style={{ fontSize: clampValue(fittingFontSize, MIN_FONT_SIZE, MAX_FONT_SIZE) }}
         >
           <GeneSymbol>{span.geneName}</GeneSymbol>
         </Text>

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
   item: { maxWidth: '100%' },

@@ -59,7 +59,6 @@ export function usePlateGestures(
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('plate-pinch')
     .onStart(startTransform)
     .onChange(({ scaleChange, focalX, focalY }) => {
       const focalPoint = getFramePoint(focalX, focalY);
@@ -68,7 +67,6 @@ export function usePlateGestures(
     .onEnd(endTransform);
 
   const pan = Gesture.Pan()
-    .withTestId('plate-pan')
     .minPointers(dragAction === 'pan' ? 1 : 2)
     .minDistance(MIN_DRAG_DISTANCE_PT)
     .averageTouches(true)
@@ -79,7 +77,6 @@ export function usePlateGestures(
     .onEnd(endTransform);
 
   const drag = Gesture.Pan()
-    .withTestId('plate-drag')
     .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE_PT)
     .onBegin(({ x, y }) => dragStartPoint.set(getFramePoint(x, y)))
@@ -97,7 +94,6 @@ export function usePlateGestures(
     .onFinalize(cancelDrag);
 
   const tap = Gesture.Tap()
-    .withTestId('plate-tap')
     .maxDistance(MAX_TAP_DISTANCE_PT)
     .onEnd(({ x, y }, isCompleted) => {
       if (isCompleted) scheduleOnRN(onTap, getFramePoint(x, y));

@@ -79,7 +79,7 @@ export function DilutionSeriesSheet({
   return (
     <FormSheet
       title="Dilution series"
-      subtitle="Quantities are in your own unit, such as copies or ng"
+      subtitle="In your own unit, such as copies or ng"
       submitLabel="Done"
       isDirty={formState.isDirty}
       saveError={null}

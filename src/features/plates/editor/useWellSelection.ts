@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { StorageError } from '../../../data/storage/storageError';
 import {
   clearWells,
@@ -9,6 +9,7 @@ import {
   type WellAssignment,
 } from '../../../domain/plates/assignWells';
 import type { LayoutSample } from '../../../domain/plates/layoutSamples';
+import { isPositionInFormat } from '../../../domain/plates/positions';
 import type { Layout, Well } from '../../../domain/plates/well';
 import { useServices } from '../../../services/Services';
 import type { LayoutHistory } from './useLayoutHistory';
@@ -32,7 +33,12 @@ const NO_POSITIONS: ReadonlySet<string> = new Set();
 /** The selected wells, the values chosen for them, and the actions that save them. */
 export function useWellSelection({ format, wells }: Layout, { applyChange }: LayoutHistory) {
   const { device } = useServices();
-  const [positions, setPositions] = useState(NO_POSITIONS);
+  const [chosenPositions, setPositions] = useState(NO_POSITIONS);
+  // `format` can shrink while wells are selected.
+  const positions = useMemo(
+    () => new Set([...chosenPositions].filter((position) => isPositionInFormat(position, format))),
+    [chosenPositions, format],
+  );
   const [draft, setDraft] = useState<AssignmentDraft>({});
   const [openSheet, setOpenSheet] = useState<AssignSheetName | null>(null);
   const [saveError, setSaveError] = useState<StorageError | null>(null);
