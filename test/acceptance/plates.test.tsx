@@ -203,3 +203,18 @@ describe('files', () => {
     expect(pdfDocument.name).toBe('Plate_1_LPS_response_in_BMDM.pdf');
   });
 });
+
+test('a deleted plate returns from the trash with its wells', async () => {
+  const app = await openEditor(await seedPlate());
+  const originalWells = await readStoredWells(app);
+  await pressButton('More');
+  await pressButton('Delete');
+  expect(await readStoredWells(app)).toEqual([]);
+
+  await pressButton('Settings');
+  await pressButton(/^Trash/);
+  await pressButton('Restore Plate 1');
+
+  expect(originalWells).toHaveLength(45);
+  expect(await readStoredWells(app)).toEqual(originalWells);
+});

@@ -66,7 +66,9 @@ function useGeneForm({ genes: initialGenes, knownGenes }: GeneSheetProps) {
   const [isReferenceByKey, setIsReferenceByKey] = useState(
     () => new Map(initialGenes.map((gene) => [getNameKey(gene.name), gene.isReference])),
   );
-  const genes = listDistinctNames([...parseNameList(text), ...pickedNames]).map((name) => {
+  const names = [...parseNameList(text), ...pickedNames];
+  const keptNames = initialNames.filter((name) => names.includes(name));
+  const genes = listDistinctNames([...keptNames, ...names]).map((name) => {
     const gene = resolveGene(name, knownGenes);
     return { ...gene, isReference: isReferenceByKey.get(getNameKey(name)) ?? gene.isReference };
   });
