@@ -2,6 +2,7 @@ import { insertExperiment } from '../../src/data/commands/experiments';
 import { importResults } from '../../src/data/commands/importResults';
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
 import { insertPlate } from '../../src/data/commands/plates';
+import { createWell } from '../../src/domain/plates/well';
 import { INITIAL_IMPORT_CHOICES } from '../../src/domain/resultImport/importChoices';
 import { createSimulatedWells } from './simulatedExports';
 
@@ -22,20 +23,6 @@ export function createResultRow(fields) {
   };
 }
 
-export function createLayoutWell(fields) {
-  return {
-    position: 'A01',
-    geneName: 'IL6',
-    role: 'target',
-    sampleId: null,
-    biologicalReplicate: 1,
-    technicalReplicate: 1,
-    quantity: null,
-    skipNote: null,
-    ...fields,
-  };
-}
-
 /** Inserts an experiment with a plate whose layout agrees with `fileWells`. It has no results. */
 export function insertPlannedPlate(transaction, fileWells = createSimulatedWells()) {
   const experimentId = insertExperiment(transaction, { name: 'LPS response' }).id;
@@ -47,8 +34,7 @@ export function insertPlannedPlate(transaction, fileWells = createSimulatedWells
     sampleNames.map((name) => ({ name })),
   );
   const wells = fileWells.map(({ position, sampleName, geneName }) =>
-    createLayoutWell({
-      position,
+    createWell(position, {
       geneName,
       role: geneName === 'GAPDH' ? 'reference' : 'target',
       sampleId: samples[sampleNames.indexOf(sampleName)].id,

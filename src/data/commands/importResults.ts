@@ -35,7 +35,7 @@ export type ImportRequest = {
 };
 
 /** The destination is deleted, no well matches, or a decision is open. */
-export type ImportBlockedError = { code: 'importBlocked' };
+type ImportBlockedError = { code: 'importBlocked' };
 
 type BatchFields = { experimentId: string; name: string };
 

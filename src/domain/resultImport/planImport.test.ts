@@ -1,4 +1,5 @@
-import { createLayoutWell, createResultRow } from '../../../test/support/importedPlate';
+import { createResultRow } from '../../../test/support/importedPlate';
+import { createWell } from '../plates/well';
 import { INITIAL_IMPORT_CHOICES } from './importChoices';
 import { countConflicts, planImport } from './planImport';
 import { selectSource } from './selectSource';
@@ -11,7 +12,7 @@ function createPlan({ rows, wells = [], choices = {}, ...targetFields }) {
   const target = {
     experiment: null,
     plate: null,
-    wells: wells.map(createLayoutWell),
+    wells: wells.map((fields) => createWell('A01', { geneName: 'IL6', ...fields })),
     samplesById: new Map(wells.length > 0 ? [[SAMPLE.id, SAMPLE]] : []),
     isReferenceByGeneKey: new Map(),
     activeImport: null,

@@ -26,7 +26,7 @@ export type ImportSource = {
   numericPositionFormat: PlateFormat | null;
 };
 
-export type RowExclusion = { rowIndex: number; reason: string };
+type RowExclusion = { rowIndex: number; reason: string };
 
 /** A decision that blocks the import until the user makes it. */
 export type OpenDecision = 'duplicates' | 'channels' | Confirmation;

@@ -23,7 +23,7 @@ import {
 
 type Field = 'sample' | 'concentration' | 'a260A280Ratio' | 'a260A230Ratio';
 
-export type ConcentrationRow = {
+type ConcentrationRow = {
   /** The 1-based row or line number in the file. */
   rowNumber: number;
   sampleName: string | null;

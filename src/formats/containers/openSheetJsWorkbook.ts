@@ -45,6 +45,7 @@ function convertSheet(worksheet: WorkSheet | undefined): Sheet {
     rows,
     firstRowNumber: 1,
     leadingLines: rows.slice(0, LEADING_LINE_COUNT).map((cells) => cells.join('\t')),
+    isDelimitedText: false,
     isLastRowUnterminated: false,
   };
 }

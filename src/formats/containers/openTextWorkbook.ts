@@ -120,6 +120,7 @@ export function openTextWorkbook(text: string, options: ReadOptions): Workbook {
         ],
         firstRowNumber: countLinesBefore(text, lineEnd, startOffset) + firstIndex + 1,
         leadingLines: text.slice(0, MAX_LINE_LENGTH).split(LINE_BREAK_PATTERN, LEADING_LINE_COUNT),
+        isDelimitedText: true,
         isLastRowUnterminated: lines.at(-1) !== '',
       };
     },

@@ -14,6 +14,8 @@ export type Sheet = {
   firstRowNumber: number;
   /** The first lines of the worksheet or text file, where instruments write run metadata. */
   leadingLines: string[];
+  /** In text, unlike in a workbook, a stray delimiter shifts the cells after it. */
+  isDelimitedText: boolean;
   /** The last row is the end of a text file that has no final line break. */
   isLastRowUnterminated: boolean;
 };

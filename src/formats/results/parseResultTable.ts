@@ -22,6 +22,9 @@ import type { ResultField, ResultFile } from './resultFile';
 const TRUE_PATTERN = /^(true|yes|y|1|x|checked|wahr|vrai|verdadero|vero)$/i;
 const FALSE_PATTERN = /^(false|no|n|0|unchecked|falsch|faux|falso)$/i;
 
+/** An unquoted decimal comma in a CSV file has this effect: `23,45` would be read as 23. */
+const EXTRA_CELLS_TEXT = 'More cells than headings; the value may be shifted';
+
 type RowContext = {
   columns: Columns<ResultField>;
   channels: Channel[];
@@ -58,6 +61,16 @@ function parseWellRow({ cells, position }: WellRow, context: RowContext): Result
   }));
 }
 
+function hasExtraCells({ sheet, headerCells }: Table<ResultField>, { cells }: WellRow): boolean {
+  return (
+    sheet.isDelimitedText && headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean)
+  );
+}
+
+function markShiftedValue(row: ResultRow): ResultRow {
+  return row.cq === null ? row : { ...row, oddValueText: EXTRA_CELLS_TEXT };
+}
+
 /** Returns `null` if no row of `table` names a well. */
 export function parseResultTable(table: Table<ResultField>): ResultFile | null {
   const { sheet, sheetName, sheetIndex, headerRowIndex, columns } = table;
@@ -73,7 +86,10 @@ export function parseResultTable(table: Table<ResultField>): ResultFile | null {
   const rows = [...blocks].flatMap(([headerRowNumber, blockRows]) => {
     const blockChannelName = findBlockChannelName(sheet, headerRowNumber);
     const context = { columns, channels, decimalSeparator, blockChannelName };
-    return blockRows.flatMap((row) => parseWellRow(row, context));
+    return blockRows.flatMap((row) => {
+      const resultRows = parseWellRow(row, context);
+      return hasExtraCells(table, row) ? resultRows.map(markShiftedValue) : resultRows;
+    });
   });
   return {
     rows: assignPlateNames(rows),

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
@@ -24,6 +24,8 @@ type ScreenHeaderProps = {
 
 /** Room on each side of a centered title for two icon buttons. */
 const SIDE_WIDTH = 2 * SIZE.minTouchTarget + SPACING.xs;
+/** Without actions, the widest side is the Cancel button. */
+const NARROW_SIDE_WIDTH = 80;
 
 function BackButton({ backStyle, onPress }: { backStyle: BackStyle; onPress: () => void }) {
   if (backStyle === 'cancel') return <TextButton label="Cancel" onPress={onPress} />;
@@ -44,13 +46,14 @@ export function ScreenHeader({
   const { isTablet, isDetailRoot, goBack, width } = usePane();
   const handleBack = onBack ?? (isDetailRoot && backStyle === 'arrow' ? null : goBack);
   const isCentered = !isTablet && !hasWideActions;
+  const sideWidth = actions || PixelRatio.getFontScale() > 1 ? SIDE_WIDTH : NARROW_SIDE_WIDTH;
   const align = isCentered ? 'center' : 'left';
   return (
     <View style={[styles.header, isTablet && styles.tabletHeader]}>
       <View style={[styles.side, isCentered && styles.fill]}>
         {handleBack && <BackButton backStyle={backStyle} onPress={handleBack} />}
       </View>
-      <View style={isCentered ? { maxWidth: width - 2 * SIDE_WIDTH } : styles.tabletTitles}>
+      <View style={isCentered ? { maxWidth: width - 2 * sideWidth } : styles.tabletTitles}>
         {Boolean(title) && (
           <Text
             variant={isTablet ? 'title' : 'headline'}
