@@ -122,6 +122,14 @@ test('a stale time course and its history', async ({ page }) => {
   await tapButton(page, 'All plans and results');
   await expect(getVisibleText(page, 'Out of date')).toBeVisible();
   await saveScreenshot(page, 'result-history');
+
+  await page
+    .getByRole('button', { name: /^More for plan/ })
+    .last()
+    .tap();
+  await tapButton(page, /^Delete plan/);
+  await expect(getVisibleText(page, 'No analyses yet')).toBeVisible();
+  await saveScreenshot(page, 'result-history-empty');
 });
 
 test('other designs and extremes', async ({ page }) => {
@@ -134,6 +142,9 @@ test('other designs and extremes', async ({ page }) => {
     await selectView(page, 'Table');
     await saveScreenshot(page, `result-${name}-table`);
   }
+  await tapButton(page, 'Export');
+  await saveScreenshot(page, 'result-export-pages');
+
   await openResult(page, STUDIES.descriptive.planName);
   await tapButton(page, 'Review');
   await expect(getVisibleText(page, 'Samples left out')).toBeVisible();

@@ -76,7 +76,7 @@ export function ResultWarningBanner() {
   );
 }
 
-export function ReferenceGenesText() {
+function ReferenceGenesText() {
   const { referenceGeneNames } = useOpenResult().result.settings;
   return (
     <>

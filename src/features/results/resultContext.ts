@@ -7,7 +7,7 @@ import type { ChartInput } from '../../domain/charts/panel';
 import { useStackNavigation } from '../common/routes';
 
 /** The result on the screen. `item` is its catalog entry. */
-export type OpenResult = ChartInput & { item: AnalysisResult };
+type OpenResult = ChartInput & { item: AnalysisResult };
 
 export const ResultContext = createContext<OpenResult | null>(null);
 

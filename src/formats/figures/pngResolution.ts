@@ -18,7 +18,7 @@ const UNIT_METER = 1;
 /** iOS records the screen's density in both. */
 const RESOLUTION_CHUNK_TYPES = ['pHYs', 'eXIf'];
 
-export type PngSize = { widthPx: number; heightPx: number; resolutionDpi: number };
+type PngSize = { widthPx: number; heightPx: number; resolutionDpi: number };
 
 /** Returns the highest resolution that is safe in a phone's memory, or `null` if 300 dpi is not. */
 export function getPngSize(page: { widthMm: number; heightMm: number }): PngSize | null {
