@@ -86,6 +86,34 @@ describe('sample entry', () => {
     });
   });
 
+  test.each([
+    ['Fed 7', 'Fed'],
+    ['Fasted 1', ''],
+    ['Fed insulin 1', ''],
+  ])('a new sample named %s after Fed 1 gets the group "%s"', async (name, groupName) => {
+    const { readSamples } = await renderBatch([FED_1]);
+    await pressButton('Fed 1');
+
+    await goToNextSample();
+    await fillField('Sample name', name);
+    await pressButton('Done');
+
+    expect((await readSamples())[1]).toMatchObject({ name, groupName });
+  });
+
+  test('a chosen group stays when the name changes', async () => {
+    const { readSamples } = await renderBatch([FED_1]);
+    await pressButton('Fed 1');
+    await goToNextSample();
+
+    await pressButton('Group');
+    await pressControl('radio', 'Fed');
+    await fillField('Sample name', 'Spare');
+    await pressButton('Done');
+
+    expect((await readSamples())[1].groupName).toBe('Fed');
+  });
+
   test('Done after the last sample adds no empty sample', async () => {
     const { readSamples } = await renderBatch([FED_1]);
     await pressButton('Fed 1');

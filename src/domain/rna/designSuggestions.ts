@@ -6,7 +6,7 @@ import { listDistinctNames, sortByName } from '../names';
 import { type DesignColumn, SOURCE_COLUMN } from './designColumns';
 
 /** One value for each sample, in the samples' order. */
-export type DesignSuggestion = {
+type DesignSuggestion = {
   kind: 'fromNames' | 'matchedSources';
   values: (string | number)[];
 };

@@ -4,7 +4,7 @@ import { calculateYieldNg, type RnaMeasurements } from './measurements';
 export type QualityRating = 'good' | 'check' | 'notMeasured';
 
 /** `reasons` is non-empty exactly when `rating` is `check`. */
-export type Quality = { rating: QualityRating; reasons: string[] };
+type Quality = { rating: QualityRating; reasons: string[] };
 
 export type SampleSummary = {
   sampleCount: number;

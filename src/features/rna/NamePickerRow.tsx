@@ -18,7 +18,16 @@ type NamePickerRowProps = { field: PickerField; samples: readonly RnaSample[] };
 /** Sets `field` of the enclosing `FormProvider` to a name that `samples` use, or to a new one. */
 export function NamePickerRow({ field, samples }: NamePickerRowProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const { value, onChange } = useController<Record<PickerField, string>>({ name: field }).field;
+  const {
+    value,
+    onChange,
+    onBlur: markTouched,
+  } = useController<Record<PickerField, string>>({ name: field }).field;
+
+  function selectName(name: string): void {
+    onChange(name);
+    markTouched();
+  }
 
   function listOptions() {
     const names = listDistinctNames([...samples.map((sample) => sample[field]), value]);
@@ -37,8 +46,8 @@ export function NamePickerRow({ field, samples }: NamePickerRowProps) {
           {...SHEET_TEXTS[field]}
           options={listOptions()}
           value={value}
-          onChange={onChange}
-          onCreate={onChange}
+          onChange={selectName}
+          onCreate={selectName}
           onClose={() => setIsOpen(false)}
         />
       )}

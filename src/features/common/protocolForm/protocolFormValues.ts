@@ -4,7 +4,7 @@ import { readFieldNumber } from '../numberRules';
 
 /** `useFieldArray` reserves the name `id`. */
 type ComponentValues = { componentId: string; name: string; volumeUl: string; isEnzyme: boolean };
-export type IncubationValues = Record<'label' | 'temperatureC' | 'minutes' | 'seconds', string>;
+type IncubationValues = Record<'label' | 'temperatureC' | 'minutes' | 'seconds', string>;
 
 export type ProtocolFormValues = {
   name: string;

@@ -12,10 +12,7 @@ export type AddSamplesValues = VolumeTexts & {
 };
 
 type DesignField = 'groupsText' | 'timesText';
-export type ReplicateSamplesResult = Result<
-  ReplicateSample[],
-  { field: DesignField; message: string }
->;
+type ReplicateSamplesResult = Result<ReplicateSample[], { field: DesignField; message: string }>;
 
 const MAX_SAMPLE_COUNT = 500;
 /** A comma directly before a digit is a decimal comma. */

@@ -82,7 +82,10 @@ export function SampleFormFields({ entry, controller }: SampleFormFieldsProps) {
         control={form.control}
         name="name"
         label="Sample name"
-        rules={{ validate: (text) => validateSampleName(text, entry) }}
+        rules={{
+          validate: (text) => validateSampleName(text, entry),
+          onChange: controller.updateInheritedGroup,
+        }}
         autoFocus={!entry.sample}
         selectTextOnFocus
         enterKeyHint="next"

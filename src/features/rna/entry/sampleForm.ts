@@ -1,5 +1,6 @@
 import type { NewSample } from '../../../data/commands/insertSamples';
 import type { RnaSample } from '../../../data/records/rnaRecords';
+import { getNameKey } from '../../../domain/names';
 import { createNextSampleName } from '../../../domain/rna/sampleNames';
 import type { ConcentrationUnit } from '../../../domain/units';
 import {
@@ -39,6 +40,15 @@ export function createNextSampleTexts(
     a260A230Ratio: '',
     rin: '',
   };
+}
+
+/** A new `Fed 5` that is renamed to `Fasted 1` does not keep the inherited group `Fed`. */
+export function getInheritedGroupName(initialTexts: SampleTexts, name: string): string {
+  const groupKey = getNameKey(initialTexts.groupName);
+  const getPrefixKey = (text: string) => getNameKey(text).replace(/[\s_-]*\d+$/, '');
+  const isNamedAfterGroup = getNameKey(initialTexts.name).includes(groupKey);
+  const hasLeftGroup = isNamedAfterGroup && getPrefixKey(name) !== getPrefixKey(initialTexts.name);
+  return hasLeftGroup ? '' : initialTexts.groupName;
 }
 
 /** `texts` must be valid. */

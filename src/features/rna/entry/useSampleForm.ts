@@ -8,6 +8,7 @@ import { useSaveSamples } from '../useSaveSamples';
 import {
   createNextSampleTexts,
   formatSampleTexts,
+  getInheritedGroupName,
   parseSampleTexts,
   pickChangedFields,
   type SampleTexts,
@@ -44,6 +45,11 @@ export function useSampleForm(entry: SampleEntry) {
     setLoaded({ texts, focusedField });
   }
 
+  function updateInheritedGroup(): void {
+    if (entry.sample || form.getFieldState('groupName').isTouched) return;
+    form.setValue('groupName', getInheritedGroupName(loaded.texts, form.getValues('name')));
+  }
+
   /** Resolves to false if a field is invalid or the save fails. */
   async function saveForm(): Promise<boolean> {
     if (!(await form.trigger(undefined, { shouldFocus: true }))) return false;
@@ -54,5 +60,13 @@ export function useSampleForm(entry: SampleEntry) {
   }
 
   const isInitialSample = loaded.focusedField === null;
-  return { form, concentrationUnit, isInitialSample, loadTexts, saveForm, saveError };
+  return {
+    form,
+    concentrationUnit,
+    isInitialSample,
+    loadTexts,
+    updateInheritedGroup,
+    saveForm,
+    saveError,
+  };
 }

@@ -28,8 +28,7 @@ const TITLE = 'Import RNA';
 const PROMPT = {
   icon: FileUp,
   title: 'Bring in the measurements',
-  message:
-    'Copy a NanoDrop, DeNovix or Qubit table with its headings, or choose the exported file. You see a preview before anything is saved.',
+  message: 'Copy a NanoDrop, DeNovix or Qubit table with its headings, or choose its file.',
 };
 
 function TableSource({ onRead }: { onRead: (table: ConcentrationTable) => void }) {

@@ -40,7 +40,9 @@ export function useImportForm({ batch, samples }: BatchDetail, plan: ImportPlan)
   const navigation = useStackNavigation();
   const { saveEdits, saveError } = useSaveSamples(batch);
   const form = useForm({ defaultValues: formatSharedTexts(samples.at(-1)), mode: 'onTouched' });
-  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { discardSheet, allowLeaving } = useUnsavedChangesGuard(
+    form.formState.isDirty || plan.hasRowChoices,
+  );
   const submitForm = form.handleSubmit(async (texts) => {
     if (!(await saveEdits(createSampleEdits(plan, texts)))) return;
     allowLeaving();

@@ -57,6 +57,7 @@ export function useImportPlan(
     rules,
     changeRules,
     chooseForRow,
+    hasRowChoices: choicesByRowNumber.size > 0,
     groupNamesBySampleName,
     isGroupingByName,
     setIsGroupingByName,
