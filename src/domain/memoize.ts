@@ -18,3 +18,19 @@ export function memoize<Key, Value>(calculateValue: (key: Key) => Value): (key: 
   const cache = new Map<Key, Value>();
   return (key) => cache.get(key) ?? getOrCreate(cache, key, () => calculateValue(key));
 }
+
+/** Creates a cache that keeps one value per `key` until an element of `inputs` changes identity. */
+export function createInputCache<Value>() {
+  const entries = new WeakMap<object, { inputs: readonly unknown[]; value: Value }>();
+  return function getValue(
+    key: object,
+    inputs: readonly unknown[],
+    calculateValue: () => Value,
+  ): Value {
+    const entry = entries.get(key);
+    if (entry?.inputs.every((input, index) => input === inputs[index])) return entry.value;
+    const value = calculateValue();
+    entries.set(key, { inputs, value });
+    return value;
+  };
+}

@@ -4,6 +4,7 @@ import { insertPlate } from '../../src/data/commands/plates';
 import { insertRtConfirmation } from '../../src/data/commands/rtConfirmations';
 import { insertRtRun } from '../../src/data/commands/rtRuns';
 import { getPositionAtIndex } from '../../src/domain/plates/positions';
+import { createWell } from '../../src/domain/plates/well';
 import { openTestRepository, seedRecords, unwrapResult } from './testRepository';
 
 /** Returns `sampleCount` samples with the default fields of `seedRun`. */
@@ -56,17 +57,9 @@ export async function seedRun({ samples = [{}], ...runOptions } = {}) {
 
 /** Fills `wellFields` row-major. Wells default to a target well of Tnf without a sample. */
 export function createWells(wellFields, format = 96) {
-  return wellFields.map((fields, index) => ({
-    position: getPositionAtIndex(index, format),
-    geneName: 'Tnf',
-    role: 'target',
-    sampleId: null,
-    biologicalReplicate: 1,
-    technicalReplicate: 1,
-    quantity: null,
-    skipNote: null,
-    ...fields,
-  }));
+  return wellFields.map((fields, index) =>
+    createWell(getPositionAtIndex(index, format), { geneName: 'Tnf', ...fields }),
+  );
 }
 
 /** Returns triplicates of each sample and gene, then one NTC per gene. The last gene is the reference. */

@@ -1,5 +1,4 @@
 import { calculatePlateDemand, type ProductVolume } from '../../domain/pipetting/cdnaBalance';
-import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Well } from '../../domain/plates/well';
 import type { Plate, Plating } from '../records/plateRecords';
@@ -20,10 +19,6 @@ export function getPlating(
   plate: Pick<Plate, 'id' | 'experimentId'>,
 ): Plating | null {
   return reader.getScopedRecord('plating', plate.experimentId, plate.id);
-}
-
-export function listPlateMixes(reader: RecordReader, plateId: string): QpcrMix[] {
-  return calculateQpcrMixes(getPlateRecipe(reader, plateId), listPlateWells(reader, plateId));
 }
 
 /** Returns the cDNA that the plate's current layout and recipe need. */

@@ -1,3 +1,4 @@
+import { createInputCache } from '../../domain/memoize';
 import { calculateRows } from '../../domain/reverseTranscription/calculateRows';
 import { listRunChanges, type RunChange } from '../../domain/reverseTranscription/runChanges';
 import {
@@ -23,6 +24,8 @@ export type RunCalculation = {
   changes: RunChange[];
 };
 
+const getCachedCalculation = createInputCache<RunCalculation>();
+
 function findRunSample(reader: RecordReader, run: RtRun, sampleId: string): RnaSample | null {
   const sample = reader.getScopedRecord('rnaSample', run.experimentId, sampleId);
   return sample && isItemVisible(reader, sample) ? sample : null;
@@ -34,7 +37,6 @@ export function getRunConfirmation(reader: RecordReader, run: RtRun): RtConfirma
 
 /** Returns the visible rows of `run` in table order. */
 export function listRowInputs(reader: RecordReader, run: RtRun): RowInput[] {
-  reader.requireScopes([run.experimentId, run.id]);
   const confirmedRows = getRunConfirmation(reader, run)?.rows ?? [];
   const confirmedRowsByKey = new Map(confirmedRows.map((row) => [getProductKey(row), row]));
   return reader
@@ -64,7 +66,7 @@ export function listRowInputs(reader: RecordReader, run: RtRun): RowInput[] {
     }));
 }
 
-export function calculateRun(reader: RecordReader, run: RtRun): RunCalculation {
+function calculateUncachedRun(reader: RecordReader, run: RtRun): RunCalculation {
   const rows = calculateRows(run, listRowInputs(reader, run));
   const confirmation = getRunConfirmation(reader, run);
   if (!confirmation) {
@@ -74,6 +76,19 @@ export function calculateRun(reader: RecordReader, run: RtRun): RunCalculation {
   const isSampleVisible = (sampleId: string) => findRunSample(reader, run, sampleId) !== null;
   const changes = listRunChanges({ ...run, rows }, confirmation, isSampleVisible);
   return { run, rows, confirmation, status: changes.length > 0 ? 'stale' : 'confirmed', changes };
+}
+
+export function calculateRun(reader: RecordReader, run: RtRun): RunCalculation {
+  reader.requireScopes([run.experimentId, run.id]);
+  const inputs = [
+    reader.getRecord('experiment', run.experimentId),
+    reader.listRecords('rnaBatch'),
+    reader.listRecords('trashEntry'),
+    reader.listScopedRecords('rnaSample', run.experimentId),
+    reader.listScopedRecords('rtConfirmation', run.experimentId),
+    reader.listScopedRecords('rtRow', run.id),
+  ];
+  return getCachedCalculation(run, inputs, () => calculateUncachedRun(reader, run));
 }
 
 /** Reads no marks, so marking a cell does not run this query again. */

@@ -16,7 +16,7 @@ export type RunCandidate = RnaSample & {
   canEnterRun: boolean;
 };
 
-export type NewRunDefaults = {
+type NewRunDefaults = {
   experimentId: string | null;
   name: string;
   rnaInputNg: number;

@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
-import { getOrCreate } from '../memoize';
+import { createInputCache } from '../memoize';
 import type { Well } from '../plates/well';
 import { getProductKey, type RowType } from '../reverseTranscription/runRow';
 import { multiplyDecimals, subtractDecimals, sumDecimals } from '../volumes';
-import { groupWellsByProduct, listReactionWells, type ProductWells } from './reactionWells';
+import { groupWellsByProduct, listReactionWells } from './reactionWells';
 
 export type ProductVolume = { sampleId: string; rowType: RowType; volumeUl: number };
 
@@ -30,21 +30,20 @@ export type CdnaBalance = {
 type CdnaLedger = Record<'confirmed' | 'unconfirmed' | 'used' | 'demand', readonly ProductVolume[]>;
 
 const ROW_TYPES: RowType[] = ['rt', 'noRt'];
-const productWellsByLayout = new WeakMap<readonly Well[], ProductWells[]>();
+const getCachedDemand = createInputCache<ProductVolume[]>();
 
 /** Returns the cDNA that one plate takes from each product. */
 export function calculatePlateDemand(
   wells: readonly Well[],
   cdnaVolumeUl: number,
 ): ProductVolume[] {
-  const groups = getOrCreate(productWellsByLayout, wells, () =>
-    groupWellsByProduct(listReactionWells(wells)),
+  return getCachedDemand(wells, [cdnaVolumeUl], () =>
+    groupWellsByProduct(listReactionWells(wells)).map(({ sampleId, rowType, positions }) => ({
+      sampleId,
+      rowType,
+      volumeUl: multiplyDecimals(cdnaVolumeUl, positions.length),
+    })),
   );
-  return groups.map(({ sampleId, rowType, positions }) => ({
-    sampleId,
-    rowType,
-    volumeUl: multiplyDecimals(cdnaVolumeUl, positions.length),
-  }));
 }
 
 function sumByProduct(volumes: readonly ProductVolume[]): Map<string, number> {

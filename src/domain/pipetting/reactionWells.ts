@@ -8,7 +8,7 @@ export type ReactionWell = Pick<Well, 'position' | 'role' | 'sampleId' | 'quanti
   geneNames: string[];
 };
 
-export type ProductWells = { sampleId: string; rowType: RowType; positions: string[] };
+type ProductWells = { sampleId: string; rowType: RowType; positions: string[] };
 
 /** Returns one entry per position in row-major order. Skipped wells are left out. */
 export function listReactionWells(wells: readonly Well[]): ReactionWell[] {

@@ -6,7 +6,7 @@ type ProtocolVolumes = {
   components: readonly { volumePerReactionUl: number }[];
 };
 
-export type RtProtocolError = {
+type RtProtocolError = {
   code: 'slotNotPositive';
   componentVolumeUl: number;
   reactionVolumeUl: number;
