@@ -1,6 +1,6 @@
 import { addRun, createDefaultSamples, seedRun } from '../../../test/support/rtRecords';
 import { readQuery, seedRecords } from '../../../test/support/testRepository';
-import { getConsumedRnaVolumesUl, getRemainingRnaVolumeUl } from '../queries/rnaStock';
+import { getConsumedRnaVolumesUl, listOverdrawnSamples } from '../queries/rnaStock';
 import { getRunCalculation } from '../queries/runCalculation';
 import { getRunSummary } from '../queries/runSummary';
 import { SHIPPED_RT_TEMPLATES } from '../records/shippedTemplates';
@@ -175,9 +175,11 @@ describe('two merged confirmations that each take 28 µL of 40 µL', () => {
   }
 
   test('overdraw the sample', async () => {
-    const { repository, samples } = await seedMergedConfirmations();
+    const { repository, experiment } = await seedMergedConfirmations();
 
-    expect(await readQuery(repository, getRemainingRnaVolumeUl, samples[0])).toBe(-16);
+    expect(await readQuery(repository, listOverdrawnSamples, experiment.id)).toMatchObject([
+      { sample: { name: 'S1' }, consumedVolumeUl: 56 },
+    ]);
   });
 
   test('leave the run confirmed', async () => {
