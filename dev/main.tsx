@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
+import { HiddenScreenStyle } from './browser/HiddenScreenStyle';
 import { createPreviewServices } from './createPreviewServices';
 import { createSimulation } from './simulatedDevice/simulation';
 import { SimulationPanel } from './simulatedDevice/SimulationPanel';
@@ -11,6 +12,7 @@ const services = createPreviewServices(simulation.previewPeerLink);
 
 registerRootComponent(() => (
   <SingleTabGate>
+    <HiddenScreenStyle />
     <App services={services} />
     <SimulationPanel simulation={simulation} />
   </SingleTabGate>

@@ -48,6 +48,20 @@ test('gives the efficiency of every gene', () => {
   );
 });
 
+test('names a variable that the plan pools across', () => {
+  const rows = createSimulatedRows({
+    ...STUDY,
+    question: 'time',
+    groupNames: ['Control', 'LPS'],
+    timesHours: [4, 8],
+  });
+  const settings = { pooledVariables: [{ kind: 'time', name: 'Time' }] };
+
+  expect(createText({ rows, question: 'twoGroups', settings })).toContain(
+    'pooled across the levels of Time',
+  );
+});
+
 describe('omitted data', () => {
   test('counts excluded wells by reason', () => {
     const rows = editRows((_, index) => index === 0 || index === 3, { exclusionReason: 'Bubble' });

@@ -14,7 +14,7 @@ export function formatCountRange(counts: readonly number[]): string {
 }
 
 function describeMeasurements(content: ResultContent, cqTerm: CqTerm): string[] {
-  const { targetGeneNames, sampleFilters } = content.settings;
+  const { targetGeneNames, sampleFilters, pooledVariables } = content.settings;
   const filters = sampleFilters.map(({ variable, levelName }) => `${variable.name} = ${levelName}`);
   const runCount = content.runs.length;
   const wellCounts = content.measurements.map(({ wells }) => wells.length);
@@ -22,6 +22,7 @@ function describeMeasurements(content: ResultContent, cqTerm: CqTerm): string[] 
     content.isSimulated ? 'These data are simulated.' : '',
     `Expression of ${formatNameList(targetGeneNames)} was measured by RT-qPCR in ${runCount === 1 ? 'a single run' : `${runCount} runs`}.`,
     filters.length > 0 ? `Only samples with ${formatNameList(filters)} were analysed.` : '',
+    ...pooledVariables.map(({ name }) => `Samples were pooled across the levels of ${name}.`),
     wellCounts.some((count) => count > 1)
       ? `${cqTerm} values of technical replicates (${formatCountRange(wellCounts)} per sample and gene) were averaged over the detected wells.`
       : 'Each sample was measured in one well per gene.',

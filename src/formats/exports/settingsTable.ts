@@ -32,6 +32,7 @@ function createPlanSection(content: ResultContent): Table {
       `Restricted to (${variable.name})`,
       levelName,
     ]),
+    ...settings.pooledVariables.map(({ name }) => ['Pooled across', name]),
     ['Matched by source', formatBoolean(settings.isMatchedBySource)],
     ['Planned test', formatTestName(getTestMethod(settings))],
     ['Adjustment of comparisons', formatAdjustmentName(getAdjustment(settings))],

@@ -20,7 +20,7 @@ import { AgreementCard, DriftCard } from './ReferenceCards';
 
 type ExperimentChecks = { experiment: Experiment; checks: ReferenceChecks };
 
-const TITLE = 'Reference genes';
+const TITLE = 'References';
 
 function getExperimentChecks(reader: RecordReader, experimentId: string): ExperimentChecks | null {
   const experiment = getExperiment(reader, experimentId);

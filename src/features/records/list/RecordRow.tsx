@@ -20,7 +20,7 @@ export function RecordRow({ entry }: { entry: ListEntry<ResultImport> }) {
       title={entry.name}
       subtitle={`${plate.plateName} · ${plate.experimentName}`}
       badges={listImportBadges(plate.activeImportId !== entry.id, checks?.openFlags.length ?? 0)}
-      titleDetail={formatDate(entry.date, clock.getTimeMs())}
+      detail={formatDate(entry.date, clock.getTimeMs())}
       thumbnail={<ImportThumbnail importId={entry.id} width={thumbnailWidth} />}
     />
   );
