@@ -1,10 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { useSyncController, useSyncState } from '../../../sync/hooks';
 import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
-import { useIsTablet } from '../../../ui/layout/pane';
+import { usePane } from '../../../ui/layout/pane';
+import { Row } from '../../../ui/layout/Row';
 import { useLocalAddressText } from '../sync/useLocalAddressText';
 import { PairingCodeDisplay } from './PairingCodeDisplay';
 import { PairingLayout } from './PairingLayout';
@@ -15,8 +16,11 @@ export function ShowCodeView({ deviceName, onEnterCode }: ShowCodeViewProps) {
   const { showCode, withdrawCode } = useSyncController();
   const offer = useSyncState('offer');
   const addressText = useLocalAddressText();
-  const otherDevice = useIsTablet() ? 'phone' : 'tablet';
   const hasNetworkFailed = useSyncState('hasNetworkFailed');
+  const { isTablet, isWide } = usePane();
+  const otherDevice = isTablet ? 'phone' : 'tablet';
+  const ButtonGroup = isWide ? Row : Fragment;
+  const flex = isWide ? 1 : undefined;
 
   useEffect(() => {
     void showCode(deviceName);
@@ -28,15 +32,16 @@ export function ShowCodeView({ deviceName, onEnterCode }: ShowCodeViewProps) {
       title={`Type this code on your ${otherDevice}`}
       message="Open Settings, then Pair a device. Keep both on the same Wi-Fi."
       actions={
-        <>
+        <ButtonGroup>
           <Button
             variant="secondary"
+            flex={flex}
             icon={RefreshCw}
             label="New code"
             onPress={() => showCode(deviceName)}
           />
-          <Button variant="tonal" label="Enter a code instead" onPress={onEnterCode} />
-        </>
+          <Button variant="tonal" flex={flex} label="Enter a code instead" onPress={onEnterCode} />
+        </ButtonGroup>
       }
     >
       {hasNetworkFailed && (
