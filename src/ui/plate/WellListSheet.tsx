@@ -51,7 +51,7 @@ export function WellListSheet(props: WellListProps & { onClose: () => void }) {
         extraData={props}
         keyExtractor={(position) => position}
         estimatedItemSize={SIZE.listRowMinHeight}
-        contentContainerStyle={{ paddingHorizontal: SIZE.screenMargin }}
+        contentContainerStyle={{ paddingLeft: SIZE.screenMargin, paddingRight: SIZE.screenMargin }}
         renderItem={({ item }) => renderWell(item)}
       />
     </Sheet>

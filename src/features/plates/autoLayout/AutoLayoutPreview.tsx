@@ -55,6 +55,6 @@ export function AutoLayoutPreview({ plan, width, maxHeight }: AutoLayoutPreviewP
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  preview: { alignSelf: 'flex-start', gap: SPACING.sm, paddingBottom: SPACING.sm },
   chips: { gap: SPACING.sm, paddingHorizontal: SIZE.screenMargin, paddingVertical: SPACING.xs },
 });

@@ -112,7 +112,7 @@ export function PlateDetails({ detail, coloring, width, onChangeColorMode }: Pla
         <ListRow title="Recipe and mixes" value={recipe.name} onPress={links.mixes.onPress} />
         <SwitchRow
           title="Plated"
-          subtitle="A plated plate has used its cDNA"
+          subtitle="Takes its cDNA from stock"
           value={isPlated}
           onChange={platingAction.onPress}
         />

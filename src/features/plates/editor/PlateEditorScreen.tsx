@@ -28,13 +28,13 @@ import { useWellSelection } from './useWellSelection';
 type PanelPlacement = 'bottom' | 'wideBottom' | 'side';
 
 const SIDE_PANEL_WIDTH = 350;
-const MIN_PLATE_HEIGHT = 260;
+const MIN_PLATE_HEIGHT = 206;
 const MAX_FIELDS_HEIGHT_FRACTION = 0.24;
 /** The height of the header, the toolbar and the panel, which the plate leaves free. */
 const RESERVED_HEIGHTS: Record<PanelPlacement, number> = {
   bottom: 480,
   wideBottom: 300,
-  side: 124,
+  side: 154,
 };
 
 function usePanelPlacement(): PanelPlacement {
