@@ -27,10 +27,10 @@ import { useListNavigation } from '../common/listNavigation';
 import { QueryScreen } from '../common/QueryScreen';
 import { type ScreenProps, useStackNavigation } from '../common/routes';
 import { ExperimentActions } from './ExperimentActions';
-import { NextStepList } from './NextStepList';
+import { NextStepList } from '../common/stages/NextStepList';
 import { NotesRow } from './NotesRow';
-import { listStages } from './stages/listStages';
-import type { Stage } from './stages/stage';
+import { listStages } from '../common/stages/listStages';
+import type { Stage } from '../common/stages/stage';
 import { WorkflowTimeline } from './WorkflowTimeline';
 
 type ExperimentHome = { experiment: Experiment; groupNames: string[]; stages: Stage[] };

@@ -6,7 +6,7 @@ import { formatRelativeDate } from '../../domain/dates';
 import { formatCount } from '../../domain/formatNumber';
 import { useServices } from '../../services/Services';
 import { ManagedRow } from '../common/managedList/ManagedRow';
-import { listStages } from './stages/listStages';
+import { listStages } from '../common/stages/listStages';
 import { WorkflowProgress } from './WorkflowProgress';
 
 function formatItemCounts(reader: RecordReader, experimentId: string): string {

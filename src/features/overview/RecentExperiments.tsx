@@ -12,9 +12,9 @@ import { useListNavigation } from '../common/listNavigation';
 import { LoadErrorState } from '../common/LoadErrorState';
 import { SelectableRow } from '../common/managedList/SelectableRow';
 import { ExperimentRow } from './ExperimentRow';
-import { NextStepList } from './NextStepList';
-import { listStages } from './stages/listStages';
-import type { NextStep } from './stages/stage';
+import { NextStepList } from '../common/stages/NextStepList';
+import { listStages } from '../common/stages/listStages';
+import type { NextStep } from '../common/stages/stage';
 
 /** Each shown experiment loads its plates, so this bounds the work at start-up. */
 const SHOWN_EXPERIMENT_COUNT = 3;

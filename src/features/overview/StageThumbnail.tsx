@@ -3,7 +3,7 @@ import { ThermalProfileThumbnail } from '../../ui/charts/ThermalProfileChart';
 import { LayoutThumbnail } from '../../ui/plate/PlateThumbnail';
 import { createStylesHook } from '../../ui/theme/theme';
 import { ImportThumbnail } from '../common/ImportThumbnail';
-import type { StagePicture } from './stages/stage';
+import type { StagePicture } from '../common/stages/stage';
 
 const WIDTH = 82;
 const BAR_HEIGHT = 40;

@@ -3,7 +3,7 @@ import { Text } from '../../ui/content/Text';
 import { usePane } from '../../ui/layout/pane';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { type ColorName, RADIUS, SPACING } from '../../ui/theme/tokens';
-import { type Stage, STAGE_LABELS, type StageState } from './stages/stage';
+import { type Stage, STAGE_LABELS, type StageState } from '../common/stages/stage';
 
 type SegmentStyle = {
   width: `${number}%`;

@@ -11,7 +11,7 @@ import { usePane } from '../../ui/layout/pane';
 import { createStylesHook } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { useListNavigation } from '../common/listNavigation';
-import type { Stage, StageState } from './stages/stage';
+import type { Stage, StageState } from '../common/stages/stage';
 import { StageThumbnail } from './StageThumbnail';
 
 const MIN_PANE_WIDTH_FOR_THUMBNAIL = 350;

@@ -9,7 +9,7 @@ import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount, formatTrimmed } from '../../../domain/formatNumber';
 import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { sumDecimals } from '../../../domain/volumes';
-import type { Destination } from '../../common/routes';
+import type { Destination } from '../routes';
 import type { NextStep, Stage, StageState } from './stage';
 
 function listRunSteps({ run, status, addedCellCount, cellCount }: RunSummary): NextStep[] {

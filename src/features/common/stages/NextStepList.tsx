@@ -1,9 +1,9 @@
-import { IconBadge } from '../../ui/content/Icon';
-import { ListRow } from '../../ui/content/ListRow';
-import { ListSection } from '../../ui/content/ListSection';
-import { SectionHeader } from '../../ui/content/SectionHeader';
-import { useListNavigation } from '../common/listNavigation';
-import type { NextStep } from './stages/stage';
+import { IconBadge } from '../../../ui/content/Icon';
+import { ListRow } from '../../../ui/content/ListRow';
+import { ListSection } from '../../../ui/content/ListSection';
+import { SectionHeader } from '../../../ui/content/SectionHeader';
+import { useListNavigation } from '../listNavigation';
+import type { NextStep } from './stage';
 
 const BADGE_SIZE = 36;
 

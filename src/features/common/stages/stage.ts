@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ResultImport } from '../../../data/records/importRecords';
 import type { PlateLayout } from '../../../data/records/plateRecords';
 import type { ProgramStep } from '../../../domain/reverseTranscription/rtProtocol';
-import type { Destination } from '../../common/routes';
+import type { Destination } from '../routes';
 
 export const STAGE_LABELS = ['RNA', 'RT', 'Plates', 'Results', 'Analysis'] as const;
 

@@ -4,7 +4,7 @@ import { listImports, listPlans, listResults } from '../../../data/queries/catal
 import { getResultStaleness } from '../../../data/queries/resultStaleness';
 import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount } from '../../../domain/formatNumber';
-import type { Destination } from '../../common/routes';
+import type { Destination } from '../routes';
 import type { Stage } from './stage';
 
 export function getAnalysisStage(reader: RecordReader, experimentId: string): Stage {

@@ -9,7 +9,7 @@ import type { Plate } from '../../../data/records/plateRecords';
 import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount } from '../../../domain/formatNumber';
 import { countWells } from '../../../domain/plates/wellText';
-import type { Destination } from '../../common/routes';
+import type { Destination } from '../routes';
 import type { NextStep, Stage } from './stage';
 
 function countPlateWells(reader: RecordReader, plate: Plate): number {

@@ -5,7 +5,7 @@ import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount } from '../../../domain/formatNumber';
 import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { summariseSamples } from '../../../domain/rna/quality';
-import type { Destination } from '../../common/routes';
+import type { Destination } from '../routes';
 import type { Stage } from './stage';
 
 function getDestination(reader: RecordReader, experimentId: string): Destination {
