@@ -10,13 +10,14 @@ import {
 } from '../../domain/dataChecks/findWellFlags';
 import type { OpenWellFlag } from '../../domain/dataChecks/flag';
 import type { ReferenceChecks } from '../../domain/dataChecks/referenceChecks';
+import { createInputCache } from '../../domain/memoize';
 import type { ResultImport } from '../records/importRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getExperimentData } from './analysisInput';
 import { listVisibleItems } from './catalog';
 import { listActiveImports, listWellMeasurements } from './importMeasurements';
 
-const cachedChecks = new WeakMap<ResultImport, { inputs: unknown[]; checks: ImportChecks }>();
+const getCachedChecks = createInputCache<ImportChecks>();
 
 export function getCheckThresholds(reader: RecordReader, experimentId: string): CheckThresholds {
   return (
@@ -51,11 +52,7 @@ export function getImportChecks(reader: RecordReader, resultImport: ResultImport
     reader.listScopedRecords('flagReview', id),
     getCheckThresholds(reader, experimentId),
   ];
-  const cached = cachedChecks.get(resultImport);
-  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.checks;
-  const checks = checkImport(reader, resultImport);
-  cachedChecks.set(resultImport, { inputs, checks });
-  return checks;
+  return getCachedChecks(resultImport, inputs, () => checkImport(reader, resultImport));
 }
 
 export function countOpenFlags(reader: RecordReader, resultImport: ResultImport): number {

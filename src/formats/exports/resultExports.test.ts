@@ -1,8 +1,5 @@
 import { listCellRows, listRows, readCsvRows, readSheets } from '../../../test/support/readExports';
-import {
-  createSimulatedResult,
-  createSimulatedRows,
-} from '../../../test/support/simulatedAnalysis';
+import { createSimulatedResult } from '../../../test/support/simulatedAnalysis';
 
 const STUDY = { targetGeneNames: ['Il6', 'Tnf'], referenceGeneNames: ['Gapdh'] };
 
