@@ -59,7 +59,7 @@ export function zoomViewport(
 }
 
 /** Returns the well under `point`, or the nearest visible well if `point` is outside the frame. */
-export function findNearestWell(
+function findNearestWell(
   viewport: Viewport,
   frame: PlateFrame,
   point: FramePoint,

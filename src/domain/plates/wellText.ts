@@ -5,7 +5,7 @@ import type { Layout, Well } from './well';
 import { isMeasurementRole, ROLE_NAMES } from './wellRoles';
 
 /** A sample as plates show it. `number` is the label of its wells on every plate of the experiment. */
-export type PlateSample = {
+type PlateSample = {
   id: string;
   number: number;
   name: string;

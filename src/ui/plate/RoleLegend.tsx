@@ -20,13 +20,7 @@ type RoleLegendProps = {
   isShapeOnly?: boolean;
 };
 
-export function WellSwatch({
-  appearance,
-  size = 15,
-}: {
-  appearance: WellAppearance;
-  size?: number;
-}) {
+function WellSwatch({ appearance, size = 15 }: { appearance: WellAppearance; size?: number }) {
   const pathData = createShapePath(appearance.shape, 'A01');
   return (
     <View aria-hidden>
