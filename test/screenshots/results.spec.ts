@@ -117,7 +117,7 @@ test('a stale time course and its history', async ({ page }) => {
   await saveScreenshot(page, 'result-stale');
 
   await tapButton(page, 'Rerun');
-  await tapButton(page, 'OK');
+  await expect(page.getByRole('button', { name: 'Rerun', exact: true })).toBeHidden();
   await tapButton(page, 'More');
   await tapButton(page, 'All plans and results');
   await expect(getVisibleText(page, 'Out of date')).toBeVisible();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useQuery } from '../../data/hooks';
 import { getSavedResult, type SavedResult } from '../../data/queries/savedResults';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
@@ -46,11 +47,11 @@ function ViewToolbar({
 }
 
 function ResultContent({ savedResult }: { savedResult: SavedResult }) {
-  const { isTablet, isWide } = usePane();
+  const { width, height } = useWindowDimensions();
+  const isWideLayout = usePane().isWide && width > height;
   const [view, setView] = useState<ResultView>('cards');
   const [sheetName, setSheetName] = useState<ResultSheetName | null>(null);
   const staleMessage = useStaleMessage(savedResult.item.id);
-  const isWideLayout = isTablet && isWide;
   const isStale = staleMessage !== null;
   const actionsProps = { isWideLayout, isStale, onOpenSheet: setSheetName };
   const Footer = isStale ? StaleResultFooter : ResultFooter;

@@ -11,6 +11,7 @@ import { useChartStyle } from '../../ui/charts/useChartStyle';
 import { CardListItem } from '../../ui/content/CardListItem';
 import { Text } from '../../ui/content/Text';
 import { Touchable } from '../../ui/controls/Touchable';
+import { usePane } from '../../ui/layout/pane';
 import { Row } from '../../ui/layout/Row';
 import { createStylesHook } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -30,7 +31,7 @@ type FacetRowProps = {
 type FacetHeadingProps = { panel: Panel; indent: number; hasFoldChange: boolean };
 
 export const FACET_PADDING = { card: 14, wide: SPACING.xs };
-const PLOT_HEIGHTS = { card: 144, wide: 230 };
+const PLOT_HEIGHTS = { phone: { card: 144, wide: 176 }, tablet: { card: 176, wide: 230 } };
 
 function FacetHeading({ panel, indent, hasFoldChange }: FacetHeadingProps) {
   const { result } = useOpenResult();
@@ -59,12 +60,13 @@ export function FacetRow({ panels, panelsPerRow, isFirst, isLast, isWideLayout }
   const styles = useStyles();
   const chartStyle = useChartStyle();
   const openGene = useGeneNavigation();
+  const plotHeights = usePane().isTablet ? PLOT_HEIGHTS.tablet : PLOT_HEIGHTS.phone;
   const variant = isWideLayout ? 'wide' : 'card';
   const titleWidth = isWideLayout ? VALUE_TITLE_WIDTH_EM * chartStyle.fontSize : 0;
   const chartWidth = (useContentWidth() - titleWidth) / panelsPerRow - 2 * FACET_PADDING[variant];
   const frames = panels.map((_, index) => ({
     width: index === 0 ? chartWidth + titleWidth : chartWidth,
-    plotHeight: PLOT_HEIGHTS[variant],
+    plotHeight: plotHeights[variant],
     hasValueTitle: isWideLayout && index === 0,
   }));
   const layouts = panels.map((panel, index) =>
@@ -98,7 +100,7 @@ export function FacetRow({ panels, panelsPerRow, isFirst, isLast, isWideLayout }
       {panels.map(renderFacet)}
     </Row>
   );
-  if (isWideLayout) return row;
+  if (isWideLayout) return <View style={isLast && styles.lastRow}>{row}</View>;
   return (
     <View style={isLast && styles.lastRow}>
       <CardListItem isFirst={isFirst} isLast={isLast} separatorInset={0}>

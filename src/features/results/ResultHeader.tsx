@@ -93,6 +93,7 @@ export function ResultHeader(props: ResultActionsProps) {
   ];
   return (
     <ScreenHeader
+      hasWideActions={props.isWideLayout}
       title={item.name}
       subtitle={<RichSpans text={details.filter(Boolean).join(' · ')} />}
       actions={
