@@ -1,8 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import type { StorageError } from '../../data/storage/storageError';
 import { formatCount } from '../../domain/formatNumber';
 import type { ImportPlan, OpenDecision } from '../../domain/resultImport/planImport';
 import { ValidationSummaryBar } from '../../ui/feedback/ValidationSummaryBar';
 import { BottomActionBar } from '../../ui/layout/BottomActionBar';
+import { SPACING } from '../../ui/theme/tokens';
 import { SaveButton } from '../common/SaveButton';
 import { getCountNoun, listPlannedWells } from './importText';
 
@@ -23,22 +25,39 @@ type ImportFooterProps = {
 
 export function ImportFooter({ plan, saveError, onJump, onSubmit }: ImportFooterProps) {
   const { openDecisions, assignments } = plan;
+  const { isWide, isTablet } = usePane();
+  const isLandscapePhone = isWide && !isTablet;
+  const partStyle = [styles.stack, isLandscapePhone && styles.fill];
   return (
     <BottomActionBar>
-      <ValidationSummaryBar
-        title={`${openDecisions.length} still to confirm`}
-        items={openDecisions.map((key) => ({
-          key,
-          label: DECISION_LABELS[key],
-          onPress: () => onJump(key),
-        }))}
-      />
-      <SaveButton
-        label={`Import ${formatCount(assignments.length, getCountNoun(listPlannedWells(plan)))}`}
-        error={saveError}
-        isDisabled={openDecisions.length > 0 || assignments.length === 0}
-        onPress={onSubmit}
-      />
+      <View style={[styles.stack, isLandscapePhone && styles.row]}>
+        {openDecisions.length > 0 && (
+          <View style={partStyle}>
+            <ValidationSummaryBar
+              title={`${openDecisions.length} still to confirm`}
+              items={openDecisions.map((key) => ({
+                key,
+                label: DECISION_LABELS[key],
+                onPress: () => onJump(key),
+              }))}
+            />
+          </View>
+        )}
+        <View style={partStyle}>
+          <SaveButton
+            label={`Import ${formatCount(assignments.length, getCountNoun(listPlannedWells(plan)))}`}
+            error={saveError}
+            isDisabled={openDecisions.length > 0 || assignments.length === 0}
+            onPress={onSubmit}
+          />
+        </View>
+      </View>
     </BottomActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
+  fill: { flex: 1 },
+});

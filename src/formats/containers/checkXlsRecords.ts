@@ -41,9 +41,9 @@ function hasValidRecordChain(stream: ArrayLike<number>): boolean {
  * truncated stream, and does not terminate on a misaligned formula record.
  */
 export function checkXlsRecords(compoundFileBytes: Uint8Array): void {
+  checkPartSize(compoundFileBytes.length);
   const reader = CFB as CompoundFileReader;
   const stream = reader.find(reader.parse(compoundFileBytes), '/Workbook');
-  if (!stream) return;
-  checkPartSize(stream.content.length);
-  if (!hasValidRecordChain(stream.content)) throw new FileReadException({ code: 'damagedFile' });
+  if (stream && !hasValidRecordChain(stream.content))
+    throw new FileReadException({ code: 'damagedFile' });
 }

@@ -155,6 +155,13 @@ describe('limits', () => {
     expect(result.error).toEqual({ code: 'inflatedPartTooLarge', maxSizeBytes: 16 * BYTES_PER_MB });
   });
 
+  test('rejects an xls over 16 MB', async () => {
+    const bytes = new Uint8Array(16 * BYTES_PER_MB + 1);
+    bytes.set(writeWorkbook({ Results: TABLE }, 'biff8'));
+
+    expect((await readResultFile(bytes)).error.code).toBe('inflatedPartTooLarge');
+  });
+
   test('reads 10,000 rows', async () => {
     const result = await readResultFile(writeLines(['Well,Cq', ...Array(10_000).fill('A1,20')]));
 
