@@ -4,6 +4,7 @@ import { formatCount } from '../../domain/formatNumber';
 import type { ImportPlan, OpenDecision } from '../../domain/resultImport/planImport';
 import { ValidationSummaryBar } from '../../ui/feedback/ValidationSummaryBar';
 import { BottomActionBar } from '../../ui/layout/BottomActionBar';
+import { usePane } from '../../ui/layout/pane';
 import { SPACING } from '../../ui/theme/tokens';
 import { SaveButton } from '../common/SaveButton';
 import { getCountNoun, listPlannedWells } from './importText';
