@@ -1,20 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { expect, tapButton, tapControl, test } from '../support/browser';
+import { expect, shareFile, tapButton, tapControl, test } from '../support/browser';
 import { insertNamedAnalysis, openResult, seedPreview } from '../support/resultBrowser';
 
 const QUESTIONS = ['twoGroups', 'severalGroups', 'time', 'mainEffect', 'interaction', 'paired'];
 const METERS_PER_INCH = 0.0254;
 
 test.use({ colorScheme: 'dark' });
-
-async function shareFile(page, buttonName) {
-  const downloadPromise = page.waitForEvent('download');
-  await tapButton(page, buttonName);
-  const download = await downloadPromise;
-  const filePath = test.info().outputPath(download.suggestedFilename());
-  await download.saveAs(filePath);
-  return readFileSync(filePath);
-}
 
 function readPrintSize(png) {
   const pixelsPerMeter = png.readUInt32BE(png.indexOf('pHYs') + 4);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
 import { RECORD_ROW_COLUMNS } from '../../src/data/storage/recordRows';
 
@@ -53,6 +54,16 @@ export async function chooseFile(page, buttonName, file) {
       ? file
       : { name: file.name, mimeType: 'application/octet-stream', buffer: Buffer.from(file.bytes) },
   );
+}
+
+/** Taps a button that shares a file, and returns the file's bytes. */
+export async function shareFile(page, buttonName) {
+  const downloadPromise = page.waitForEvent('download');
+  await tapButton(page, buttonName);
+  const download = await downloadPromise;
+  const filePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(filePath);
+  return readFileSync(filePath);
 }
 
 /** Activates one of the preview's faults, or none for `null`. */

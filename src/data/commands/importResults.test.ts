@@ -150,12 +150,12 @@ describe('a replacement', () => {
 });
 
 describe('suggestDestination', () => {
-  function suggestForRows(rows) {
+  function suggestForRows(rows, experimentId = null) {
     return readQuery(
       repository,
       suggestDestination,
       { rows: rows.map(createResultRow), numericPositionFormat: null },
-      null,
+      experimentId,
     );
   }
 
@@ -179,6 +179,20 @@ describe('suggestDestination', () => {
     await seedPlate();
 
     expect((await suggestForRows([{ position: 'A01' }, { position: 'A02' }])).plateId).toBeNull();
+  });
+
+  test('within an experiment, returns a plate despite another sample name', async () => {
+    const plate = await seedPlate();
+    const rows = [{ ...ROWS[0], sampleName: 'Control one' }, ROWS[1]];
+
+    expect((await suggestForRows(rows, plate.experimentId)).plateId).toBe(plate.id);
+  });
+
+  test('within an experiment, returns no plate that has none of the genes of the file', async () => {
+    const plate = await seedPlate();
+    const rows = ROWS.map((row) => ({ ...row, geneName: 'TNF' }));
+
+    expect((await suggestForRows(rows, plate.experimentId)).plateId).toBeNull();
   });
 
   test('returns no plate that has results', async () => {

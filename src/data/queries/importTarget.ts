@@ -2,7 +2,12 @@ import { getNameKey } from '../../domain/names';
 import { isMeasurementRole } from '../../domain/plates/wellRoles';
 import { INITIAL_IMPORT_CHOICES } from '../../domain/resultImport/importChoices';
 import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
-import { planImport, type ImportSource } from '../../domain/resultImport/planImport';
+import { getGivenGeneName } from '../../domain/resultImport/matchRows';
+import {
+  countConflicts,
+  planImport,
+  type ImportSource,
+} from '../../domain/resultImport/planImport';
 import type { Plate } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem, listPlates, listVisibleItems } from './catalog';
@@ -50,31 +55,56 @@ export function getImportTarget(
   };
 }
 
-function isExactMatch(reader: RecordReader, plate: Plate, source: ImportSource): boolean {
-  const target = getImportTarget(reader, { experimentId: null, plateId: plate.id });
-  if (!target || target.wells.length === 0) return false;
-  return planImport(source, target, INITIAL_IMPORT_CHOICES).requiredConfirmations.length === 0;
+/** Returns the plates that are not archived and have no import. A null `experimentId` lists all. */
+export function listPlatesWithoutResults(
+  reader: RecordReader,
+  experimentId: string | null,
+): Plate[] {
+  const importedPlateIds = new Set(
+    listVisibleItems(reader, 'resultImport').map(({ plateId }) => plateId),
+  );
+  return listVisibleItems(reader, 'plate')
+    .filter((plate) => !plate.isArchived && !importedPlateIds.has(plate.id))
+    .filter((plate) => experimentId === null || plate.experimentId === experimentId);
+}
+
+/** Returns `null` for a plate without a layout, or with none of the genes that `source` names. */
+function matchPlate(reader: RecordReader, plate: Plate, source: ImportSource) {
+  const destination = { experimentId: plate.experimentId, plateId: plate.id };
+  const target = getImportTarget(reader, destination);
+  if (!target || target.wells.length === 0) return null;
+  const geneKeys = new Set(
+    source.rows.flatMap((row) => getGivenGeneName(row) ?? []).map(getNameKey),
+  );
+  const hasSharedGene = target.wells.some((well) => geneKeys.has(getNameKey(well.geneName)));
+  if (geneKeys.size > 0 && !hasSharedGene) return null;
+  const plan = planImport(source, target, INITIAL_IMPORT_CHOICES);
+  return {
+    destination,
+    isExact: plan.requiredConfirmations.length === 0,
+    mismatchCount: countConflicts(plan) + plan.missingWells.length,
+  };
 }
 
 /**
- * Suggests the only plate without results whose wells and names all agree with `source`, and
- * otherwise a new plate. A non-null `experimentId` limits the search.
+ * Suggests a plate without results, and otherwise a new plate. Within `experimentId`, that is the
+ * plate with the fewest mismatches, because a new plate would duplicate a planned one and its
+ * samples. Without `experimentId`, it is the only plate whose wells and names all agree.
  */
 export function suggestDestination(
   reader: RecordReader,
   source: ImportSource,
   experimentId: string | null,
 ): ImportDestination {
-  const importedPlateIds = new Set(
-    listVisibleItems(reader, 'resultImport').map(({ plateId }) => plateId),
-  );
-  const plates = listVisibleItems(reader, 'plate')
-    .filter((plate) => !plate.isArchived && !importedPlateIds.has(plate.id))
-    .filter((plate) => experimentId === null || plate.experimentId === experimentId)
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .slice(0, MAX_SEARCHED_PLATE_COUNT);
+  const plates = listPlatesWithoutResults(reader, experimentId)
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .slice(-MAX_SEARCHED_PLATE_COUNT);
   reader.requireScopes(plates.flatMap((plate) => [plate.id, plate.experimentId]));
-  const [plate, otherPlate] = plates.filter((candidate) => isExactMatch(reader, candidate, source));
-  if (!plate || otherPlate) return { experimentId, plateId: null };
-  return { experimentId: plate.experimentId, plateId: plate.id };
+  const matches = plates
+    .flatMap((plate) => matchPlate(reader, plate, source) ?? [])
+    .filter((match) => match.isExact || experimentId !== null)
+    .sort((first, second) => first.mismatchCount - second.mismatchCount);
+  const [bestMatch] = matches;
+  const isAmbiguous = experimentId === null && matches.length > 1;
+  return bestMatch && !isAmbiguous ? bestMatch.destination : { experimentId, plateId: null };
 }

@@ -5,7 +5,7 @@ import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
 import type { RecordReader } from '../storage/recordReader';
 import { listRuns, listVisibleItems } from './catalog';
 import { listActiveExperiments } from './experiments';
-import { getRemainingRnaVolumeUl } from './rnaStock';
+import { getConsumedRnaVolumesUl, getRemainingRnaVolumeUl } from './rnaStock';
 import { listSamples } from './samples';
 
 const DEFAULT_RNA_INPUT_NG = 1000;
@@ -14,6 +14,8 @@ export type RunCandidate = RnaSample & {
   batchName: string;
   remainingVolumeUl: number | null;
   canEnterRun: boolean;
+  /** True once a confirmed run has consumed some of its RNA. */
+  isTranscribed: boolean;
 };
 
 type NewRunDefaults = {
@@ -32,11 +34,13 @@ export function listRunCandidates(
   experimentId: string | null,
 ): RunCandidate[] {
   if (experimentId === null) return [];
+  const consumedVolumesUl = getConsumedRnaVolumesUl(reader, experimentId);
   return listSamples(reader, experimentId).map((sample) => ({
     ...sample,
     batchName: reader.getRecord('rnaBatch', sample.batchId)?.name ?? '',
     remainingVolumeUl: getRemainingRnaVolumeUl(reader, sample),
     canEnterRun: canEnterRun(sample),
+    isTranscribed: consumedVolumesUl.has(sample.id),
   }));
 }
 

@@ -66,14 +66,14 @@ export function formatSkipReason(reason: SkipReason): { cause: string; remedy: s
       };
     case 'missingSources':
       return {
-        cause: `${formatSubject(reason.sampleNames, 'has', 'have')} no biological source to be matched by.`,
-        remedy: 'Enter the source in the sample design, or leave the sample out of the plan.',
+        cause: `${formatSubject(reason.sampleNames, 'has', 'have')} no donor or animal to be matched by.`,
+        remedy: 'Fill in Donor in the design table, or leave the sample out of the plan.',
       };
     case 'incompleteSources':
       return {
         cause: `${formatSubject(reason.sourceNames, 'does', 'do')} not have a value in every condition.`,
         remedy:
-          'A matched test needs complete sources. Leave their samples out of the plan, or measure the missing ones.',
+          'A matched test needs every donor in every condition. Leave their samples out of the plan, or measure the missing ones.',
       };
     case 'sourcesSpanRuns':
       return {
@@ -84,7 +84,7 @@ export function formatSkipReason(reason: SkipReason): { cause: string; remedy: s
       return {
         cause: `${formatSubject(reason.sourceNames, 'appears', 'appear')} in several conditions, so the samples are not independent.`,
         remedy:
-          'Switch on “Match by source” if every source is in every condition. Otherwise test one factor at a time.',
+          'Switch on “Match by donor” if every donor is in every condition. Otherwise test one factor at a time.',
       };
     case 'runsConfounded':
       return {

@@ -3,6 +3,7 @@ import { areNamesEqual, getNameKey, listDistinctNames } from '../names';
 import type { Well } from '../plates/well';
 import type { ImportChoices } from './importChoices';
 import { getChannelName, type IndexedResultRow } from './prepareRows';
+import type { ResultRow } from './resultRow';
 import { removeNoRtSuffix } from './suggestRoles';
 
 export type NamedWell = Omit<Well, 'sampleId'> & { sampleName: string | null };
@@ -26,7 +27,7 @@ export type RowMatch = {
 };
 
 /** Some instruments write the dye in the gene column. */
-export function getGivenGeneName(row: IndexedResultRow): string | null {
+export function getGivenGeneName(row: ResultRow): string | null {
   return row.geneName === row.dyeName ? null : row.geneName;
 }
 

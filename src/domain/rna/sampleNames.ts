@@ -1,13 +1,21 @@
 import { formatFieldText } from '../formatNumber';
 import { createNumberedName, getNameKey } from '../names';
+import { SOURCE_COLUMN } from './designColumns';
 
 type ReplicateDesign = {
   groupNames: readonly string[];
   timesHours: readonly number[];
   replicateCount: number;
+  /** Gives replicate n of every condition the biological source `Donor n`. */
+  hasMatchedSources: boolean;
 };
 
-export type ReplicateSample = { name: string; groupName: string; timeHours: number | null };
+export type ReplicateSample = {
+  name: string;
+  groupName: string;
+  timeHours: number | null;
+  biologicalSourceId?: string;
+};
 
 const DEFAULT_NAME_PREFIX = 'Sample';
 
@@ -25,13 +33,12 @@ export function createNextSampleName(
   }
 }
 
-function listNumberedNames(prefix: string, count: number, usedKeys: ReadonlySet<string>): string[] {
-  const names: string[] = [];
-  for (let number = 1; names.length < count; number += 1) {
-    const name = `${prefix} ${number}`;
-    if (!usedKeys.has(getNameKey(name))) names.push(name);
+function listUnusedNumbers(prefix: string, count: number, usedKeys: ReadonlySet<string>): number[] {
+  const numbers: number[] = [];
+  for (let number = 1; numbers.length < count; number += 1) {
+    if (!usedKeys.has(getNameKey(`${prefix} ${number}`))) numbers.push(number);
   }
-  return names;
+  return numbers;
 }
 
 /**
@@ -39,7 +46,7 @@ function listNumberedNames(prefix: string, count: number, usedKeys: ReadonlySet<
  * `groupNames` or `timesHours` leaves that field unset.
  */
 export function createReplicateSamples(
-  { groupNames, timesHours, replicateCount }: ReplicateDesign,
+  { groupNames, timesHours, replicateCount, hasMatchedSources }: ReplicateDesign,
   usedKeys: ReadonlySet<string>,
 ): ReplicateSample[] {
   const groups = groupNames.length > 0 ? groupNames : [''];
@@ -48,8 +55,12 @@ export function createReplicateSamples(
     times.flatMap((timeHours) => {
       const timeText = timeHours === null ? '' : `${formatFieldText(timeHours)}h`;
       const prefix = `${groupName} ${timeText}`.trim() || DEFAULT_NAME_PREFIX;
-      const names = listNumberedNames(prefix, replicateCount, usedKeys);
-      return names.map((name) => ({ name, groupName, timeHours }));
+      return listUnusedNumbers(prefix, replicateCount, usedKeys).map((number) => ({
+        name: `${prefix} ${number}`,
+        groupName,
+        timeHours,
+        ...(hasMatchedSources && { biologicalSourceId: `${SOURCE_COLUMN.name} ${number}` }),
+      }));
     }),
   );
 }

@@ -118,7 +118,7 @@ function ModelSection() {
     <ListSection>
       {canMatch && (
         <SwitchRow
-          title="Match by source"
+          title="Match by donor"
           subtitle="The same donors, animals or cultures in every condition"
           value={settings.isMatchedBySource}
           onChange={(isMatchedBySource) => updateSettings({ isMatchedBySource })}

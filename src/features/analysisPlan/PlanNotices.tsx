@@ -41,7 +41,7 @@ function UnmatchedSourcesNotice() {
   return (
     <Banner
       tone="warning"
-      title="Sources appear in several conditions"
+      title="Donors appear in several conditions"
       message="This test treats their samples as independent."
       action={{
         label: 'Match',

@@ -54,6 +54,6 @@ export function getProblemField(
     case 'emptyControl':
       return { key: FIELD_KEYS.getControlKey(0), label: 'A control with samples' };
     case 'noMatchedSources':
-      return { key: FIELD_KEYS.sources, label: 'Biological sources' };
+      return { key: FIELD_KEYS.sources, label: 'Donors or animals' };
   }
 }

@@ -62,7 +62,8 @@ export function usePlanSubmission(planForm: PlanForm) {
     const result = await runAnalysis(repository, createDraft(), onProgress);
     if (!result.ok) return showError(result.error);
     allowLeaving();
-    if (navigation.isFocused()) navigation.replace('AnalysisResult', { resultId: result.value.id });
+    // popTo replaces the result whose plan was edited, or else this screen.
+    if (navigation.isFocused()) navigation.popTo('AnalysisResult', { resultId: result.value.id });
     else showSnackbar({ message: `The result of “${result.value.name}” is ready` });
   }
 

@@ -10,6 +10,7 @@ import { useSnackbar } from '../../ui/feedback/Snackbar';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { useStackNavigation } from '../common/routes';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
+import { useWorkflowNavigation } from '../common/useWorkflowNavigation';
 import { ResultImpactBanner } from './ResultImpactBanner';
 
 type ReplaceSheetProps = {
@@ -42,6 +43,7 @@ export function useSaveLayoutDraft(
 ) {
   const repository = useRepository();
   const navigation = useStackNavigation();
+  const { openNextStep } = useWorkflowNavigation();
   const showSnackbar = useSnackbar();
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(isDirty);
   const [saveError, setSaveError] = useState<StorageError | null>(null);
@@ -53,10 +55,13 @@ export function useSaveLayoutDraft(
     const result = await saveLayoutDraft(repository, destination, draft);
     setUnconfirmedDraft(null);
     if (!result.ok) return setSaveError(result.error);
-    const plateCount = draft.wellsByPlate.length;
-    if (plateCount > 1)
-      showSnackbar({ message: `Laid out on ${plateCount} plates. This is the first.` });
     allowLeaving();
+    const plateCount = draft.wellsByPlate.length;
+    if (plateCount > 1) {
+      showSnackbar({ message: `Laid out on ${plateCount} plates` });
+      const { experimentId } = destination;
+      return openNextStep(experimentId, { name: 'ExperimentPlates', params: { experimentId } });
+    }
     const params = { plateId: result.value.plate.id };
     if (plateDetail) navigation.popTo('PlateEditor', params);
     else navigation.replace('PlateEditor', params);

@@ -7,11 +7,11 @@ import type { ResultFile } from '../../formats/results/resultFile';
 import { useSnackbar } from '../../ui/feedback/Snackbar';
 import { QueryScreen } from '../common/QueryScreen';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
+import { useWorkflowNavigation } from '../common/useWorkflowNavigation';
 import { ColumnChooserView } from './ColumnChooserView';
 import { ImportPreviewContent } from './ImportPreviewContent';
 import { useImportDraft } from './useImportDraft';
 import type { NamedContent } from './useResultFile';
-import { useReturnToPlate } from './useReturnToPlate';
 
 type ImportPreviewProps = {
   input: NamedContent;
@@ -32,13 +32,14 @@ export function ImportPreviewView({
   const targetQuery = useQuery(getImportTarget, draft.destination ?? requestedDestination);
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(draft.hasEdits);
-  const returnToPlate = useReturnToPlate();
+  const { openNextStep } = useWorkflowNavigation();
   const showSnackbar = useSnackbar();
 
   function finishImport(resultImport: ResultImport, isLayoutUnnamed: boolean): void {
     if (!isLayoutUnnamed) return onImported(resultImport);
     allowLeaving();
-    returnToPlate(resultImport.plateId);
+    const { experimentId, plateId } = resultImport;
+    openNextStep(experimentId, { name: 'PlateEditor', params: { plateId } });
     showSnackbar({ message: 'Results saved. Now assign samples and genes to the wells.' });
   }
 

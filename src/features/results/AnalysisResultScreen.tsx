@@ -84,7 +84,7 @@ function ResultContent({ savedResult }: { savedResult: SavedResult }) {
 export function AnalysisResultScreen({ route }: ScreenProps<'AnalysisResult'>) {
   return (
     <QueryScreen query={useQuery(getSavedResult, route.params.resultId)} title="Result">
-      {(savedResult) => <ResultContent savedResult={savedResult} />}
+      {(savedResult) => <ResultContent key={route.params.resultId} savedResult={savedResult} />}
     </QueryScreen>
   );
 }

@@ -20,7 +20,7 @@ import { MasterMixPanel } from './MasterMixPanel';
 import { MixTable } from './mixTable/MixTable';
 import { ParameterBar } from './ParameterBar';
 import { RunBanners } from './RunBanners';
-import { RunFooter } from './RunFooter';
+import { ConfirmedRunAction, RunFooter } from './RunFooter';
 import { RunMenu } from './RunMenu';
 import type { RunPartProps, RunSheet } from './runSheet';
 import { RunSheets } from './sheets/RunSheets';
@@ -103,6 +103,7 @@ function RunContent({ calculation }: { calculation: RunCalculation }) {
   const footer = (
     <BottomActionBar>
       <RunFooter {...partProps} />
+      {calculation.status === 'confirmed' && <ConfirmedRunAction experimentId={run.experimentId} />}
     </BottomActionBar>
   );
   return (

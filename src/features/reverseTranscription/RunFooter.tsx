@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
-import { useLocalValue } from '../../data/hooks';
+import { useLocalValue, useQuery } from '../../data/hooks';
 import { sumConfirmedCdnaUl } from '../../data/queries/runSummary';
+import type { RecordReader } from '../../data/storage/recordReader';
 import { formatTrimmed } from '../../domain/formatNumber';
 import { sumRnaMassNg } from '../../domain/reverseTranscription/masterMixes';
 import { isValidRow } from '../../domain/reverseTranscription/runRow';
@@ -10,6 +11,10 @@ import { MetricValue } from '../../ui/content/MetricValue';
 import { Button, type ButtonProps } from '../../ui/controls/Button';
 import { Row } from '../../ui/layout/Row';
 import { SPACING } from '../../ui/theme/tokens';
+import { NextStepButton } from '../common/stages/NextStepButton';
+import { getPlatesStage } from '../common/stages/platesStage';
+import { getRtStage } from '../common/stages/rtStage';
+import type { NextStep } from '../common/stages/stage';
 import type { RunPartProps } from './runSheet';
 
 function getPrimaryAction({ calculation, openSheet }: RunPartProps): ButtonProps {
@@ -50,6 +55,20 @@ export function RunFooter({ isCompact = false, ...props }: RunPartProps & { isCo
       />
     </Row>
   );
+}
+
+function findNextStep(reader: RecordReader, experimentId: string): NextStep | undefined {
+  return (
+    getRtStage(reader, experimentId).nextSteps[0] ??
+    getPlatesStage(reader, experimentId).nextSteps[0]
+  );
+}
+
+/** Leads from a confirmed run to the next run or to the plates, if either is open. */
+export function ConfirmedRunAction({ experimentId }: { experimentId: string }) {
+  const query = useQuery(findNextStep, experimentId);
+  if (query.status !== 'ready' || !query.value) return null;
+  return <NextStepButton experimentId={experimentId} step={query.value} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,12 +7,19 @@ import { formatCount } from '../../../domain/formatNumber';
 import type { Destination } from '../routes';
 import type { Stage } from './stage';
 
+/** Returns the newest result, or else the editor of the newest plan or of a new one. */
+export function getAnalysisDestination(reader: RecordReader, experimentId: string): Destination {
+  const resultId = listResults(reader, experimentId).at(-1)?.id;
+  if (resultId) return { name: 'AnalysisResult', params: { resultId } };
+  const planId = listPlans(reader, experimentId).at(-1)?.id;
+  return { name: 'PlanEditor', params: { experimentId, planId } };
+}
+
 export function getAnalysisStage(reader: RecordReader, experimentId: string): Stage {
   const results = listResults(reader, experimentId);
   const newestResult = results.at(-1);
+  const destination = getAnalysisDestination(reader, experimentId);
   if (!newestResult) {
-    const planId = listPlans(reader, experimentId).at(-1)?.id;
-    const destination: Destination = { name: 'PlanEditor', params: { experimentId, planId } };
     const hasImports = listImports(reader, experimentId).length > 0;
     return {
       label: 'Analysis',
@@ -34,7 +41,7 @@ export function getAnalysisStage(reader: RecordReader, experimentId: string): St
     headline: newestResult.name,
     detail: `${formatCount(newestResult.geneCount, 'target')} · ${formatCount(results.length, 'saved result')}`,
     warning: staleResults.length > 0 ? 'Out of date' : null,
-    destination: { name: 'AnalysisResult', params: { resultId: newestResult.id } },
+    destination,
     nextSteps: staleResults.map((result) => ({
       title: 'Rerun the analysis',
       detail: `${result.name} is out of date`,

@@ -9,11 +9,8 @@ import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount } from '../../../domain/formatNumber';
 import type { NextStep, Stage } from './stage';
 
-function listImportSteps(
-  reader: RecordReader,
-  experimentId: string,
-  imports: readonly ResultImport[],
-): NextStep[] {
+export function listImportSteps(reader: RecordReader, experimentId: string): NextStep[] {
+  const imports = listActiveImports(reader, experimentId);
   return listPlates(reader, experimentId)
     .filter((plate) => !plate.isArchived && getPlating(reader, plate))
     .filter((plate) => imports.every(({ plateId }) => plateId !== plate.id))
@@ -31,7 +28,7 @@ function countFlaggedWells(reader: RecordReader, resultImport: ResultImport): nu
 
 export function getResultsStage(reader: RecordReader, experimentId: string): Stage {
   const imports = listActiveImports(reader, experimentId);
-  const nextSteps = listImportSteps(reader, experimentId, imports);
+  const nextSteps = listImportSteps(reader, experimentId);
   const shownImport =
     imports.find((resultImport) => countFlaggedWells(reader, resultImport) > 0) ?? imports[0];
   if (!shownImport) {

@@ -1,11 +1,13 @@
 import History from 'lucide-react-native/icons/history';
 import Pipette from 'lucide-react-native/icons/pipette';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { listImports, listRuns } from '../../../data/queries/catalog';
+import { listBatches, listImports, listRuns } from '../../../data/queries/catalog';
 import { listOverdrawnSamples } from '../../../data/queries/rnaStock';
+import { listRunCandidates } from '../../../data/queries/runCandidates';
 import { getRunSummary, type RunSummary } from '../../../data/queries/runSummary';
 import { listSamples } from '../../../data/queries/samples';
 import type { RecordReader } from '../../../data/storage/recordReader';
+import { groupBy } from '../../../domain/collections';
 import { formatCount, formatTrimmed } from '../../../domain/formatNumber';
 import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { sumDecimals } from '../../../domain/volumes';
@@ -54,6 +56,21 @@ function getStageWithoutRuns(reader: RecordReader, experimentId: string): Stage 
   return { ...stage, nextSteps: [{ title: 'Start an RT run', icon: Pipette, destination }] };
 }
 
+/** One step per measured batch of which no sample has cDNA. */
+function listBatchSteps(reader: RecordReader, experimentId: string): NextStep[] {
+  if (listImports(reader, experimentId).length > 0) return [];
+  const candidates = listRunCandidates(reader, experimentId).filter((sample) => sample.canEnterRun);
+  const samplesByBatchId = groupBy(candidates, (sample) => sample.batchId);
+  return listBatches(reader, experimentId)
+    .filter((batch) => !batch.isArchived)
+    .filter((batch) => samplesByBatchId.get(batch.id)?.every((sample) => !sample.isTranscribed))
+    .map((batch) => ({
+      title: `Start an RT run for ${batch.name}`,
+      icon: Pipette,
+      destination: { name: 'NewRtRun', params: { experimentId, batchId: batch.id } },
+    }));
+}
+
 function getState(nextSteps: readonly NextStep[]): StageState {
   if (nextSteps.some((step) => step.isWarning)) return 'stale';
   return nextSteps.length > 0 ? 'inProgress' : 'done';
@@ -70,7 +87,8 @@ export function getRtStage(reader: RecordReader, experimentId: string): Stage {
     summaries.length > 1
       ? { name: 'ExperimentRuns', params: { experimentId } }
       : { name: 'RtRun', params: { runId: newestRun.id } };
-  const nextSteps = summaries.flatMap(listRunSteps);
+  const runSteps = summaries.flatMap(listRunSteps);
+  const nextSteps = runSteps.length > 0 ? runSteps : listBatchSteps(reader, experimentId);
   const overdrawnCount = listOverdrawnSamples(reader, experimentId).length;
   if (overdrawnCount > 0) {
     nextSteps.unshift({

@@ -6,10 +6,12 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PlateDetail } from '../../../data/queries/plates';
 import { useStackNavigation } from '../../common/routes';
+import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 
 /** The screens that a plate leads to, as props for a `Button` or a menu. */
 export function usePlateLinks({ plate, activeImport }: PlateDetail) {
   const navigation = useStackNavigation();
+  const { openScreen } = useWorkflowNavigation();
   const params = { plateId: plate.id };
   const importResults = {
     label: 'Import results',
@@ -18,9 +20,9 @@ export function usePlateLinks({ plate, activeImport }: PlateDetail) {
       navigation.navigate('ResultImport', { ...params, experimentId: plate.experimentId }),
   };
   const dataChecks = activeImport && {
-    label: 'Data checks',
+    label: 'Plate QC',
     icon: ShieldCheck,
-    onPress: () => navigation.navigate('PlateQc', { importId: activeImport.id }),
+    onPress: () => openScreen({ name: 'PlateQc', params: { importId: activeImport.id } }),
   };
   return {
     autoLayout: {

@@ -2,15 +2,16 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import { useState } from 'react';
 import { useQuery } from '../../../data/hooks';
 import { getImportDetails, type ImportDetails } from '../../../data/queries/importDetails';
-import { formatCount } from '../../../domain/formatNumber';
 import { Button } from '../../../ui/controls/Button';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { type MenuAction, MenuButton } from '../../../ui/sheets/MenuSheet';
+import { formatPlateQcLabel } from '../../common/plateQcLabel';
 import { QueryScreen } from '../../common/QueryScreen';
 import { type ScreenProps, useStackNavigation } from '../../common/routes';
 import { useItemActions } from '../../common/useItemActions';
+import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 import { type WellKey, WellSheet } from '../well/WellSheet';
 import { ValueList } from './ValueList';
 
@@ -18,6 +19,7 @@ function RecordDetail({ details }: { details: ImportDetails }) {
   const { resultImport, checks, replacement } = details;
   const { id: importId, name, experimentId, plateId } = resultImport;
   const navigation = useStackNavigation();
+  const { openScreen } = useWorkflowNavigation();
   const [openWell, setOpenWell] = useState<WellKey | null>(null);
   const { itemActions, itemSheets } = useItemActions('resultImport', [resultImport], {
     onDeleted: () => navigation.goBack(),
@@ -41,10 +43,8 @@ function RecordDetail({ details }: { details: ImportDetails }) {
       footer={
         <BottomActionBar>
           <Button
-            label={
-              openFlagCount > 0 ? `Review ${formatCount(openFlagCount, 'flag')}` : 'Open plate QC'
-            }
-            onPress={() => navigation.navigate('PlateQc', { importId })}
+            label={formatPlateQcLabel(openFlagCount)}
+            onPress={() => openScreen({ name: 'PlateQc', params: { importId } })}
           />
         </BottomActionBar>
       }

@@ -12,7 +12,7 @@ import { CqThumbnail } from '../../../ui/heatmap/CqThumbnail';
 import { usePane } from '../../../ui/layout/pane';
 import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useStackNavigation } from '../../common/routes';
+import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 import { listImportBadges } from '../importBadges';
 import { ReplacedBanner } from '../ReplacedBanner';
 
@@ -48,7 +48,7 @@ function ValueCountCard({
 
 /** The status and origin of an import. */
 export function RecordSummary({ details }: { details: ImportDetails }) {
-  const navigation = useStackNavigation();
+  const { openScreen } = useWorkflowNavigation();
   const nowMs = useServices().clock.getTimeMs();
   const { replacement } = details;
   const { fileName, sheetName, runDate, createdAt, plateId } = details.resultImport;
@@ -57,7 +57,7 @@ export function RecordSummary({ details }: { details: ImportDetails }) {
       {replacement && (
         <ReplacedBanner
           replacement={replacement}
-          onOpen={() => navigation.push('RecordDetail', { importId: replacement.id })}
+          onOpen={() => openScreen({ name: 'RecordDetail', params: { importId: replacement.id } })}
         />
       )}
       <ValueCountCard details={details} />
@@ -71,7 +71,7 @@ export function RecordSummary({ details }: { details: ImportDetails }) {
         <ListRow
           title="Plate"
           value={details.plateName}
-          onPress={() => navigation.navigate('PlateEditor', { plateId })}
+          onPress={() => openScreen({ name: 'PlateEditor', params: { plateId } })}
         />
       </ListSection>
     </>

@@ -9,10 +9,12 @@ import { useServices } from '../../../services/Services';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { type MenuAction, MenuButton } from '../../../ui/sheets/MenuSheet';
 import { useStackNavigation } from '../../common/routes';
+import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 import { useReviewActions } from './useReviewActions';
 
 export function PlateQcHeader({ details }: { details: ImportDetails }) {
   const navigation = useStackNavigation();
+  const { openScreen } = useWorkflowNavigation();
   const { clock } = useServices();
   const { keepFlaggedWells } = useReviewActions(details);
   const { id: importId, plateId, experimentId, runDate } = details.resultImport;
@@ -30,12 +32,12 @@ export function PlateQcHeader({ details }: { details: ImportDetails }) {
     {
       label: 'Show all values',
       icon: FileChartColumn,
-      onPress: () => navigation.navigate('RecordDetail', { importId }),
+      onPress: () => openScreen({ name: 'RecordDetail', params: { importId } }),
     },
     {
       label: 'Open plate layout',
       icon: Grip,
-      onPress: () => navigation.navigate('PlateEditor', { plateId }),
+      onPress: () => openScreen({ name: 'PlateEditor', params: { plateId } }),
     },
   ];
   if (!details.replacement && details.checks.openFlags.length > 0) {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogQuery, useQuery } from '../../../data/hooks';
-import { listResults } from '../../../data/queries/catalog';
 import { getImportDetails, type ImportDetails } from '../../../data/queries/importDetails';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
@@ -10,7 +9,9 @@ import { usePane } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { QueryScreen } from '../../common/QueryScreen';
-import { type ScreenProps, useStackNavigation } from '../../common/routes';
+import { type ScreenProps } from '../../common/routes';
+import { getAnalysisDestination } from '../../common/stages/analysisStage';
+import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 import { ReplacedBanner } from '../ReplacedBanner';
 import { type WellKey, WellSheet } from '../well/WellSheet';
 import { CheckSummary } from './CheckSummary';
@@ -23,30 +24,24 @@ const SIDE_LIST_WIDTH = 340;
 const MAX_HEATMAP_HEIGHT_FRACTION = 0.55;
 
 function OpenAnalysisBar({ experimentId }: { experimentId: string }) {
-  const navigation = useStackNavigation();
-  const newestResult = useCatalogQuery(listResults, experimentId).at(-1);
-
-  function openAnalysis(): void {
-    if (newestResult) navigation.navigate('AnalysisResult', { resultId: newestResult.id });
-    else navigation.navigate('PlanEditor', { experimentId });
-  }
-
+  const { openScreen } = useWorkflowNavigation();
+  const destination = useCatalogQuery(getAnalysisDestination, experimentId);
   return (
     <BottomActionBar>
-      <Button label="Open analysis" onPress={openAnalysis} />
+      <Button label="Open analysis" onPress={() => openScreen(destination)} />
     </BottomActionBar>
   );
 }
 
 function PlateNotice({ details: { replacement, layout } }: { details: ImportDetails }) {
-  const navigation = useStackNavigation();
+  const { openScreen } = useWorkflowNavigation();
   if (!replacement && layout.wells.length > 0) return null;
   return (
     <View style={styles.notice}>
       {replacement ? (
         <ReplacedBanner
           replacement={replacement}
-          onOpen={() => navigation.push('PlateQc', { importId: replacement.id })}
+          onOpen={() => openScreen({ name: 'PlateQc', params: { importId: replacement.id } })}
         />
       ) : (
         <Banner
@@ -55,7 +50,7 @@ function PlateNotice({ details: { replacement, layout } }: { details: ImportDeta
           message="Its values are kept. Assign samples and genes to check them."
           action={{
             label: 'Assign',
-            onPress: () => navigation.navigate('PlateEditor', { plateId: layout.id }),
+            onPress: () => openScreen({ name: 'PlateEditor', params: { plateId: layout.id } }),
           }}
         />
       )}

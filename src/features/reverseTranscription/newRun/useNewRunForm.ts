@@ -14,7 +14,10 @@ import { type StackParams, useStackNavigation } from '../../common/routes';
 import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
 import { formatRnaInputText, readRnaInputNg } from '../fields/fieldRules';
 
-/** Until the user chooses `sampleIds`, selects the batch `batchId` or else the last measured one. */
+/**
+ * Until the user chooses `sampleIds`, selects the batch `batchId`, or else the samples without
+ * cDNA, or else the last measured batch.
+ */
 function selectSamples(
   candidates: readonly RunCandidate[],
   sampleIds: readonly string[] | null,
@@ -23,6 +26,8 @@ function selectSamples(
   const samples = candidates.filter((candidate) => candidate.canEnterRun);
   const selectedIds = new Set(sampleIds);
   if (sampleIds) return samples.filter((sample) => selectedIds.has(sample.id));
+  const pendingSamples = samples.filter((sample) => !sample.isTranscribed);
+  if (!batchId && pendingSamples.length > 0) return pendingSamples;
   const defaultBatchId = batchId ?? samples.at(-1)?.batchId;
   return samples.filter((sample) => sample.batchId === defaultBatchId);
 }

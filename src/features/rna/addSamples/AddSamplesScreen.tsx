@@ -5,6 +5,7 @@ import { formatCount } from '../../../domain/formatNumber';
 import { collectNameKeys } from '../../../domain/names';
 import { ListSection } from '../../../ui/content/ListSection';
 import { StepperRow } from '../../../ui/controls/StepperRow';
+import { SwitchRow } from '../../../ui/controls/SwitchRow';
 import { TextField } from '../../../ui/fields/TextField';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { Screen } from '../../../ui/layout/Screen';
@@ -33,6 +34,7 @@ function useAddSamplesForm({ batch, samples, experimentSamples }: BatchDetail) {
       groupsText: '',
       timesText: '',
       replicateCount: 3,
+      hasMatchedSources: false,
     },
   });
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
@@ -71,6 +73,7 @@ function AddSamplesContent({ detail }: { detail: BatchDetail }) {
     control,
     name: 'replicateCount',
   }).field;
+  const matchedSourcesField = useController({ control, name: 'hasMatchedSources' }).field;
   const label = preview.ok ? `Add ${formatCount(preview.value.length, 'sample')}` : 'Add samples';
   const footer = (
     <BottomActionBar>
@@ -108,6 +111,12 @@ function AddSamplesContent({ detail }: { detail: BatchDetail }) {
               min={1}
               max={MAX_REPLICATE_COUNT}
               onChange={onChange}
+            />
+            <SwitchRow
+              title="Same donors in every condition"
+              subtitle="Replicate 1 is always the same donor, animal or culture"
+              value={matchedSourcesField.value}
+              onChange={matchedSourcesField.onChange}
             />
             <NamePickerRow field="tissueSource" samples={detail.experimentSamples} />
           </ListSection>

@@ -19,6 +19,21 @@ test('distinguishes a decimal comma from a separating comma', () => {
   expect(samples.map((sample) => sample.timeHours)).toEqual([0, 0.5, 2, 24]);
 });
 
+test('hasMatchedSources gives each replicate number one source across conditions', () => {
+  const samples = parseValues({
+    timesText: '0, 2',
+    replicateCount: 2,
+    hasMatchedSources: true,
+  }).value;
+
+  expect(samples.map((sample) => sample.biologicalSourceId)).toEqual([
+    'Donor 1',
+    'Donor 2',
+    'Donor 1',
+    'Donor 2',
+  ]);
+});
+
 test.each([
   ['time points without spaces', { timesText: '0,2,24' }, 'timesText'],
   ['a group name that leaves no room for a number', { groupsText: 'x'.repeat(79) }, 'groupsText'],

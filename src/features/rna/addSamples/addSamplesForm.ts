@@ -8,6 +8,7 @@ export type AddSamplesValues = VolumeTexts & {
   groupsText: string;
   timesText: string;
   replicateCount: number;
+  hasMatchedSources: boolean;
   tissueSource: string;
 };
 
@@ -33,7 +34,7 @@ function parseTimesHours(text: string): number[] | null {
 }
 
 export function parseReplicateSamples(
-  { groupsText, timesText, replicateCount }: Pick<AddSamplesValues, DesignField | 'replicateCount'>,
+  { groupsText, timesText, replicateCount, hasMatchedSources }: AddSamplesValues,
   usedKeys: ReadonlySet<string>,
 ): ReplicateSamplesResult {
   const groupNames = listDistinctNames(groupsText.split(/[,;\n]/));
@@ -43,7 +44,10 @@ export function parseReplicateSamples(
   if (conditionCount * replicateCount > MAX_SAMPLE_COUNT) {
     return createFailure('groupsText', `Add at most ${MAX_SAMPLE_COUNT} samples at a time.`);
   }
-  const samples = createReplicateSamples({ groupNames, timesHours, replicateCount }, usedKeys);
+  const samples = createReplicateSamples(
+    { groupNames, timesHours, replicateCount, hasMatchedSources },
+    usedKeys,
+  );
   if (samples.some((sample) => !validateName(sample.name).ok)) {
     return createFailure('groupsText', 'A group’s name is too long to name its samples after it.');
   }

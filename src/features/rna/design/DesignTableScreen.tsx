@@ -16,7 +16,7 @@ import { DesignMenu } from './DesignMenu';
 import { DesignRows } from './DesignRows';
 import { useSampleSelection } from './useSampleSelection';
 
-const TITLE = 'Design';
+const TITLE = 'Design table';
 
 function EmptyDesign({ table: { experiment } }: { table: DesignTable }) {
   const navigation = useStackNavigation();
