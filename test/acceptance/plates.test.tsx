@@ -85,16 +85,42 @@ describe('auto layout', () => {
     expect(screen.getByRole('button', { name: 'Add a reference gene' })).toBeVisible();
   });
 
+  test('repeats one gene whose reference is on another plate', async () => {
+    const { storage, plate } = await seedPlate();
+    await renderApp({
+      storage,
+      route: { name: 'NewPlate', params: { experimentId: plate.experimentId } },
+    });
+    await pressButton('Add genes');
+    await enterGenes('Il6');
+
+    await pressButton('Fill 13 wells');
+
+    expect(await screen.findByRole('img', { name: 'Plate layout, 13 of 96 wells' })).toBeVisible();
+  });
+
+  test('does not count the reference of the layout that it replaces', async () => {
+    const { storage, plate } = await seedPlate();
+    await renderApp({ storage, route: { name: 'AutoLayout', params: { plateId: plate.id } } });
+
+    await pressButton(/^Genes/);
+    await pressControl('checkbox', 'Use Gapdh');
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Fill 30 wells' })).toBeDisabled();
+  });
+
   test('asks before it replaces a layout', async () => {
     const app = await openEditor(await seedPlate());
     await pressButton('More');
     await pressButton('Auto layout');
+    await pressButton('Decrease NTC wells per gene');
 
-    await pressButton('Fill 39 wells');
+    await pressButton('Fill 42 wells');
     expect(await readStoredWells(app)).toHaveLength(45);
     await pressButton('Replace');
 
-    expect(await screen.findByText('39 of 96 wells')).toBeVisible();
+    expect(await screen.findByText('42 of 96 wells')).toBeVisible();
   });
 });
 
@@ -110,9 +136,31 @@ describe('editor', () => {
     expect(await readFirstGeneName()).toBe('Tnf');
     await pressButton('Undo change');
     expect(await readFirstGeneName()).toBe('Il6');
-    await pressButton('More');
-    await pressButton('Redo');
+    await pressButton('Redo change');
     expect(await readFirstGeneName()).toBe('Tnf');
+  });
+
+  test('names the wells that it cleared', async () => {
+    await openEditor(await seedPlate());
+    await selectWell('A01');
+
+    await pressButton('Clear');
+
+    expect(screen.getByText('Cleared A01')).toBeVisible();
+  });
+
+  test('asks before an undo overwrites a well that has since been plated', async () => {
+    const app = await openEditor(await seedPlate());
+    await selectWell('A01');
+    await pressControl('radio', 'NTC');
+    await pressButton('Assign 1 well');
+    await pressControl('switch', /^Plated/);
+
+    await pressButton('Undo change');
+    expect((await readStoredWells(app))[0].role).toBe('ntc');
+    await pressButton('Change wells');
+
+    expect((await readStoredWells(app))[0].role).toBe('target');
   });
 
   test('adds a second gene to a well in its first spelling', async () => {

@@ -160,6 +160,18 @@ test('selects a well, a row and a column by tapping', async ({ page }) => {
   await expect(getVisibleText(page, 'A05–P05')).toBeVisible();
 });
 
+test('resizes a selection by its corner handle', async ({ page }) => {
+  await openFullPlate(page);
+  await dragOverWells(page, 'C05', 'F10');
+  await expect(getVisibleText(page, 'C05–F10')).toBeVisible();
+  const pitch = (await getPlateCanvas(page).boundingBox()).width / 24;
+  const handle = offsetPoint(await locateWell(page, 'F10'), pitch / 2, pitch / 2);
+
+  await performTouch(page, [[handle, offsetPoint(handle, 4 * pitch, -2 * pitch)]]);
+
+  await expect(getVisibleText(page, 'C05–D14')).toBeVisible();
+});
+
 test('lets the page scroll over an unzoomed plate that is not selecting', async ({ page }) => {
   await openFullPlate(page);
   await tapControl(page, 'radio', 'Pan');

@@ -52,6 +52,12 @@ function insertPlates(transaction) {
   });
 }
 
+/** A tablet shows the list beside the editor, and has no Back button. */
+async function openPlate(page, name) {
+  if (await page.getByRole('button', { name: 'Back' }).isVisible()) await tapButton(page, 'Back');
+  await tapButton(page, name);
+}
+
 test('plate list and editor', async ({ page }) => {
   const storage = await openTestRepository();
   await seedRecords(storage.repository, insertPlates);
@@ -78,11 +84,11 @@ test('plate list and editor', async ({ page }) => {
   await saveScreenshot(page, 'plate-editor-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Assign 3 wells');
+  await expect(getVisibleText(page, 'Replaced D04–D06')).toBeVisible();
   await tapControl(page, 'radio', 'Sample');
   await saveScreenshot(page, 'plate-editor-by-sample');
 
-  if (await page.getByRole('button', { name: 'Back' }).isVisible()) await tapButton(page, 'Back');
-  await tapButton(page, /^Dex panel/);
+  await openPlate(page, /^Dex panel/);
   await expect(page.getByRole('img', { name: /of 384 wells/ })).toBeVisible();
   await dragOverWells(page, 'F13', 'F15');
   await saveScreenshot(page, 'plate-editor-384');
@@ -90,6 +96,12 @@ test('plate list and editor', async ({ page }) => {
   await tapButton(page, 'Zoom in');
   await tapControl(page, 'radio', 'Gene');
   await saveScreenshot(page, 'plate-editor-zoomed');
+
+  await openPlate(page, /^Repeat of/);
+  await expect(getVisibleText(page, /^54 of 96 wells/)).toBeVisible();
+  await dragOverWells(page, 'A01', 'A03');
+  await tapButton(page, 'Clear');
+  await saveScreenshot(page, 'plate-editor-plated-change');
 });
 
 test('auto layout and layout import', async ({ page }) => {

@@ -95,3 +95,28 @@ test('keeps cDNA consumed when a plated well is cleared', async () => {
     { volumeUl: 2 },
   ]);
 });
+
+test('keeps cDNA consumed when a plated well is cleared together with a nameless one', async () => {
+  const { repository, saveWells } = await openExperiment();
+  const plate = await saveWells([[NAMED_WELL, createWell('A02')]]);
+  await markPlated(repository, plate.id);
+
+  await saveWells([[]], plate);
+
+  expect((await readQuery(repository, getPlating, plate)).usedVolumes).toMatchObject([
+    { volumeUl: 2 },
+  ]);
+});
+
+test('keeps the cDNA of a cleared well consumed when a nameless well is added later', async () => {
+  const { repository, saveWells } = await openExperiment();
+  const plate = await saveWells([[NAMED_WELL]]);
+  await markPlated(repository, plate.id);
+  await saveWells([[]], plate);
+
+  await saveWells([[createWell('B01', { geneName: 'Il6' })]], plate);
+
+  expect((await readQuery(repository, getPlating, plate)).usedVolumes).toMatchObject([
+    { volumeUl: 2 },
+  ]);
+});

@@ -1,10 +1,11 @@
 import { getElement } from '../../domain/collections';
 import { areNamesEqual } from '../../domain/names';
-import { isWellIncomplete } from '../../domain/plates/layoutChanges';
+import { isSampleNamingChange } from '../../domain/pipetting/reactionWells';
 import type { LayoutSample } from '../../domain/plates/layoutSamples';
 import type { PlateFormat } from '../../domain/plates/positions';
 import type { Layout, Well } from '../../domain/plates/well';
 import { listBatches } from '../queries/catalog';
+import { getPlating, hasChangedSincePlating } from '../queries/plateMixes';
 import { getNextPlateName, getPlateLayout } from '../queries/plates';
 import type { Plate } from '../records/plateRecords';
 import type { Repository, StorageResult } from '../repository';
@@ -43,13 +44,15 @@ function insertDraftSamples(
   return new Map(draftSamples.map(({ id }, index) => [id, getElement(samples, index).id]));
 }
 
-function putLayout(transaction: Transaction, plateId: string, { format, wells }: Layout): void {
-  const previousWells = getPlateLayout(transaction, plateId).wells;
-  transaction.putRecord('plateLayout', { id: plateId, format, wells });
-  // The cDNA of wells that were plated without a sample name is deducted once they have one.
-  if (previousWells.filter(isWellIncomplete).length !== wells.filter(isWellIncomplete).length) {
-    putPlatedVolumes(transaction, plateId);
-  }
+function putLayout(transaction: Transaction, plate: Plate, { format, wells }: Layout): void {
+  // Wells that were plated without a sample name use stock once they have one. Any other edit
+  // leaves the recorded volumes unchanged, so that it cannot return cDNA to the stock.
+  const isStockUpdated =
+    getPlating(transaction, plate) !== null &&
+    !hasChangedSincePlating(transaction, plate) &&
+    isSampleNamingChange(getPlateLayout(transaction, plate.id).wells, wells);
+  transaction.putRecord('plateLayout', { id: plate.id, format, wells });
+  if (isStockUpdated) putPlatedVolumes(transaction, plate.id);
 }
 
 /** Saves the layouts of `draft` together with its new samples, and returns the first plate. */
@@ -69,12 +72,11 @@ export function saveLayoutDraft(
     const firstPlate = plate ?? insertEmptyPlate();
     const sampleIdsByDraftId = insertDraftSamples(transaction, firstPlate, usedDraftSamples);
     wellsByPlate.forEach((draftWells, plateIndex) => {
-      const { id } = plateIndex === 0 ? firstPlate : insertEmptyPlate();
       const wells = draftWells.map((well) => ({
         ...well,
         sampleId: sampleIdsByDraftId.get(well.sampleId ?? '') ?? well.sampleId,
       }));
-      putLayout(transaction, id, { format, wells });
+      putLayout(transaction, plateIndex === 0 ? firstPlate : insertEmptyPlate(), { format, wells });
     });
     return {
       ok: true,

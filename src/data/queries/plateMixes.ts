@@ -1,4 +1,8 @@
-import { calculatePlateDemand, type ProductVolume } from '../../domain/pipetting/cdnaBalance';
+import {
+  areProductVolumesEqual,
+  calculatePlateDemand,
+  type ProductVolume,
+} from '../../domain/pipetting/cdnaBalance';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Well } from '../../domain/plates/well';
 import type { Plate, Plating } from '../records/plateRecords';
@@ -26,5 +30,14 @@ export function getPlateDemand(reader: RecordReader, plateId: string): ProductVo
   return calculatePlateDemand(
     listPlateWells(reader, plateId),
     getPlateRecipe(reader, plateId).cdnaVolumeUl,
+  );
+}
+
+/** True if the cDNA recorded at plating differs from what the layout and recipe now need. */
+export function hasChangedSincePlating(reader: RecordReader, plate: Plate): boolean {
+  const plating = getPlating(reader, plate);
+  return (
+    plating !== null &&
+    !areProductVolumesEqual(plating.usedVolumes, getPlateDemand(reader, plate.id))
   );
 }

@@ -1,4 +1,3 @@
-import { areProductVolumesEqual } from '../../domain/pipetting/cdnaBalance';
 import {
   getTaskState,
   type GuideMark,
@@ -9,22 +8,23 @@ import {
 } from '../../domain/pipetting/guideSteps';
 import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
+import type { Layout } from '../../domain/plates/well';
 import type { PlateSamplesById } from '../../domain/plates/wellText';
 import type { MarkState } from '../../domain/volumes';
-import type { Plate, PlateLayout } from '../records/plateRecords';
+import type { Plate } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem } from './catalog';
-import { getPlateDemand, getPlateRecipe, getPlating } from './plateMixes';
+import { getPlateRecipe, hasChangedSincePlating } from './plateMixes';
+import { getPlateLayout } from './plates';
 import { getPlateSamples } from './plateSamples';
 
 export type PlatePipetting = {
   plate: Plate;
-  layout: PlateLayout;
+  layout: Layout;
   recipe: QpcrRecipe;
   samplesById: PlateSamplesById;
   mixes: QpcrMix[];
   steps: GuideStep[];
-  /** True if the cDNA recorded at plating differs from what the layout and recipe now need. */
   hasChangedSincePlating: boolean;
 };
 
@@ -33,15 +33,10 @@ export function getPlatePipetting(reader: RecordReader, plateId: string): PlateP
   const plate = getVisibleItem(reader, 'plate', plateId);
   if (!plate) return null;
   reader.requireScopes([plate.experimentId, plateId]);
-  const layout = reader.getScopedRecord('plateLayout', plateId) ?? {
-    id: plateId,
-    format: 96,
-    wells: [],
-  };
+  const layout = getPlateLayout(reader, plateId);
   const recipe = getPlateRecipe(reader, plateId);
   const samplesById = getPlateSamples(reader, plate.experimentId);
   const mixes = calculateQpcrMixes(recipe, layout.wells);
-  const plating = getPlating(reader, plate);
   return {
     plate,
     layout,
@@ -52,9 +47,7 @@ export function getPlatePipetting(reader: RecordReader, plateId: string): PlateP
       ...listMixSteps(mixes),
       ...listCdnaSteps(recipe.cdnaVolumeUl, layout.wells, samplesById),
     ],
-    hasChangedSincePlating:
-      plating !== null &&
-      !areProductVolumesEqual(plating.usedVolumes, getPlateDemand(reader, plateId)),
+    hasChangedSincePlating: hasChangedSincePlating(reader, plate),
   };
 }
 

@@ -83,16 +83,14 @@ export function getLayoutDestination(
   experimentId: string | null,
   plateId: string | null,
 ) {
-  if (plateId === null) {
-    const experiment = getExperiment(reader, experimentId ?? '');
-    return {
-      experiment,
-      choices: getLayoutChoices(reader, experiment?.id ?? null),
-      plateDetail: null,
-    };
-  }
-  const plateDetail = getPlateDetail(reader, plateId);
-  return (
-    plateDetail && { experiment: plateDetail.experiment, choices: plateDetail.choices, plateDetail }
-  );
+  const plateDetail = plateId === null ? null : getPlateDetail(reader, plateId);
+  if (plateId !== null && !plateDetail) return null;
+  const experiment = plateDetail?.experiment ?? getExperiment(reader, experimentId ?? '');
+  const otherPlates = listPlates(reader, experiment?.id ?? '').filter(({ id }) => id !== plateId);
+  return {
+    experiment,
+    plateDetail,
+    choices: plateDetail?.choices ?? getLayoutChoices(reader, experiment?.id ?? null),
+    wellsByOtherPlate: otherPlates.map(({ id }) => getPlateLayout(reader, id).wells),
+  };
 }

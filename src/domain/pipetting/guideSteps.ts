@@ -1,8 +1,6 @@
 import { groupBy } from '../collections';
-import { formatFieldText } from '../formatNumber';
 import type { Well } from '../plates/well';
-import { canHoldSample } from '../plates/wellRoles';
-import type { PlateSamplesById } from '../plates/wellText';
+import { formatQuantity, type PlateSamplesById } from '../plates/wellText';
 import { formatProductName, getProductKey } from '../reverseTranscription/runRow';
 import { getMarkState, type MarkState } from '../volumes';
 import {
@@ -11,7 +9,12 @@ import {
   type QpcrMixComponent,
   type QpcrMixVolumes,
 } from './qpcrMixes';
-import { groupWellsByProduct, listReactionWells, type ReactionWell } from './reactionWells';
+import {
+  groupWellsByProduct,
+  isSampleMissing,
+  listReactionWells,
+  type ReactionWell,
+} from './reactionWells';
 
 /** A volume that goes into each of `positions`, or into a mix tube if `positions` is empty. */
 export type GuideTask = { key: string; volumeUl: number; positions: string[] };
@@ -67,7 +70,7 @@ function listStandardSteps(wells: readonly ReactionWell[]) {
     .map(([quantity, group]) => ({
       kind: 'standard' as const,
       key: `standard:${quantity}`,
-      name: `Standard ${formatFieldText(quantity)}`.trim(),
+      name: quantity === null ? 'Standard' : `Standard ${formatQuantity(quantity)}`,
       positions: listPositions(group),
     }));
 }
@@ -79,9 +82,7 @@ export function listCdnaSteps(
   samplesById: PlateSamplesById,
 ): GuideStep[] {
   const reactionWells = listReactionWells(wells);
-  const unassignedWells = reactionWells.filter(
-    (well) => well.sampleId === null && canHoldSample(well.role),
-  );
+  const unassignedWells = reactionWells.filter(isSampleMissing);
   const ntcWells = reactionWells.filter((well) => well.role === 'ntc');
   return [
     ...listSampleSteps(reactionWells, samplesById),

@@ -1,6 +1,7 @@
 import { getOrCreate } from '../memoize';
 import { comparePositions } from '../plates/positions';
 import type { Well } from '../plates/well';
+import { canHoldSample } from '../plates/wellRoles';
 import { getProductKey, type RowType } from '../reverseTranscription/runRow';
 
 /** One physical well that gets a reaction. A multiplex well has several `geneNames`. */
@@ -38,4 +39,19 @@ export function groupWellsByProduct(wells: readonly ReactionWell[]): ProductWell
     getOrCreate(groups, key, () => ({ sampleId, rowType, positions: [] })).positions.push(position);
   }
   return [...groups.values()];
+}
+
+export function isSampleMissing({ sampleId, role }: ReactionWell): boolean {
+  return sampleId === null && canHoldSample(role);
+}
+
+/** True if the number of wells without a sample changes, and every well with one stays in use. */
+export function isSampleNamingChange(wells: readonly Well[], nextWells: readonly Well[]): boolean {
+  const reactions = listReactionWells(wells);
+  const nextReactions = listReactionWells(nextWells);
+  const nextPositions = new Set(nextReactions.map((well) => well.position));
+  return (
+    reactions.filter(isSampleMissing).length !== nextReactions.filter(isSampleMissing).length &&
+    reactions.every((well) => well.sampleId === null || nextPositions.has(well.position))
+  );
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createAutoLayout } from './autoLayout';
 import { createDraftSamples, limitSamplesPerGroup } from './layoutSamples';
 import { listPositions } from './positions';
+import { createWell } from './well';
 
 /** The last gene is the reference. */
 function createOptions({ sampleCount, geneCount, noRtSampleCount = 0, ...overrides }) {
@@ -187,6 +188,34 @@ describe('every split layout', () => {
       expect(plates.flat().filter((well) => well.role === 'ntc')).toHaveLength(
         genes.length * ntcCountPerGene,
       );
+    });
+  });
+});
+
+describe('a single gene beside another plate', () => {
+  function layOutGene({ isReference }, otherWellFields) {
+    const otherWell = createWell('A01', { geneName: 'g2', sampleId: 's1', ...otherWellFields });
+    const genes = [{ name: 'g1', isReference }];
+    return createAutoLayout(
+      createOptions({ sampleCount: 2, genes, wellsByOtherPlate: [[otherWell]] }),
+    );
+  }
+
+  test('a target is accepted if the other plate has a reference', () => {
+    expect(layOutGene({ isReference: false }, { role: 'reference' }).value[0]).toHaveLength(6);
+  });
+
+  test('a reference is accepted if the other plate has a target', () => {
+    expect(layOutGene({ isReference: true }, { role: 'target' }).value[0]).toHaveLength(6);
+  });
+
+  test.each([
+    ['only a target', { role: 'target' }],
+    ['only a skipped reference', { role: 'reference', skipNote: 'Dry' }],
+    ['a reference only for other samples', { role: 'reference', sampleId: 's9' }],
+  ])('a target is blocked if the other plate has %s', (_, otherWellFields) => {
+    expect(layOutGene({ isReference: false }, otherWellFields).error).toEqual({
+      code: 'missingReferenceGene',
     });
   });
 });

@@ -14,6 +14,8 @@ export type AutoLayoutOptions = {
   ntcCountPerGene: number;
   /** Allows several plates, with each gene on one of them. */
   canSplit: boolean;
+  /** The experiment's other plates, which may supply the reference or the target. */
+  wellsByOtherPlate?: readonly (readonly Well[])[];
 };
 
 export type InputProblem =
@@ -81,18 +83,37 @@ export function createPlateWells(options: AutoLayoutOptions, genes: readonly Lay
   return wells;
 }
 
-function listGeneProblems(genes: readonly LayoutGene[]): InputProblem[] {
+/** Returns the unskipped wells of `role` in which other plates measure one of `options.samples`. */
+export function listOtherPlateWells(
+  { samples, wellsByOtherPlate = [] }: AutoLayoutOptions,
+  role: Well['role'],
+): Well[] {
+  const sampleIds = new Set<string | null>(samples.map((sample) => sample.id));
+  return wellsByOtherPlate.flatMap((wells) =>
+    wells.filter(
+      (well) => well.role === role && well.skipNote === null && sampleIds.has(well.sampleId),
+    ),
+  );
+}
+
+function listGeneProblems(options: AutoLayoutOptions): InputProblem[] {
+  const { genes } = options;
   if (genes.length === 0) return [{ code: 'missingGenes' }];
   const invalidName = genes.map((gene) => validateName(gene.name)).find((name) => !name.ok);
   if (invalidName) return [invalidName.error];
-  if (!genes.some((gene) => gene.isReference)) return [{ code: 'missingReferenceGene' }];
-  return genes.every((gene) => gene.isReference) ? [{ code: 'missingTargetGene' }] : [];
+  const hasRole = (role: Well['role']) =>
+    genes.some((gene) => getGeneRole(gene) === role) ||
+    listOtherPlateWells(options, role).length > 0;
+  if (!hasRole('reference')) return [{ code: 'missingReferenceGene' }];
+  return hasRole('target') ? [] : [{ code: 'missingTargetGene' }];
 }
 
 /** A reference and a target are required in the set of plates, not on each plate. */
-export function listInputProblems({ samples, genes }: AutoLayoutOptions): InputProblem[] {
-  const geneProblems = listGeneProblems(genes);
-  return samples.length === 0 ? [{ code: 'missingSamples' }, ...geneProblems] : geneProblems;
+export function listInputProblems(options: AutoLayoutOptions): InputProblem[] {
+  const geneProblems = listGeneProblems(options);
+  return options.samples.length === 0
+    ? [{ code: 'missingSamples' }, ...geneProblems]
+    : geneProblems;
 }
 
 /** Returns the wells of each plate. */

@@ -1,4 +1,4 @@
-import { findResultImpact } from './layoutChanges';
+import { findResultImpact, listOverwrittenPositions } from './layoutChanges';
 import { createWell } from './well';
 
 const WELLS = ['A01', 'A02', 'A03'].map((position) =>
@@ -30,4 +30,17 @@ test('finds no impact in clearing a well without a value', () => {
 
 test('finds no impact in naming a nameless well', () => {
   expect(findResultImpact([createWell('A01')], WELLS, CQ_ROWS)).toBeNull();
+});
+
+test('lists reassigned and cleared wells as overwritten', () => {
+  const nextWells = [{ ...WELLS[0], role: 'noRt' }, WELLS[1]];
+
+  expect(listOverwrittenPositions(WELLS, nextWells)).toEqual(['A01', 'A03']);
+});
+
+test('adding a missing sample or a second gene overwrites nothing', () => {
+  const wells = [{ ...WELLS[0], sampleId: null }, WELLS[1]];
+  const nextWells = [...WELLS, { ...WELLS[1], geneName: 'Gapdh' }];
+
+  expect(listOverwrittenPositions(wells, nextWells)).toEqual([]);
 });

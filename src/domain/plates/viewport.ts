@@ -1,4 +1,4 @@
-import { formatPosition, type WellCoordinates } from './positions';
+import { formatPosition, getWellCoordinates, type WellCoordinates } from './positions';
 
 // Gesture callbacks call the worklets of this module on the UI thread. A worklet must be declared
 // before the worklets that call it.
@@ -59,7 +59,7 @@ export function zoomViewport(
 }
 
 /** Returns the well under `point`, or the nearest visible well if `point` is outside the frame. */
-function findNearestWell(
+export function findNearestWell(
   viewport: Viewport,
   frame: PlateFrame,
   point: FramePoint,
@@ -119,12 +119,23 @@ export function listRangePositions(range: WellRange): string[] {
   );
 }
 
+/** Returns the rectangle that `positions` fill, from top left to bottom right, or else `null`. */
+export function findFilledRange(positions: ReadonlySet<string>): WellRange | null {
+  const sortedPositions = [...positions].sort();
+  const first = sortedPositions[0];
+  const last = sortedPositions.at(-1);
+  if (!first || !last) return null;
+  const range = { start: getWellCoordinates(first), end: getWellCoordinates(last) };
+  return listRangePositions(range).join() === sortedPositions.join() ? range : null;
+}
+
 /** Returns the center of `well` in the frame. */
 export function projectWell(
   viewport: Viewport,
   frame: PlateFrame,
   well: WellCoordinates,
 ): FramePoint {
+  'worklet';
   const pitchPt = frame.pitchPt * viewport.zoom;
   return {
     x: (well.columnIndex + 0.5 - viewport.left) * pitchPt,

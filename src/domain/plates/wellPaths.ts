@@ -1,6 +1,12 @@
 import { getElement } from '../collections';
 import { getOrCreate, memoize } from '../memoize';
-import { formatPosition, getWellCoordinates, listPositions, type PlateFormat } from './positions';
+import {
+  formatPosition,
+  getWellCoordinates,
+  listPositions,
+  PLATE_DIMENSIONS,
+  type PlateFormat,
+} from './positions';
 
 /** The distance between adjacent wells in the coordinates of every path in this module. */
 export const WELL_PITCH = 100;
@@ -21,8 +27,6 @@ const SHAPE_PATHS = {
 const MARK_PATHS = {
   strikeThrough: 'm-36 0h72',
   flagRing: SHAPE_PATHS.cell,
-  flagBadge: 'm16-33a17 17 0 1 0 34 0a17 17 0 1 0-34 0z',
-  flagGlyph: 'm33-42v10m0 8v0.5',
   multiplexDot: 'm20 33a13 13 0 1 0 26 0a13 13 0 1 0-26 0z',
 };
 
@@ -67,6 +71,30 @@ export function createMarkPath(
   positions: readonly string[],
 ): string {
   return positions.map((position) => getMoveCommand(position) + MARK_PATHS[mark]).join('');
+}
+
+/** SVG path data relative to the center of a flag's badge. */
+const BADGE_PATHS = {
+  disc: 'm-22 0a22 22 0 1 0 44 0a22 22 0 1 0-44 0z',
+  glyph: 'm0-10v11m0 9v0.5',
+};
+const BADGE_EDGE_MARGIN = 20;
+
+/** Centers a badge on the top right corner of each well, or just inside the edge of the plate. */
+export function createBadgePath(
+  part: keyof typeof BADGE_PATHS,
+  positions: readonly string[],
+  format: PlateFormat,
+): string {
+  const maxX = PLATE_DIMENSIONS[format].columnCount * WELL_PITCH - BADGE_EDGE_MARGIN;
+  return positions
+    .map(getWellCenter)
+    .map((center) => {
+      const x = Math.min(center.x + WELL_PITCH / 2, maxX);
+      const y = Math.max(center.y - WELL_PITCH / 2, BADGE_EDGE_MARGIN);
+      return `M${x} ${y}${BADGE_PATHS[part]}`;
+    })
+    .join('');
 }
 
 /** Merges the wells that share a fill and a stroke into one path. */

@@ -1,6 +1,6 @@
 import { formatTrimmed } from '../formatNumber';
 import { getWellCoordinates } from './positions';
-import { listRangePositions } from './viewport';
+import { findFilledRange } from './viewport';
 import type { Layout, Well } from './well';
 import { isMeasurementRole, ROLE_NAMES } from './wellRoles';
 
@@ -78,12 +78,11 @@ export function listRowRuns(sortedPositions: readonly string[]): { start: string
 
 /** Formats a rectangle by its corners (`A01–B03`), and other sets as runs (`A01–A03, B07`). */
 export function formatPositionRanges(positions: Iterable<string>): string {
-  const sortedPositions = [...new Set(positions)].sort();
-  const first = sortedPositions[0];
-  const last = sortedPositions.at(-1);
-  if (!first || !last || first === last) return first ?? '';
-  const range = { start: getWellCoordinates(first), end: getWellCoordinates(last) };
-  if (listRangePositions(range).join() === sortedPositions.join()) return `${first}–${last}`;
+  const distinctPositions = new Set(positions);
+  const sortedPositions = [...distinctPositions].sort();
+  if (distinctPositions.size > 1 && findFilledRange(distinctPositions)) {
+    return `${sortedPositions[0]}–${sortedPositions.at(-1)}`;
+  }
   return listRowRuns(sortedPositions)
     .map(({ start, end }) => (start === end ? start : `${start}–${end}`))
     .join(', ');

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { useStackNavigation } from '../common/routes';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 import { useWorkflowNavigation } from '../common/useWorkflowNavigation';
-import { ResultImpactBanner } from './ResultImpactBanner';
+import { PlatedBanner, ResultImpactBanner } from './LayoutChangeBanners';
 
 type ReplaceSheetProps = {
   detail: PlateDetail;
@@ -31,6 +31,7 @@ function ReplaceLayoutSheet({ detail, draft, ...sheetProps }: ReplaceSheetProps)
       confirmLabel="Replace"
       isDestructive
     >
+      {detail.status === 'plated' && <PlatedBanner />}
       {impact && <ResultImpactBanner impact={impact} />}
     </ConfirmSheet>
   );

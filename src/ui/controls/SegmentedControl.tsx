@@ -11,6 +11,8 @@ type SegmentedControlProps<Value> = {
   value: Value;
   onChange: (value: Value) => void;
   accessibilityLabel: string;
+  /** Stacks the options and shows only their icons. */
+  isVertical?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,11 +23,16 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   accessibilityLabel,
+  isVertical = false,
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, isVertical && styles.verticalTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
@@ -33,22 +40,25 @@ export function SegmentedControl<Value>({
           <Touchable
             key={option.label}
             role="radio"
+            aria-label={isVertical ? option.label : undefined}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isVertical && styles.verticalSegment]}
           >
             {isSelected && <View style={styles.thumb} />}
             {option.icon && <Icon icon={option.icon} color={color} size={18} />}
-            <Text
-              variant="label"
-              weight={isSelected ? '600' : '500'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
+            {!isVertical && (
+              <Text
+                variant="label"
+                weight={isSelected ? '600' : '500'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -73,6 +83,8 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: SIZE.minTouchTarget,
     paddingHorizontal: SPACING.md,
   },
+  verticalTrack: { flexDirection: 'column' },
+  verticalSegment: { minWidth: SIZE.minTouchTarget },
   thumb: {
     position: 'absolute',
     inset: TRACK_PADDING,

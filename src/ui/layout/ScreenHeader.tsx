@@ -18,7 +18,7 @@ type ScreenHeaderProps = {
   onBack?: () => void;
   /** On a phone: at most two `IconButton`s or one `TextButton`. */
   actions?: ReactNode;
-  /** Left-aligns the title on a phone in landscape, which lifts the limit on `actions`. */
+  /** Left-aligns the title on a phone, which lifts the limit on `actions`. */
   hasWideActions?: boolean;
 };
 

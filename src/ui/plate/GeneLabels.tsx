@@ -4,15 +4,21 @@ import type { GeneRowSpan } from '../../domain/plates/geneRowSpans';
 import { clampValue, type PlateFrame, type Viewport } from '../../domain/plates/viewport';
 import { GeneSymbol, Text } from '../content/Text';
 import { createStylesHook } from '../theme/theme';
-import { GENE_LABEL_WIDTH } from './plateFrame';
+import {
+  estimateLabelWidthEm,
+  GENE_LABEL_INSET,
+  type GeneColumn,
+  MIN_GENE_FONT_SIZE,
+} from './plateFrame';
 
-type ViewportProps = { frame: PlateFrame; viewport: Viewport; liveViewport: SharedValue<Viewport> };
+type ColumnProps = {
+  column: GeneColumn;
+  frame: PlateFrame;
+  viewport: Viewport;
+  liveViewport: SharedValue<Viewport>;
+};
 
-const MIN_LABEL_LENGTH_PT = 24;
-const MIN_FONT_SIZE = 8;
 const MAX_FONT_SIZE = 11;
-/** An upper estimate of the mean glyph width, as a fraction of the font size. */
-const GLYPH_WIDTH = 0.7;
 
 /** Returns the vertical extent of the visible part of `span`. */
 function getVisibleExtent(span: GeneRowSpan, frame: PlateFrame, viewport: Viewport) {
@@ -24,23 +30,32 @@ function getVisibleExtent(span: GeneRowSpan, frame: PlateFrame, viewport: Viewpo
   return { top, height: clampValue(spanTop + span.rowCount * pitchPt, 0, frameHeight) - top };
 }
 
-function GeneLabel({ span, frame, viewport, liveViewport }: ViewportProps & { span: GeneRowSpan }) {
+function GeneLabel({
+  span,
+  column,
+  frame,
+  viewport,
+  liveViewport,
+}: ColumnProps & { span: GeneRowSpan }) {
   const styles = useStyles();
   const extentStyle = useAnimatedStyle(() => getVisibleExtent(span, frame, liveViewport.get()));
-  const labelLengthPt = getVisibleExtent(span, frame, viewport).height;
-  if (labelLengthPt < MIN_LABEL_LENGTH_PT) return null;
-  const fittingFontSize = labelLengthPt / (span.geneName.length * GLYPH_WIDTH);
+  const { height } = getVisibleExtent(span, frame, viewport);
+  if (height < MIN_GENE_FONT_SIZE) return null;
+  const labelWidth = column.isRotated ? height : column.width - GENE_LABEL_INSET;
+  const fittingFontSize = column.isRotated
+    ? labelWidth / estimateLabelWidthEm(span.geneName)
+    : MIN_GENE_FONT_SIZE;
   return (
     <Animated.View style={[styles.span, extentStyle]}>
       <View style={styles.bracket} />
-      <View style={[styles.rotated, { width: labelLengthPt }]}>
+      <View style={[column.isRotated ? styles.rotated : styles.horizontal, { width: labelWidth }]}>
         <Text
           variant="caption"
           weight="600"
-          align="center"
+          align={column.isRotated ? 'center' : 'left'}
           numberOfLines={1}
           allowFontScaling={false}
-          style={{ fontSize: clampValue(fittingFontSize, MIN_FONT_SIZE, MAX_FONT_SIZE) }}
+          style={{ fontSize: clampValue(fittingFontSize, MIN_GENE_FONT_SIZE, MAX_FONT_SIZE) }}
         >
           <GeneSymbol>{span.geneName}</GeneSymbol>
         </Text>
@@ -52,20 +67,18 @@ function GeneLabel({ span, frame, viewport, liveViewport }: ViewportProps & { sp
 /** Gene symbols beside the rows that they fill. */
 export function GeneLabels({
   spans,
-  ...viewportProps
-}: ViewportProps & { spans: readonly GeneRowSpan[] }) {
-  const styles = useStyles();
+  ...columnProps
+}: ColumnProps & { spans: readonly GeneRowSpan[] }) {
   return (
-    <View aria-hidden style={styles.column}>
+    <View aria-hidden style={{ width: columnProps.column.width }}>
       {spans.map((span) => (
-        <GeneLabel key={span.firstRowIndex} span={span} {...viewportProps} />
+        <GeneLabel key={span.firstRowIndex} span={span} {...columnProps} />
       ))}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { width: GENE_LABEL_WIDTH },
   span: {
     position: 'absolute',
     left: 3,
@@ -82,5 +95,6 @@ const useStyles = createStylesHook((colors) => ({
     width: 1,
     backgroundColor: colors.controlBorder,
   },
+  horizontal: { alignSelf: 'flex-end' },
   rotated: { transform: [{ translateX: 1 }, { rotate: '90deg' }] },
 }));

@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM } from '../../domain/plates/viewport';
 import { IconButton } from '../controls/IconButton';
-import { Row } from '../layout/Row';
 import { SPACING } from '../theme/tokens';
 import { type WellListProps, WellListSheet } from './WellListSheet';
 
 type PlateToolbarProps = {
   children: ReactNode;
+  isVertical: boolean;
   zoom: number;
   onZoom: (factor: number) => void;
   wellList: WellListProps;
@@ -18,11 +18,11 @@ type PlateToolbarProps = {
 
 const ZOOM_STEP_FACTOR = 2;
 
-export function PlateToolbar({ children, zoom, onZoom, wellList }: PlateToolbarProps) {
+export function PlateToolbar({ children, isVertical, zoom, onZoom, wellList }: PlateToolbarProps) {
   const [isListOpen, setIsListOpen] = useState(false);
   return (
-    <Row gap={SPACING.xs} style={styles.toolbar}>
-      <View style={styles.content}>{children}</View>
+    <View style={[styles.toolbar, !isVertical && styles.horizontal]}>
+      <View style={!isVertical && styles.content}>{children}</View>
       <IconButton
         isFilled
         icon={List}
@@ -44,11 +44,12 @@ export function PlateToolbar({ children, zoom, onZoom, wellList }: PlateToolbarP
         onPress={() => onZoom(ZOOM_STEP_FACTOR)}
       />
       {isListOpen && <WellListSheet {...wellList} onClose={() => setIsListOpen(false)} />}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SPACING.md },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   content: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 import { getRoleAppearance } from '../../domain/plates/layoutAppearances';
 import type { PlateFormat } from '../../domain/plates/positions';
 import {
+  createBadgePath,
   createMarkPath,
   createOutlinePath,
   createWellLayers,
@@ -40,7 +41,7 @@ function LinePath({ pathData, color, width }: { pathData: string; color: string;
   return <Path d={pathData} fill="none" stroke={color} strokeWidth={width} strokeLinecap="round" />;
 }
 
-function WellMarks({ appearances }: { appearances: WellAppearances }) {
+function WellMarks({ format, appearances }: WellLayersProps) {
   const { colors } = useTheme();
   const listMarkedPositions = (mark: keyof WellAppearance) =>
     [...appearances.keys()].filter((position) => appearances.get(position)?.[mark]);
@@ -48,8 +49,8 @@ function WellMarks({ appearances }: { appearances: WellAppearances }) {
   const strikePath = createMarkPath('strikeThrough', listMarkedPositions('isStruckThrough'));
   const dotPath = createMarkPath('multiplexDot', listMarkedPositions('isMultiplex'));
   const ringPath = createMarkPath('flagRing', flaggedPositions);
-  const badgePath = createMarkPath('flagBadge', flaggedPositions);
-  const glyphPath = createMarkPath('flagGlyph', flaggedPositions);
+  const badgePath = createBadgePath('disc', flaggedPositions, format);
+  const glyphPath = createBadgePath('glyph', flaggedPositions, format);
   return (
     <>
       <LinePath pathData={strikePath} color={colors.textSecondary} width={3.5} />
@@ -57,7 +58,9 @@ function WellMarks({ appearances }: { appearances: WellAppearances }) {
         <Path d={dotPath} fill={colors.textPrimary} stroke={colors.surface} strokeWidth={5} />
       )}
       <LinePath pathData={ringPath} color={colors.warningIndicator} width={9} />
-      {badgePath !== '' && <Path d={badgePath} fill={colors.warning} />}
+      {badgePath !== '' && (
+        <Path d={badgePath} fill={colors.warning} stroke={colors.surface} strokeWidth={4} />
+      )}
       <LinePath pathData={glyphPath} color={colors.surface} width={5.5} />
     </>
   );
@@ -77,7 +80,7 @@ export const WellLayers = memo(function WellLayers({
       {layers.map(({ key, ...layer }) => (
         <WellPath key={key} {...layer} />
       ))}
-      <WellMarks appearances={appearances} />
+      <WellMarks format={format} appearances={appearances} />
       <LinePath pathData={outlinePath} color={colors.selectionOutline} width={7} />
     </>
   );

@@ -1,6 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { resizeRange } from '../../domain/plates/selectionHandles';
 import {
   findWellRange,
   type FramePoint,
@@ -18,8 +19,11 @@ export type DragAction = 'select' | 'pan' | 'scroll';
 type GestureOptions = {
   frame: PlateFrame;
   dragAction: DragAction;
+  /** The selection, if it has handles. */
+  resizableRange: WellRange | null;
   onTap: (point: FramePoint) => void;
   onSelectRange: (range: WellRange) => void;
+  onResizeRange: (range: WellRange) => void;
 };
 
 /** Less than the distance at which a scroll view takes over: 8 dp on Android and 10 pt on iOS. */
@@ -34,7 +38,7 @@ function getFramePoint(x: number, y: number): FramePoint {
 /** Every callback runs on the UI thread and calls into React only when its gesture ends. */
 export function usePlateGestures(
   { liveViewport, commitViewport }: PlateViewport,
-  { frame, dragAction, onTap, onSelectRange }: GestureOptions,
+  { frame, dragAction, resizableRange, onTap, onSelectRange, onResizeRange }: GestureOptions,
 ) {
   const activeTransformCount = useSharedValue(0);
   const dragStartPoint = useSharedValue<FramePoint | null>(null);
@@ -44,6 +48,21 @@ export function usePlateGestures(
     'worklet';
     dragStartPoint.set(null);
     dragRange.set(null);
+  }
+
+  function resolveDrag(x: number, y: number) {
+    'worklet';
+    const startPoint = dragStartPoint.get();
+    if (!startPoint) return null;
+    const viewport = liveViewport.get();
+    const endPoint = getFramePoint(x, y);
+    const resizedRange =
+      resizableRange &&
+      resizeRange({ viewport, frame, range: resizableRange }, startPoint, endPoint);
+    return {
+      range: resizedRange ?? findWellRange(viewport, frame, startPoint, endPoint),
+      isResize: resizedRange !== null,
+    };
   }
 
   function startTransform() {
@@ -80,16 +99,11 @@ export function usePlateGestures(
     .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE_PT)
     .onBegin(({ x, y }) => dragStartPoint.set(getFramePoint(x, y)))
-    .onUpdate(({ x, y }) => {
-      const startPoint = dragStartPoint.get();
-      if (!startPoint) return;
-      dragRange.set(findWellRange(liveViewport.get(), frame, startPoint, getFramePoint(x, y)));
-    })
+    .onUpdate(({ x, y }) => dragRange.set(resolveDrag(x, y)?.range ?? null))
     .onEnd(({ x, y }, isCompleted) => {
-      const startPoint = dragStartPoint.get();
-      if (!startPoint || !isCompleted) return;
-      const range = findWellRange(liveViewport.get(), frame, startPoint, getFramePoint(x, y));
-      scheduleOnRN(onSelectRange, range);
+      const result = resolveDrag(x, y);
+      if (!result || !isCompleted) return;
+      scheduleOnRN(result.isResize ? onResizeRange : onSelectRange, result.range);
     })
     .onFinalize(cancelDrag);
 

@@ -1,5 +1,6 @@
 import { formatCount } from '../../../domain/formatNumber';
 import { listDistinctNames } from '../../../domain/names';
+import { type AutoLayoutOptions, listOtherPlateWells } from '../../../domain/plates/autoLayout';
 import { getGeneRole, type LayoutGene } from '../../../domain/plates/layoutGenes';
 import type { LayoutSample } from '../../../domain/plates/layoutSamples';
 import { ListRow } from '../../../ui/content/ListRow';
@@ -7,6 +8,7 @@ import { ListSection } from '../../../ui/content/ListSection';
 import { GeneSymbol, Text } from '../../../ui/content/Text';
 import { StepperRow } from '../../../ui/controls/StepperRow';
 import { SwitchRow } from '../../../ui/controls/SwitchRow';
+import { Banner } from '../../../ui/feedback/Banner';
 import { TextField } from '../../../ui/fields/TextField';
 import { Row } from '../../../ui/layout/Row';
 import { RoleSwatch } from '../../../ui/plate/RoleLegend';
@@ -58,6 +60,31 @@ function GeneSummary({ genes }: { genes: readonly LayoutGene[] }) {
   });
 }
 
+/** Names the references on other plates that a layout without its own reference relies on. */
+function OtherReferencesBanner({ options }: { options: AutoLayoutOptions }) {
+  const { genes, samples } = options;
+  if (genes.length === 0 || genes.some((gene) => gene.isReference)) return null;
+  const referenceWells = listOtherPlateWells(options, 'reference');
+  if (referenceWells.length === 0) return null;
+  const geneNames = listDistinctNames(referenceWells.map((well) => well.geneName));
+  const missingSampleCount =
+    samples.length - new Set(referenceWells.map((well) => well.sampleId)).size;
+  const message = (
+    <>
+      Uses <GeneSymbol>{geneNames.join(', ')}</GeneSymbol> from your other plates.
+    </>
+  );
+  return missingSampleCount === 0 ? (
+    <Banner tone="neutral" title="No reference on this plate" message={message} />
+  ) : (
+    <Banner
+      tone="warning"
+      title={`No reference yet for ${formatCount(missingSampleCount, 'sample')}`}
+      message={message}
+    />
+  );
+}
+
 export function AutoLayoutFields({
   form,
   plan,
@@ -80,6 +107,7 @@ export function AutoLayoutFields({
           enterKeyHint="done"
         />
       )}
+      <OtherReferencesBanner options={plan.options} />
       <ListSection>
         <FormatRow format={settings.format} onChange={(format) => updateSettings({ format })} />
         {hasExistingSamples && (

@@ -77,7 +77,7 @@ function AutoLayoutContent(props: ContentProps) {
   const { width, isWide, isTablet } = usePane();
   const [openSheet, setOpenSheet] = useState<AutoLayoutSheetName | null>(null);
   const { saveDraft, saveError, sheets } = useSaveLayoutDraft(destination, form.isDirty);
-  const plan = createAutoLayoutPlan(form, choices);
+  const plan = createAutoLayoutPlan(form, destination);
   const hasExistingSamples = choices.samples.length > 0;
   const sharedProps = { form, plan, onOpenSheet: setOpenSheet };
   const footer = (

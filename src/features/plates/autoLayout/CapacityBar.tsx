@@ -13,7 +13,7 @@ type WellCounts = ReturnType<typeof countRequiredWells>;
 function formatComposition({ target, reference, ntc, noRt }: WellCounts): string {
   const sampleWellCount = target + reference;
   return [
-    sampleWellCount > 0 && `${sampleWellCount} sample`,
+    sampleWellCount > 0 && formatCount(sampleWellCount, 'sample well'),
     ntc > 0 && `${ntc} NTC`,
     noRt > 0 && `${noRt} no-RT`,
   ]

@@ -1,12 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { LayoutDestination } from '../../../data/queries/plates';
 import type { AutoLayoutOptions } from '../../../domain/plates/autoLayout';
-import {
-  collectGenes,
-  type LayoutGene,
-  parseNameList,
-  resolveGene,
-} from '../../../domain/plates/layoutGenes';
+import { inferLayoutSettings } from '../../../domain/plates/inferLayoutSettings';
+import { parseNameList, resolveGene } from '../../../domain/plates/layoutGenes';
 import {
   createDraftSamples,
   getBiologicalReplicates,
@@ -16,7 +13,7 @@ import {
 import type { Layout } from '../../../domain/plates/well';
 import { NAME_LIST_RULES } from '../nameListRules';
 
-type Settings = Omit<AutoLayoutOptions, 'samples'> & {
+type Settings = Omit<AutoLayoutOptions, 'samples' | 'wellsByOtherPlate'> & {
   excludedSampleIds: readonly string[];
   noRtSampleIds: readonly string[];
   /** `null` until the user sets it: every sample, or `DEFAULT_NEW_REPLICATE_COUNT` for new groups. */
@@ -40,15 +37,12 @@ const DEFAULT_SETTINGS: Settings = {
   canSplit: false,
 };
 
-/** For an existing plate, the format and the genes start as those of its `layout`. */
+/** For an existing plate, the settings start as those of its `layout`. */
 export function useAutoLayoutForm(layout: Layout | undefined) {
   const { control, setFocus } = useForm({ defaultValues: { groupText: '' }, mode: 'onChange' });
   const groupText = useWatch({ control, name: 'groupText' });
   const [edits, setEdits] = useState<Partial<Settings>>({});
-  const layoutSettings = layout && {
-    format: layout.format,
-    genes: collectGenes([layout.wells], []),
-  };
+  const layoutSettings = useMemo(() => layout && inferLayoutSettings(layout), [layout]);
   const settings: Settings = { ...DEFAULT_SETTINGS, ...layoutSettings, ...edits };
   return {
     control,
@@ -84,16 +78,17 @@ function selectSamples({ settings, groupNames }: AutoLayoutForm, samples: readon
   };
 }
 
-/** Combines the form with the experiment's samples and gene spellings. */
+/** Combines the form with the experiment's samples, gene spellings and other plates. */
 export function createAutoLayoutPlan(
   form: AutoLayoutForm,
-  choices: { samples: readonly LayoutSample[]; knownGenes: readonly LayoutGene[] },
+  { choices, wellsByOtherPlate }: LayoutDestination,
 ) {
   const { settings } = form;
   const selection = selectSamples(form, choices.samples);
   const replicates = getBiologicalReplicates([...choices.samples, ...selection.draftSamples]);
   const options: AutoLayoutOptions = {
     ...settings,
+    wellsByOtherPlate,
     genes: settings.genes.map((gene) => ({
       ...gene,
       name: resolveGene(gene.name, choices.knownGenes).name,

@@ -1,12 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount } from '../../../domain/formatNumber';
 import { type AssignmentProblem, findAssignmentProblem } from '../../../domain/plates/assignWells';
 import { formatPositionRanges } from '../../../domain/plates/wellText';
+import { IconBadge } from '../../../ui/content/Icon';
 import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
-import { IconButton } from '../../../ui/controls/IconButton';
 import { TextButton } from '../../../ui/controls/TextButton';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
 import { SaveErrorBanner } from '../../common/SaveButton';
@@ -14,6 +16,7 @@ import { type AssignProps, ContentFields, ReplicateFields } from './AssignFields
 import { RoleSelector } from './RoleSelector';
 import { findCommonValue } from './selectionText';
 
+const MAX_FIELDS_HEIGHT_FRACTION = 0.24;
 const PROBLEM_LABELS: Record<AssignmentProblem, string> = {
   missingSampleOrGene: 'Needs sample or gene',
   missingGene: 'Needs a gene',
@@ -30,7 +33,7 @@ function SelectionHeader({ selection }: AssignProps) {
   return (
     <Row gap={0} style={styles.header}>
       <View style={styles.fill}>
-        <Text variant="sectionTitle" weight="700" role="heading" aria-live="polite">
+        <Text variant="title" numberOfLines={1} role="heading" aria-live="polite">
           {formatCount(positions.size, 'well')}
         </Text>
         <Text variant="subheadline" color="textSecondary" numberOfLines={1}>
@@ -44,12 +47,13 @@ function SelectionHeader({ selection }: AssignProps) {
           onPress={() => (isSkipped ? selection.saveSkipNote(null) : setOpenSheet('skip'))}
         />
       )}
-      <IconButton
-        icon={X}
-        color="textSecondary"
-        accessibilityLabel="Deselect wells"
+      <Touchable
+        aria-label="Deselect wells"
         onPress={selection.resetSelection}
-      />
+        style={styles.closeButton}
+      >
+        <IconBadge icon={X} tone="neutral" size={32} />
+      </Touchable>
     </Row>
   );
 }
@@ -122,10 +126,20 @@ export function AssignPanel({
   );
 }
 
+/** Looks like a sheet, but has no scrim, so that the plate above it stays usable. */
+export function BottomAssignPanel(props: AssignProps) {
+  const { height } = useWindowDimensions();
+  return (
+    <BottomActionBar isRaised>
+      <AssignPanel {...props} maxFieldsHeight={height * MAX_FIELDS_HEIGHT_FRACTION} />
+    </BottomActionBar>
+  );
+}
+
 /** Two rows across a tablet's pane. */
 export function WideAssignPanel(props: AssignProps) {
   return (
-    <>
+    <BottomActionBar>
       <SaveErrorBanner error={props.selection.saveError} />
       <Row>
         <View style={styles.wideHeader}>
@@ -141,13 +155,14 @@ export function WideAssignPanel(props: AssignProps) {
         <ReplicateFields {...props} />
         <AssignButton {...props} flex={1.1} />
       </Row>
-    </>
+    </BottomActionBar>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingLeft: SPACING.xs, marginRight: -SPACING.sm },
+  closeButton: { padding: SPACING.sm },
   column: { flexShrink: 1, gap: SPACING.sm },
   fields: { gap: SPACING.sm },
   wideHeader: { flex: 3.6 },

@@ -9,13 +9,14 @@ import { formatWellUsage } from '../../../domain/plates/wellText';
 import { Button } from '../../../ui/controls/Button';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { usePane } from '../../../ui/layout/pane';
+import { Row } from '../../../ui/layout/Row';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { type MenuAction, MenuButton, MenuSheet } from '../../../ui/sheets/MenuSheet';
 import { useStackNavigation } from '../../common/routes';
 import { useItemActions } from '../../common/useItemActions';
 import type { LayoutHistory } from './useLayoutHistory';
 import { usePlateExportActions } from './usePlateExportActions';
-import { usePlateLinks } from './usePlateLinks';
+import { useNextStepLinks, usePlateLinks } from './usePlateLinks';
 
 type EditorHeaderProps = { detail: PlateDetail; history: LayoutHistory };
 
@@ -44,7 +45,6 @@ function PlateMenu(props: EditorHeaderProps) {
     onDeleted: () => navigation.goBack(),
   });
   const actions = [
-    { label: 'Redo', icon: Redo2, isDisabled: !history.canRedo, onPress: history.redoChange },
     links.autoLayout,
     links.importLayout,
     links.importResults,
@@ -72,35 +72,37 @@ export function EditorHeader(props: EditorHeaderProps) {
   const { detail, history } = props;
   const pane = usePane();
   const isWide = pane.isTablet && pane.isWide;
-  const links = usePlateLinks(detail);
+  const { primaryLink, secondaryLink } = useNextStepLinks(detail);
   const usageText = formatWellUsage(detail.layout);
   const actions = (
-    <>
+    <Row gap={isWide ? undefined : 0}>
       <IconButton
         icon={Undo2}
         accessibilityLabel="Undo change"
         isDisabled={!history.canUndo}
         onPress={history.undoChange}
       />
+      <IconButton
+        icon={Redo2}
+        accessibilityLabel="Redo change"
+        isDisabled={!history.canRedo}
+        onPress={history.redoChange}
+      />
       {isWide && (
         <>
-          <IconButton
-            icon={Redo2}
-            accessibilityLabel="Redo change"
-            isDisabled={!history.canRedo}
-            onPress={history.redoChange}
-          />
-          <Button {...links.autoLayout} variant="secondary" isCompact />
+          <Button {...secondaryLink} variant="secondary" isCompact />
+          <Button {...primaryLink} variant="tonal" isCompact />
         </>
       )}
       <PlateMenu {...props} />
-    </>
+    </Row>
   );
   return (
     <ScreenHeader
       title={detail.plate.name}
       subtitle={isWide ? `${usageText} · ${detail.experiment.name}` : usageText}
       actions={actions}
+      hasWideActions
     />
   );
 }

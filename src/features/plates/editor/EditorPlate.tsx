@@ -7,10 +7,12 @@ import { createLayoutAppearances } from '../../../domain/plates/layoutAppearance
 import { formatWellContent, formatWellUsage } from '../../../domain/plates/wellText';
 import { GeneSymbol } from '../../../ui/content/Text';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { usePane } from '../../../ui/layout/pane';
 import { Row } from '../../../ui/layout/Row';
 import { PlateGrid } from '../../../ui/plate/PlateGrid';
 import { RoleLegend, WellLegend } from '../../../ui/plate/RoleLegend';
 import { useTheme } from '../../../ui/theme/theme';
+import { CdnaDemandLink } from '../../common/CdnaDemandRow';
 import type { WellColoring } from './useWellColoring';
 import type { WellSelection } from './useWellSelection';
 
@@ -28,7 +30,6 @@ const DRAG_MODE_OPTIONS = [
 ];
 const PLAIN_DRAG_MODE_OPTIONS = DRAG_MODE_OPTIONS.map(({ value, label }) => ({ value, label }));
 const MIN_WIDTH_FOR_ICONS = 375;
-const MIN_WIDTH_FOR_INLINE_LEGEND = 700;
 
 function EditorLegend({ detail, coloring }: EditorPlateProps) {
   if (coloring?.mode !== 'gene')
@@ -47,6 +48,7 @@ export function EditorPlate(props: EditorPlateProps) {
   const { samplesById } = detail.choices;
   const { positions } = selection;
   const { scheme } = useTheme();
+  const { isWide, isTablet } = usePane();
   const [isPanMode, setIsPanMode] = useState(false);
   const getColors = coloring?.getColors;
   const appearances = useMemo(
@@ -66,19 +68,22 @@ export function EditorPlate(props: EditorPlateProps) {
       samplesById,
     );
 
-  const isLegendInline = width >= MIN_WIDTH_FOR_INLINE_LEGEND;
-  const legend = <EditorLegend {...props} />;
-  const toolbarContent = (
+  const legend = (
     <Row justify="space-between">
-      {isLegendInline && legend}
-      <SegmentedControl
-        accessibilityLabel="Dragging"
-        options={width >= MIN_WIDTH_FOR_ICONS ? DRAG_MODE_OPTIONS : PLAIN_DRAG_MODE_OPTIONS}
-        value={isPanMode}
-        onChange={setIsPanMode}
-        style={{ maxWidth: '100%' }}
-      />
+      <EditorLegend {...props} />
+      {isWide && isTablet && <CdnaDemandLink experimentId={detail.experiment.id} />}
     </Row>
+  );
+  const hasIcons = isWide || width >= MIN_WIDTH_FOR_ICONS;
+  const dragModeControl = (
+    <SegmentedControl
+      accessibilityLabel="Dragging"
+      options={hasIcons ? DRAG_MODE_OPTIONS : PLAIN_DRAG_MODE_OPTIONS}
+      isVertical={isWide}
+      value={isPanMode}
+      onChange={setIsPanMode}
+      style={{ alignSelf: 'flex-start', maxWidth: '100%' }}
+    />
   );
   return (
     <PlateGrid
@@ -91,9 +96,11 @@ export function EditorPlate(props: EditorPlateProps) {
       isPanMode={isPanMode}
       accessibilityLabel={`Plate layout, ${formatWellUsage(detail.layout)}`}
       describeWell={describeWell}
-      legend={!isLegendInline && legend}
-      toolbarContent={toolbarContent}
+      legend={legend}
+      toolbarContent={dragModeControl}
+      isToolbarVertical={isWide}
       onSelectWells={selection.toggleWells}
+      onResizeSelection={selection.replaceSelection}
     />
   );
 }

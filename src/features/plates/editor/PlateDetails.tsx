@@ -23,6 +23,7 @@ type PlateDetailsProps = {
   detail: PlateDetail;
   coloring: WellColoring;
   width: number;
+  hasDemandRow: boolean;
   onChangeColorMode: (mode: ColorMode) => void;
 };
 
@@ -82,7 +83,13 @@ function SkipNotes({ wells }: { wells: readonly Well[] }) {
 }
 
 /** Everything below the plate: its key, its stock and the links to its mixes and results. */
-export function PlateDetails({ detail, coloring, width, onChangeColorMode }: PlateDetailsProps) {
+export function PlateDetails({
+  detail,
+  coloring,
+  width,
+  hasDemandRow,
+  onChangeColorMode,
+}: PlateDetailsProps) {
   const { plate, layout, recipe, activeImport, choices } = detail;
   const links = usePlateLinks(detail);
   const { isPlated, platingAction } = usePlatingAction(plate);
@@ -99,7 +106,7 @@ export function PlateDetails({ detail, coloring, width, onChangeColorMode }: Pla
       <LayoutBanner detail={detail} />
       <ListSection>
         <ListRow title="Colour by" trailing={colorModeControl} />
-        <CdnaDemandRow experimentId={plate.experimentId} />
+        {hasDemandRow && <CdnaDemandRow experimentId={plate.experimentId} />}
       </ListSection>
       <SampleKey
         wells={layout.wells}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useQuery } from '../../../data/hooks';
 import { getPlateDetail, type PlateDetail } from '../../../data/queries/plates';
-import { isWellIncomplete } from '../../../domain/plates/layoutChanges';
 import { Button } from '../../../ui/controls/Button';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { usePane } from '../../../ui/layout/pane';
@@ -14,13 +13,13 @@ import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { QueryScreen } from '../../common/QueryScreen';
 import type { ScreenProps } from '../../common/routes';
 import type { AssignProps } from './AssignFields';
-import { AssignPanel, WideAssignPanel } from './AssignPanel';
+import { AssignPanel, BottomAssignPanel, WideAssignPanel } from './AssignPanel';
 import { AssignSheet } from './AssignSheet';
 import { EditorHeader } from './EditorHeader';
 import { EditorPlate } from './EditorPlate';
 import { PlateDetails } from './PlateDetails';
 import { useLayoutHistory } from './useLayoutHistory';
-import { usePlateLinks } from './usePlateLinks';
+import { useNextStepLinks } from './usePlateLinks';
 import { type ColorMode, useWellColoring } from './useWellColoring';
 import { useWellSelection } from './useWellSelection';
 
@@ -29,12 +28,11 @@ type PanelPlacement = 'bottom' | 'wideBottom' | 'side';
 
 const SIDE_PANEL_WIDTH = 350;
 const MIN_PLATE_HEIGHT = 206;
-const MAX_FIELDS_HEIGHT_FRACTION = 0.24;
-/** The height of the header, the toolbar and the panel, which the plate leaves free. */
+/** The height of the header, the legend, the toolbar and the panel, which the plate leaves free. */
 const RESERVED_HEIGHTS: Record<PanelPlacement, number> = {
   bottom: 480,
   wideBottom: 300,
-  side: 154,
+  side: 100,
 };
 
 function usePanelPlacement(): PanelPlacement {
@@ -44,38 +42,38 @@ function usePanelPlacement(): PanelPlacement {
 }
 
 function NextStepButtons({ detail }: { detail: PlateDetail }) {
-  const links = usePlateLinks(detail);
-  const benchStep = detail.status === 'notPlated' ? links.pipette : links.results;
-  const hasLayout = !detail.layout.wells.every(isWellIncomplete);
+  const { primaryLink, secondaryLink } = useNextStepLinks(detail);
   return (
     <Row align="stretch">
-      <Button
-        flex={2}
-        variant="secondary"
-        {...(hasLayout ? links.mixes : links.importLayout)}
-        icon={undefined}
-      />
-      <Button flex={3} {...(hasLayout ? benchStep : links.autoLayout)} />
+      <Button flex={2} variant="secondary" {...secondaryLink} icon={undefined} />
+      <Button flex={3} {...primaryLink} />
     </Row>
   );
 }
 
-function EditorPanel({
-  detail,
-  placement,
-  ...props
-}: AssignProps & { detail: PlateDetail; placement: PanelPlacement }) {
-  const { height } = useWindowDimensions();
-  if (props.selection.positions.size === 0) return <NextStepButtons detail={detail} />;
-  if (placement === 'wideBottom') return <WideAssignPanel {...props} />;
-  const maxFieldsHeight = placement === 'bottom' ? height * MAX_FIELDS_HEIGHT_FRACTION : undefined;
-  return <AssignPanel {...props} maxFieldsHeight={maxFieldsHeight} />;
+/** A tablet in landscape has the next steps in its header, and a phone in its side column. */
+function renderFooter(placement: PanelPlacement, detail: PlateDetail, assignProps: AssignProps) {
+  const hasSelection = assignProps.selection.positions.size > 0;
+  switch (placement) {
+    case 'side':
+      return null;
+    case 'wideBottom':
+      return hasSelection && <WideAssignPanel {...assignProps} />;
+    case 'bottom':
+      return hasSelection ? (
+        <BottomAssignPanel {...assignProps} />
+      ) : (
+        <BottomActionBar>
+          <NextStepButtons detail={detail} />
+        </BottomActionBar>
+      );
+  }
 }
 
 function PlateEditor({ detail }: { detail: PlateDetail }) {
   const { layout, choices } = detail;
   const styles = useStyles();
-  const { width, insets } = usePane();
+  const { width, insets, isTablet } = usePane();
   const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const placement = usePanelPlacement();
   const history = useLayoutHistory(detail);
@@ -84,14 +82,16 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
   const coloring = useWellColoring(layout.wells, choices.samplesById, colorMode);
 
   const hasSidePanel = placement === 'side';
-  const panel = (
-    <EditorPanel detail={detail} placement={placement} selection={selection} choices={choices} />
-  );
-  const details = (
+  const hasSelection = selection.positions.size > 0;
+  // On a phone, the assign panel takes the area of the details.
+  const hasDetails = isTablet || !hasSelection;
+  const assignProps = { selection, choices };
+  const details = hasDetails && (
     <PlateDetails
       detail={detail}
       coloring={coloring}
       width={hasSidePanel ? SIDE_PANEL_WIDTH : width}
+      hasDemandRow={placement !== 'wideBottom'}
       onChangeColorMode={setColorMode}
     />
   );
@@ -99,7 +99,7 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
     <Screen
       surface="surface"
       header={<EditorHeader detail={detail} history={history} />}
-      footer={!hasSidePanel && <BottomActionBar>{panel}</BottomActionBar>}
+      footer={renderFooter(placement, detail, assignProps)}
     >
       <View style={styles.body}>
         <View style={styles.fill}>
@@ -116,13 +116,19 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
         </View>
         {hasSidePanel && (
           <View style={styles.sideColumn}>
-            {selection.positions.size === 0 && <ScrollContent isFullWidth>{details}</ScrollContent>}
-            <View style={styles.sidePanel}>{panel}</View>
+            {hasDetails && <ScrollContent isFullWidth>{details}</ScrollContent>}
+            <View style={styles.sidePanel}>
+              {hasSelection ? (
+                <AssignPanel {...assignProps} />
+              ) : (
+                <NextStepButtons detail={detail} />
+              )}
+            </View>
           </View>
         )}
       </View>
-      <AssignSheet selection={selection} choices={choices} />
-      {history.impactSheet}
+      <AssignSheet {...assignProps} />
+      {history.confirmationSheet}
     </Screen>
   );
 }

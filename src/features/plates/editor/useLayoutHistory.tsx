@@ -1,18 +1,20 @@
 import { useState } from 'react';
 import { saveLayoutDraft } from '../../../data/commands/plateLayouts';
-import { useLocalValue, useRepository } from '../../../data/hooks';
+import { useRepository } from '../../../data/hooks';
 import type { PlateDetail } from '../../../data/queries/plates';
 import type { StorageError } from '../../../data/storage/storageError';
-import { findResultImpact, type ResultImpact } from '../../../domain/plates/layoutChanges';
+import { findResultImpact, listOverwrittenPositions } from '../../../domain/plates/layoutChanges';
 import type { LayoutSample } from '../../../domain/plates/layoutSamples';
 import type { Layout } from '../../../domain/plates/well';
-import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { useSnackbar } from '../../../ui/feedback/Snackbar';
 import { useSaveFailureSnackbar } from '../../common/useSaveFailureSnackbar';
-import { ResultImpactBanner } from '../ResultImpactBanner';
+import { ChangeConfirmationSheet } from './ChangeConfirmationSheet';
 
 type LayoutChange = {
   layout: Layout;
   draftSamples?: readonly LayoutSample[];
+  /** The history entry that an undo or redo restores. Other changes append an entry. */
+  historyIndex?: number;
   onSaved?: () => void;
   /** Defaults to a snackbar. */
   onFailure?: (error: StorageError) => void;
@@ -26,73 +28,73 @@ function areLayoutsEqual(first: Layout, second: Layout | undefined): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Saves each change at once, after a confirmation if it affects results. Render `impactSheet`. */
-export function useLayoutHistory({ plate, layout, cqRows }: PlateDetail) {
+function getChangeEffects({ layout, cqRows }: PlateDetail, { wells }: Layout) {
+  return {
+    impact: findResultImpact(layout.wells, wells, cqRows),
+    overwrittenPositions: listOverwrittenPositions(layout.wells, wells),
+  };
+}
+
+/**
+ * Saves each change, undo and redo at once. One that affects results or overwrites plated wells
+ * needs a confirmation, so render `confirmationSheet`.
+ */
+export function useLayoutHistory(detail: PlateDetail) {
+  const { plate, layout, status } = detail;
   const repository = useRepository();
-  const { cqTerm } = useLocalValue('units');
+  const showSnackbar = useSnackbar();
   const showSaveFailure = useSaveFailureSnackbar();
   const [history, setHistory] = useState<History | null>(null);
-  const [unconfirmed, setUnconfirmed] = useState<{
-    change: LayoutChange;
-    impact: ResultImpact;
-  } | null>(null);
+  const [unconfirmedChange, setUnconfirmedChange] = useState<LayoutChange | null>(null);
   // A change from another screen or device restarts the history, so that undo cannot overwrite it.
   const isHistoryCurrent =
     history !== null && areLayoutsEqual(layout, history.layouts[history.index]);
   const { layouts, index } = isHistoryCurrent ? history : { layouts: [layout], index: 0 };
 
-  function saveLayout({ format, wells }: Layout, draftSamples: readonly LayoutSample[] = []) {
-    const destination = { experimentId: plate.experimentId, plate };
-    return saveLayoutDraft(repository, destination, {
-      format,
-      wellsByPlate: [wells],
-      draftSamples,
-    });
-  }
-
-  async function commitChange({
-    onFailure = showSaveFailure,
-    ...change
-  }: LayoutChange): Promise<void> {
-    const result = await saveLayout(change.layout, change.draftSamples);
-    setUnconfirmed(null);
+  async function commitChange(change: LayoutChange): Promise<void> {
+    const { draftSamples = [], historyIndex, onSaved, onFailure = showSaveFailure } = change;
+    const result = await saveLayoutDraft(
+      repository,
+      { experimentId: plate.experimentId, plate },
+      { format: change.layout.format, wellsByPlate: [change.layout.wells], draftSamples },
+    );
+    setUnconfirmedChange(null);
     if (!result.ok) return onFailure(result.error);
-    setHistory({
-      layouts: [...layouts.slice(0, index + 1), result.value.layout],
-      index: index + 1,
-    });
-    change.onSaved?.();
+    setHistory(
+      historyIndex === undefined
+        ? { layouts: [...layouts.slice(0, index + 1), result.value.layout], index: index + 1 }
+        : { layouts, index: historyIndex },
+    );
+    onSaved?.();
   }
 
   async function applyChange(change: LayoutChange): Promise<void> {
-    const impact = findResultImpact(layout.wells, change.layout.wells, cqRows);
-    if (impact) setUnconfirmed({ change, impact });
-    else await commitChange(change);
+    const { impact, overwrittenPositions } = getChangeEffects(detail, change.layout);
+    if (impact || (status === 'plated' && overwrittenPositions.length > 0)) {
+      setUnconfirmedChange(change);
+    } else {
+      await commitChange(change);
+    }
   }
 
-  async function restoreLayout(nextIndex: number): Promise<void> {
-    const result = await saveLayout(layouts[nextIndex] ?? layout);
-    if (result.ok) setHistory({ layouts, index: nextIndex });
-    else showSaveFailure(result.error);
+  function restoreLayout(historyIndex: number, message: string): Promise<void> {
+    const onSaved = () => showSnackbar({ message });
+    return applyChange({ layout: layouts[historyIndex] ?? layout, historyIndex, onSaved });
   }
 
-  const impactSheet = unconfirmed && (
-    <ConfirmSheet
-      title="Change wells that have results?"
-      message={`The raw ${cqTerm} values stay with their wells and are never changed.`}
-      confirmLabel="Change wells"
-      onConfirm={() => commitChange(unconfirmed.change)}
-      onClose={() => setUnconfirmed(null)}
-    >
-      <ResultImpactBanner impact={unconfirmed.impact} />
-    </ConfirmSheet>
+  const confirmationSheet = unconfirmedChange && (
+    <ChangeConfirmationSheet
+      {...getChangeEffects(detail, unconfirmedChange.layout)}
+      onConfirm={() => commitChange(unconfirmedChange)}
+      onClose={() => setUnconfirmedChange(null)}
+    />
   );
   return {
     applyChange,
-    impactSheet,
+    confirmationSheet,
     canUndo: index > 0,
     canRedo: index < layouts.length - 1,
-    undoChange: () => restoreLayout(index - 1),
-    redoChange: () => restoreLayout(index + 1),
+    undoChange: () => restoreLayout(index - 1, 'Change undone'),
+    redoChange: () => restoreLayout(index + 1, 'Change redone'),
   };
 }

@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pipette from 'lucide-react-native/icons/pipette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { PlateDetail } from '../../../data/queries/plates';
+import { isWellIncomplete } from '../../../domain/plates/layoutChanges';
 import { useStackNavigation } from '../../common/routes';
 import { useWorkflowNavigation } from '../../common/useWorkflowNavigation';
 
@@ -48,4 +49,14 @@ export function usePlateLinks({ plate, activeImport }: PlateDetail) {
     importResults,
     results: dataChecks ?? importResults,
   };
+}
+
+/** The two links that follow from the plate's state. */
+export function useNextStepLinks(detail: PlateDetail) {
+  const links = usePlateLinks(detail);
+  if (detail.layout.wells.every(isWellIncomplete)) {
+    return { primaryLink: links.autoLayout, secondaryLink: links.importLayout };
+  }
+  const primaryLink = detail.status === 'notPlated' ? links.pipette : links.results;
+  return { primaryLink, secondaryLink: links.mixes };
 }

@@ -8,10 +8,13 @@ import {
   togglePositions,
   type WellAssignment,
 } from '../../../domain/plates/assignWells';
+import { listOverwrittenPositions } from '../../../domain/plates/layoutChanges';
 import type { LayoutSample } from '../../../domain/plates/layoutSamples';
 import { isPositionInFormat } from '../../../domain/plates/positions';
 import type { Layout, Well } from '../../../domain/plates/well';
+import { formatPositionRanges } from '../../../domain/plates/wellText';
 import { useServices } from '../../../services/Services';
+import { useSnackbar } from '../../../ui/feedback/Snackbar';
 import type { LayoutHistory } from './useLayoutHistory';
 
 /** `draftSamples` holds the sample of `sampleId` if the user has typed a new name. */
@@ -33,6 +36,7 @@ const NO_POSITIONS: ReadonlySet<string> = new Set();
 /** The selected wells, the values chosen for them, and the actions that save them. */
 export function useWellSelection({ format, wells }: Layout, { applyChange }: LayoutHistory) {
   const { device } = useServices();
+  const showSnackbar = useSnackbar();
   const [chosenPositions, setPositions] = useState(NO_POSITIONS);
   // `format` can shrink while wells are selected.
   const positions = useMemo(
@@ -58,11 +62,18 @@ export function useWellSelection({ format, wells }: Layout, { applyChange }: Lay
     else setPositions(nextPositions);
   }
 
-  function saveWells(nextWells: Well[]): Promise<void> {
+  /** Reports overwritten wells, because a selection can include wells that are out of view. */
+  function saveWells(nextWells: Well[], overwriteVerb = 'Replaced'): Promise<void> {
+    function handleSaved(): void {
+      resetSelection();
+      const positionsText = formatPositionRanges(listOverwrittenPositions(wells, nextWells));
+      if (positionsText) showSnackbar({ message: `${overwriteVerb} ${positionsText}` });
+    }
+
     return applyChange({
       layout: { format, wells: nextWells },
       draftSamples: draft.draftSamples,
-      onSaved: resetSelection,
+      onSaved: handleSaved,
       onFailure: setSaveError,
     });
   }
@@ -79,9 +90,10 @@ export function useWellSelection({ format, wells }: Layout, { applyChange }: Lay
     setOpenSheet,
     resetSelection,
     toggleWells,
+    replaceSelection: (nextPositions: string[]) => setPositions(new Set(nextPositions)),
     updateDraft: (changes: AssignmentDraft) => setDraft({ ...draft, ...changes }),
     saveAssignment: () => saveWells(replaceWells(wells, assignedWells)),
-    clearSelectedWells: () => saveWells(clearWells(wells, positions)),
+    clearSelectedWells: () => saveWells(clearWells(wells, positions), 'Cleared'),
     saveSkipNote: (note: string | null) => saveWells(setSkipNote(wells, positions, note)),
   };
 }

@@ -14,6 +14,7 @@ import { useSnackbar } from '../../../ui/feedback/Snackbar';
 import { CqColorScale } from '../../../ui/heatmap/CqColorScale';
 import { PlateGrid } from '../../../ui/plate/PlateGrid';
 import { WellLegend } from '../../../ui/plate/RoleLegend';
+import type { PlateViewport } from '../../../ui/plate/usePlateViewport';
 import { useTheme } from '../../../ui/theme/theme';
 import { type Colors, SPACING } from '../../../ui/theme/tokens';
 import { useCqTerm } from '../useCqTerm';
@@ -25,6 +26,7 @@ type CqHeatmapProps = {
   details: ImportDetails;
   width: number;
   maxHeight: number;
+  plateViewport: PlateViewport;
   /** The gene that a multiplex plate shows. `null` selects the first. */
   geneName: string | null;
   onChangeGene: (geneName: string) => void;
@@ -76,6 +78,7 @@ export function CqHeatmap({
   details,
   width,
   maxHeight,
+  plateViewport,
   geneName,
   onChangeGene,
   onOpenWell,
@@ -120,6 +123,7 @@ export function CqHeatmap({
         format={layout.format}
         width={width}
         maxHeight={maxHeight}
+        plateViewport={plateViewport}
         appearances={heatmap.appearances}
         geneRowSpans={heatmap.geneRowSpans}
         accessibilityLabel={`${cqTerm} heatmap of ${details.plateName}, ${formatCount(checks.openFlags.length, 'flag')}`}

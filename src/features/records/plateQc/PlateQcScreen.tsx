@@ -7,6 +7,7 @@ import { Banner } from '../../../ui/feedback/Banner';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { usePane } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
+import { usePlateViewport } from '../../../ui/plate/usePlateViewport';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { QueryScreen } from '../../common/QueryScreen';
 import { type ScreenProps } from '../../common/routes';
@@ -63,6 +64,7 @@ function PlateQc({ details }: { details: ImportDetails }) {
   const { height } = useWindowDimensions();
   const [geneName, setGeneName] = useState<string | null>(null);
   const [openWell, setOpenWell] = useState<WellKey | null>(null);
+  const plateViewport = usePlateViewport();
   const heatmap = (
     <>
       <PlateNotice details={details} />
@@ -70,6 +72,7 @@ function PlateQc({ details }: { details: ImportDetails }) {
         details={details}
         width={isWide ? width - SIDE_LIST_WIDTH : width}
         maxHeight={height * MAX_HEATMAP_HEIGHT_FRACTION}
+        plateViewport={plateViewport}
         geneName={geneName}
         onChangeGene={setGeneName}
         onOpenWell={setOpenWell}

@@ -22,3 +22,13 @@ export function ResultImpactBanner({ impact }: { impact: ResultImpact }) {
     />
   );
 }
+
+export function PlatedBanner() {
+  return (
+    <Banner
+      tone="warning"
+      title="This plate is already plated"
+      message="Its layout is the record of what you pipetted. Its cDNA stays used until you update the stock under Mixes."
+    />
+  );
+}
