@@ -7,6 +7,26 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const PHONE_FILES = ['index.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
 
+/** The types, Node and the preview offer these APIs, so only a phone would fail. */
+const MISSING_PHONE_GLOBALS = [
+  'document',
+  'window',
+  'localStorage',
+  'Buffer',
+  'crypto',
+  'Iterator',
+];
+const MISSING_PHONE_METHODS = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]';
+
 /** For each directory in `src`, the other directories that it may import. */
 const ALLOWED_LAYER_IMPORTS = {
   navigation: ['features', 'ui', 'sync', 'data', 'formats', 'domain', 'services'],
@@ -94,10 +114,17 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-globals': ['error', 'document', 'window', 'localStorage', 'Buffer'],
+      'no-restricted-globals': ['error', ...MISSING_PHONE_GLOBALS],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: 'Hermes lacks toSorted. Use [...array].sort().' },
+        ...MISSING_PHONE_METHODS.map((method) => ({ ...method, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ITERATOR_HELPER_SELECTOR,
+          message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+        },
       ],
     },
   },

@@ -8,6 +8,12 @@ const TABLET_VIEWPORT = { width: 1180, height: 820 };
 
 /** Set `PREVIEW_URL` to test a running `npm run dev` instead of a new production export. */
 const previewUrl = process.env.PREVIEW_URL;
+const baseURL = previewUrl ?? `http://localhost:${EXPORT_PORT}`;
+
+const LARGE_TEXT_STORAGE = {
+  cookies: [],
+  origins: [{ origin: baseURL, localStorage: [{ name: 'fontScale', value: '2' }] }],
+};
 
 function findChromiumPath() {
   return process.env.PATH.split(path.delimiter)
@@ -17,8 +23,8 @@ function findChromiumPath() {
     .find((filePath) => fs.existsSync(filePath));
 }
 
-function createScreenshotProject(name, viewport, colorScheme) {
-  return { name, testDir: 'test/screenshots', use: { viewport, colorScheme } };
+function createScreenshotProject(name, viewport, colorScheme, storageState) {
+  return { name, testDir: 'test/screenshots', use: { viewport, colorScheme, storageState } };
 }
 
 module.exports = defineConfig({
@@ -26,7 +32,7 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: previewUrl ?? `http://localhost:${EXPORT_PORT}`,
+    baseURL,
     actionTimeout: 15_000,
     hasTouch: true,
     isMobile: true,
@@ -54,6 +60,7 @@ module.exports = defineConfig({
     createScreenshotProject('screenshots-tablet-dark', TABLET_VIEWPORT, 'dark'),
     createScreenshotProject('sizes-phone-narrow', { width: 320, height: 568 }, 'light'),
     createScreenshotProject('sizes-phone-landscape', { width: 844, height: 390 }, 'light'),
+    createScreenshotProject('sizes-phone-large-text', PHONE_VIEWPORT, 'light', LARGE_TEXT_STORAGE),
     createScreenshotProject('sizes-tablet-portrait', { width: 820, height: 1180 }, 'light'),
   ],
 });

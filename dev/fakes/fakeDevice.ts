@@ -21,6 +21,7 @@ export function createFakeDevice(): Device & { state: FakeDeviceState } {
       state.clipboardText = text;
     },
     setColorScheme() {},
+    setAccessibilityFocus() {},
     hideSplashScreen() {},
     openAppSettings() {},
   };

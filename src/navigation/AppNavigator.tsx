@@ -7,15 +7,14 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { isBackupFileName } from '../data/backup/backupFileName';
 import { useServices } from '../services/Services';
 import { useIsTablet } from '../ui/layout/pane';
 import { useTheme } from '../ui/theme/theme';
 import { COLORS } from '../ui/theme/tokens';
-import { TabBarVisibilityContext } from './PaneProviders';
-import { TabBar } from './TabBar';
-import { TAB_NAMES, type TabName, type TabParams, TABS } from './tabs';
+import { NavigationRail } from './TabBar';
+import { TAB_NAMES, type TabParams } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -28,18 +27,12 @@ const NAVIGATION_THEMES = {
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
 };
 
-function TabScreen({ route }: { route: { name: TabName } }) {
-  return <TabStack tab={TABS[route.name]} />;
-}
-
 export function AppNavigator({ initialState }: { initialState?: InitialState }) {
   const { files } = useServices();
   const { scheme } = useTheme();
   const isTablet = useIsTablet();
   const navigationRef = useNavigationContainerRef<TabParams>();
   const [isReady, setIsReady] = useState(false);
-  const [isTabBarHidden, setTabBarHidden] = useState(false);
-  const tabBarVisibility = useMemo(() => ({ isTabBarHidden, setTabBarHidden }), [isTabBarHidden]);
 
   useEffect(() => {
     if (!isReady) return;
@@ -50,23 +43,21 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }) 
   }, [isReady, files, navigationRef]);
 
   return (
-    <TabBarVisibilityContext value={tabBarVisibility}>
-      <NavigationContainer
-        ref={navigationRef}
-        initialState={initialState}
-        theme={NAVIGATION_THEMES[scheme]}
-        documentTitle={{ enabled: false }}
-        onReady={() => setIsReady(true)}
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={NAVIGATION_THEMES[scheme]}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: 'left' }}
+        tabBar={(props) => isTablet && <NavigationRail {...props} />}
       >
-        <Tabs.Navigator
-          screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-          tabBar={(props) => <TabBar {...props} isHidden={isTabBarHidden} />}
-        >
-          {TAB_NAMES.map((name) => (
-            <Tabs.Screen key={name} name={name} component={TabScreen} />
-          ))}
-        </Tabs.Navigator>
-      </NavigationContainer>
-    </TabBarVisibilityContext>
+        {TAB_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
   );
 }

@@ -5,19 +5,13 @@ import {
   useIsFocused,
   useNavigationState,
 } from '@react-navigation/native';
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { QueriesActiveContext } from '../data/hooks';
 import { type ListNavigation, ListNavigationContext } from '../features/common/listNavigation';
 import { useStackNavigation } from '../features/common/routes';
 import { ErrorBoundary } from '../ui/feedback/ErrorBoundary';
 import { DEFAULT_PANE_STATE, PaneContext, type PaneState, useIsTablet } from '../ui/layout/pane';
-
-type TabBarVisibility = { isTabBarHidden: boolean; setTabBarHidden: (isHidden: boolean) => void };
-
-export const TabBarVisibilityContext = createContext<TabBarVisibility>({
-  isTabBarHidden: false,
-  setTabBarHidden: () => {},
-});
 
 type PaneProviderProps = { pane: PaneState; listNavigation: ListNavigation; children: ReactNode };
 
@@ -33,18 +27,23 @@ function PaneProvider({ pane, listNavigation, children }: PaneProviderProps) {
   );
 }
 
+type StackScreenProviderProps = {
+  routeKey: string;
+  isAboveTabBar: boolean;
+  setTabBarHidden: (isHidden: boolean) => void;
+  children: ReactNode;
+};
+
 /** Provides the contexts of one screen in a stack. */
 export function StackScreenProvider({
   routeKey,
+  isAboveTabBar,
+  setTabBarHidden,
   children,
-}: {
-  routeKey: string;
-  children: ReactNode;
-}) {
+}: StackScreenProviderProps) {
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
-  const { isTabBarHidden, setTabBarHidden } = useContext(TabBarVisibilityContext);
   const stackIndex = useNavigationState((state) =>
     state.routes.findIndex((route) => route.key === routeKey),
   );
@@ -53,15 +52,19 @@ export function StackScreenProvider({
     () => ({
       isListPane: false,
       isFocused,
-      isAboveTabBar: !isTablet && stackIndex === 0 && !isTabBarHidden,
+      isAboveTabBar,
       isDetailRoot: isTablet && stackIndex === 1,
       goBack: stackIndex === 0 ? null : () => navigation.goBack(),
     }),
-    [isFocused, isTablet, stackIndex, isTabBarHidden, navigation],
+    [isFocused, isTablet, stackIndex, isAboveTabBar, navigation],
   );
   const listNavigation = useMemo<ListNavigation>(
     () => ({
-      openDetail: ({ name, params }) => navigation.dispatch(CommonActions.navigate(name, params)),
+      openDetail: ({ name, params }) => {
+        // The list's search field would keep the keyboard open over the next screen.
+        Keyboard.dismiss();
+        navigation.dispatch(CommonActions.navigate(name, params));
+      },
       isListPane: false,
       openItemIds: [],
       setTabBarHidden,
@@ -86,7 +89,6 @@ type ListPaneProviderProps = {
 /** Provides the contexts of a tablet's list pane, which controls the stack beside it. */
 export function ListPaneProvider({ stackState, dispatchToStack, children }: ListPaneProviderProps) {
   const isFocused = useIsFocused();
-  const { setTabBarHidden } = useContext(TabBarVisibilityContext);
   const pane = useMemo(() => ({ ...DEFAULT_PANE_STATE, isListPane: true, isFocused }), [isFocused]);
   const listNavigation = useMemo<ListNavigation>(
     () => ({
@@ -101,9 +103,10 @@ export function ListPaneProvider({ stackState, dispatchToStack, children }: List
       openItemIds: stackState.routes.flatMap((route) =>
         Object.values(route.params ?? {}).filter((value) => typeof value === 'string'),
       ),
-      setTabBarHidden,
+      // The rail stays visible.
+      setTabBarHidden: () => {},
     }),
-    [stackState, dispatchToStack, setTabBarHidden],
+    [stackState, dispatchToStack],
   );
   return (
     <PaneProvider pane={pane} listNavigation={listNavigation}>

@@ -3,13 +3,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getElement } from '../domain/collections';
 import { Icon } from '../ui/content/Icon';
 import { Text } from '../ui/content/Text';
 import { Touchable } from '../ui/controls/Touchable';
 import { useIsTablet } from '../ui/layout/pane';
 import { createStylesHook } from '../ui/theme/theme';
 import { SIZE, SPACING } from '../ui/theme/tokens';
-import { TAB_NAMES, TABS } from './tabs';
+import { TAB_NAMES, type TabName, TABS } from './tabs';
+
+type TabSelection = { selectedTabName: string; onSelect: (name: TabName) => void };
 
 type TabButtonProps = {
   role: 'tab' | 'button';
@@ -46,55 +49,55 @@ function TabButton({ role, label, icon, isSelected, onPress }: TabButtonProps) {
   );
 }
 
-/** A bottom bar on a phone, where pushed screens hide it, and a rail on a tablet. */
-export function TabBar({ state, navigation, isHidden }: BottomTabBarProps & { isHidden: boolean }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
-  const currentTab = state.routes[state.index];
-  if (!currentTab) return null;
-
-  const tabButtons = TAB_NAMES.map((name) => (
+function TabButtons({ selectedTabName, onSelect }: TabSelection) {
+  return TAB_NAMES.map((name) => (
     <TabButton
       key={name}
       role="tab"
       label={name}
       icon={TABS[name].icon}
-      isSelected={name === currentTab.name}
-      onPress={() => navigation.navigate(name)}
+      isSelected={name === selectedTabName}
+      onPress={() => onSelect(name)}
     />
   ));
+}
 
-  if (isTablet) {
-    const insetStyle = {
-      width: SIZE.navigationRailWidth + insets.left,
-      paddingLeft: insets.left,
-      paddingTop: insets.top + SPACING.md,
-      paddingBottom: insets.bottom + SPACING.sm,
-    };
-    return (
-      <View style={[styles.rail, insetStyle]}>
-        <View role="tablist">{tabButtons}</View>
-        <TabButton
-          role="button"
-          label="Settings"
-          icon={Settings}
-          onPress={() => navigation.navigate(currentTab.name, { screen: 'Settings', pop: true })}
-        />
-      </View>
-    );
-  }
-
-  const hasPushedScreen = (currentTab.state?.routes.length ?? 1) > 1;
-  if (isHidden || hasPushedScreen) return null;
-  const insetStyle = {
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: insets.bottom,
-  };
+/** A phone's tabs. */
+export function BottomTabBar(props: TabSelection) {
+  const styles = useStyles();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const insetStyle = { paddingLeft: left, paddingRight: right, paddingBottom: bottom };
   return (
     <View role="tablist" style={[styles.bar, insetStyle]}>
-      {tabButtons}
+      <TabButtons {...props} />
+    </View>
+  );
+}
+
+/** A tablet's tabs. */
+export function NavigationRail({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const selectedTabName = getElement(state.routeNames, state.index);
+  const insetStyle = {
+    width: SIZE.navigationRailWidth + insets.left,
+    paddingLeft: insets.left,
+    paddingTop: insets.top + SPACING.md,
+    paddingBottom: insets.bottom + SPACING.sm,
+  };
+  return (
+    <View style={[styles.rail, insetStyle]}>
+      <View role="tablist">
+        <TabButtons
+          selectedTabName={selectedTabName}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      </View>
+      <TabButton
+        role="button"
+        label="Settings"
+        icon={Settings}
+        onPress={() => navigation.navigate(selectedTabName, { screen: 'Settings', pop: true })}
+      />
     </View>
   );
 }

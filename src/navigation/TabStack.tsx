@@ -1,5 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, createElement } from 'react';
+import { type ComponentType, createElement, useState } from 'react';
 import { View } from 'react-native';
 import type { StackParams } from '../features/common/routes';
 import { EmptyState } from '../ui/feedback/EmptyState';
@@ -10,9 +11,13 @@ import { SIZE } from '../ui/theme/tokens';
 import { ListPaneContent } from './ListPaneContent';
 import { ListPaneProvider, StackScreenProvider } from './PaneProviders';
 import { DETAIL_SCREENS, type DetailRouteName } from './screens';
-import type { Tab } from './tabs';
+import { BottomTabBar } from './TabBar';
+import { type TabParams, TABS } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+// Since iOS 26 a swipe anywhere on a screen goes back by default, also a drag across a plate.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // `DETAIL_SCREENS` has checked each component against its route; `Object.entries` loses that link.
 const SCREEN_ENTRIES = Object.entries(DETAIL_SCREENS) as [DetailRouteName, () => ComponentType][];
@@ -21,9 +26,15 @@ const SCREEN_ENTRIES = Object.entries(DETAIL_SCREENS) as [DetailRouteName, () =>
  * One tab's stack. On a phone its root screen is the list. On a tablet the list moves to a pane
  * beside the stack. The stack stays mounted in both layouts, so resizing keeps typed values.
  */
-export function TabStack({ tab }: { tab: Tab }) {
+export function TabStack(props: BottomTabScreenProps<TabParams>) {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const [isTabBarHidden, setTabBarHidden] = useState(false);
+  const tabName = props.route.name;
+  const tab = TABS[tabName];
+  const tabBar = (
+    <BottomTabBar selectedTabName={tabName} onSelect={(name) => props.navigation.navigate(name)} />
+  );
   const list = createElement(tab.getList());
   const placeholder = (
     <Screen>
@@ -33,10 +44,23 @@ export function TabStack({ tab }: { tab: Tab }) {
   return (
     <Stack.Navigator
       initialRouteName="TabRoot"
-      screenOptions={{ headerShown: false, animation: isTablet ? 'none' : 'default' }}
-      screenLayout={({ route, children }) => (
-        <StackScreenProvider routeKey={route.key}>{children}</StackScreenProvider>
-      )}
+      screenOptions={{ ...SCREEN_OPTIONS, animation: isTablet ? 'none' : 'default' }}
+      screenLayout={({ route, children }) => {
+        // The bar is part of the root screen, so that a transition changes no screen's height.
+        const hasTabBar = route.name === 'TabRoot' && !isTablet && !isTabBarHidden;
+        return (
+          <>
+            <StackScreenProvider
+              routeKey={route.key}
+              isAboveTabBar={hasTabBar}
+              setTabBarHidden={setTabBarHidden}
+            >
+              {children}
+            </StackScreenProvider>
+            {hasTabBar && tabBar}
+          </>
+        );
+      }}
       layout={({ state, navigation, children }) => (
         <View style={styles.splitView}>
           {isTablet && (

@@ -5,7 +5,7 @@ import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Grip from 'lucide-react-native/icons/grip';
 import House from 'lucide-react-native/icons/house';
 import TestTube from 'lucide-react-native/icons/test-tube';
-import { type ComponentType, Fragment } from 'react';
+import type { ComponentType } from 'react';
 import type { StackParams } from '../features/common/routes';
 import { OverviewScreen } from '../features/overview/OverviewScreen';
 import { PlateList } from '../features/plates/PlateList';
@@ -18,7 +18,7 @@ export const TAB_NAMES = ['Overview', 'RNA', 'RT', 'Plates', 'Records'] as const
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabParams = Record<TabName, NavigatorScreenParams<StackParams> | undefined>;
 
-export type Tab = {
+type Tab = {
   icon: LucideIcon;
   /** A function, so that the list's module is evaluated when the tab first opens. */
   getList: () => ComponentType;

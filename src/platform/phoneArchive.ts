@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { listContents, unzip, zip } from 'react-native-zip-archive';
 import type { Archive, ArchiveReader, ArchiveWriter } from '../services/Archive';
 import type { FileReference } from '../services/Files';
+import { createTemporaryDirectory } from './temporaryFiles';
 
 /** react-native-zip-archive strips `file://` without percent-decoding. */
 function getPath({ uri }: File | Directory): string {
@@ -10,9 +10,9 @@ function getPath({ uri }: File | Directory): string {
 }
 
 function createTemporaryFiles() {
-  const directory = new Directory(Paths.cache, `archive-${randomUUID()}`);
+  const directory = createTemporaryDirectory();
   const entryDirectory = new Directory(directory, 'entries');
-  entryDirectory.create({ intermediates: true });
+  entryDirectory.create();
 
   function dispose(): void {
     if (directory.exists) directory.delete();

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide } from 'expo-splash-screen';
-import { Appearance, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, TextInput } from 'react-native';
 import type { Device } from '../services/Device';
 
 export const phoneDevice: Device = {
@@ -19,6 +19,10 @@ export const phoneDevice: Device = {
   },
   setColorScheme(colorScheme) {
     Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
+  },
+  setAccessibilityFocus(view) {
+    if (TextInput.State.currentlyFocusedInput()) return;
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
   },
   hideSplashScreen: () => hide(),
   openAppSettings: () => void Linking.openSettings(),

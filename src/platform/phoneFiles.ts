@@ -1,12 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
 import type { Result } from '../domain/result';
 import type { FileReference, Files, OutputFile } from '../services/Files';
+import { subscribeToOpenedFiles } from './openedFiles';
+import { createTemporaryDirectory } from './temporaryFiles';
 
-const FILE_URL_PATTERN = /^(file|content):/;
 /** expo-file-system's error codes for a dismissed picker, on iOS and on Android. */
 const PICKER_CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
@@ -27,29 +27,10 @@ async function pickFile(): Promise<FileReference | null> {
   return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? null } : null;
 }
 
-function createOpenedFileReference(uri: string): FileReference {
-  try {
-    const { name, size } = new File(uri);
-    return { uri, name, sizeBytes: size };
-  } catch {
-    // `readFile` reports the denied access to the user.
-    return { uri, name: Paths.basename(uri), sizeBytes: null };
-  }
-}
-
-function subscribeToOpenedFiles(listener: (file: FileReference) => void): () => void {
-  function handleUrl(url: string | null): void {
-    if (url !== null && FILE_URL_PATTERN.test(url)) listener(createOpenedFileReference(url));
-  }
-  void Linking.getInitialURL().then(handleUrl);
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  return () => subscription.remove();
-}
-
 async function shareFile({ name, mimeType, bytes }: OutputFile): Promise<void> {
-  // The file stays in the cache, because the receiving app may read it after the sheet closes.
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  // The file is not deleted here, because the receiving app may read it after the sheet closes.
+  const file = new File(createTemporaryDirectory(), name);
+  file.create();
   file.write(bytes);
   await shareAsync(file.uri, { mimeType });
 }

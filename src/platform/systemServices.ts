@@ -13,5 +13,7 @@ export const secureRandom: Random = {
 };
 
 export function openSqliteDatabase(): Promise<SqlDatabase> {
-  return openDatabaseAsync('rt-qpcr-workflow.db');
+  // Android remounts the app when it recreates the activity. A connection shared with the earlier
+  // mount would be closed when that mount's handle is garbage-collected.
+  return openDatabaseAsync('rt-qpcr-workflow.db', { useNewConnection: true });
 }

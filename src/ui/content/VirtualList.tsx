@@ -2,9 +2,9 @@ import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import { Platform, useWindowDimensions } from 'react-native';
 import { usePane } from '../layout/pane';
 
-/** Only the native scroll view accepts this prop. */
+/** Only the native scroll view accepts these props. */
 const KEYBOARD_PROPS = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled' as const },
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
 /**

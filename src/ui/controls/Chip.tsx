@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { createStylesHook } from '../theme/theme';
@@ -21,7 +21,8 @@ type ChipProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const PILL_HEIGHT = 40;
+/** A pill is drawn smaller than its touch target by this much at the top and the bottom. */
+const PILL_INSET = 4;
 
 export function Chip({
   label,
@@ -41,10 +42,12 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      hitSlop={isPill ? (SIZE.minTouchTarget - PILL_HEIGHT) / 2 : 0}
       onPress={onPress}
-      style={[styles.chip, isPill && styles.pill, isSelected && styles.selected, style]}
+      style={[styles.chip, isPill && styles.pill, style]}
     >
+      <View
+        style={[styles.background, isPill && styles.pillBackground, isSelected && styles.selected]}
+      />
       {icon && <Icon icon={icon} color={color} size={16} strokeWidth={2.5} />}
       <Text
         variant="label"
@@ -69,13 +72,18 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '100%',
     minWidth: SIZE.minTouchTarget,
     minHeight: SIZE.minTouchTarget,
-    paddingHorizontal: SPACING.md + SPACING.xxs,
+    paddingHorizontal: SPACING.lg - 1,
+  },
+  pill: { paddingHorizontal: SPACING.md + 1 },
+  background: {
+    position: 'absolute',
+    inset: 0,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,
     borderColor: colors.controlFill,
     backgroundColor: colors.controlFill,
   },
-  pill: { minHeight: PILL_HEIGHT, paddingHorizontal: SPACING.md, borderRadius: RADIUS.full },
+  pillBackground: { marginVertical: PILL_INSET, borderRadius: RADIUS.full },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   label: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { ListRow, type ListRowProps } from '../content/ListRow';
 import { createStylesHook } from '../theme/theme';
 import { COLORS, DURATION_MS, RADIUS } from '../theme/tokens';
@@ -8,14 +8,14 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'isDisabled'> & 
   onChange: (value: boolean) => void;
 };
 
-const TRANSITION = { transitionDuration: DURATION_MS.toggle };
-
 /** The whole row toggles, which makes a larger target for a gloved finger than the switch alone. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
+  // Unlike `withTiming`, a CSS transition ignores the system's reduced motion setting.
+  const transition = { transitionDuration: useReducedMotion() ? 0 : DURATION_MS.toggle };
   const indicator = (
-    <Animated.View style={[styles.track, value && styles.activeTrack, TRANSITION]}>
-      <Animated.View style={[styles.thumb, value && styles.activeThumb, TRANSITION]} />
+    <Animated.View style={[styles.track, value && styles.activeTrack, transition]}>
+      <Animated.View style={[styles.thumb, value && styles.activeThumb, transition]} />
     </Animated.View>
   );
   return (

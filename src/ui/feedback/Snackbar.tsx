@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
+import { usePane } from '../layout/pane';
 import { createStylesHook } from '../theme/theme';
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '../theme/tokens';
 
@@ -37,9 +39,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Draws the current message. `Screen` positions it above its footer. */
+/** Draws the current message above the keyboard. `Screen` positions it above its footer. */
 export function Snackbar() {
   const styles = useStyles();
+  const { insets } = usePane();
   const content = useContext(SnackbarContentContext);
   const setContent = useContext(SetSnackbarContext);
   if (!content) return null;
@@ -51,7 +54,7 @@ export function Snackbar() {
   }
 
   return (
-    <View style={styles.snackbar}>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.snackbar}>
       <Icon icon={isError ? CircleAlert : CircleCheck} color="background" />
       <Text
         variant="label"
@@ -63,7 +66,7 @@ export function Snackbar() {
         {message}
       </Text>
       <TextButton label={action?.label ?? 'OK'} color="background" onPress={handlePress} />
-    </View>
+    </KeyboardStickyView>
   );
 }
 

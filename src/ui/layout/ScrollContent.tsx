@@ -5,7 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { SIZE, SPACING } from '../theme/tokens';
-import { usePane } from './pane';
+import { useIsCompactHeight, usePane } from './pane';
 import { FooterHeightContext } from './Screen';
 
 /** `scrollToView` serves jump links. Its `view` needs `collapsable={false}` on Android. */
@@ -20,6 +20,9 @@ type ScrollContentProps = {
   ref?: Ref<ScrollContentHandle>;
 };
 
+/** Keeps the focused field's error message visible. */
+const FIELD_ERROR_CLEARANCE = 48;
+
 /** The scrolling body of a `Screen`. It keeps the focused field above the keyboard and the footer. */
 export function ScrollContent({
   children,
@@ -30,6 +33,7 @@ export function ScrollContent({
 }: ScrollContentProps) {
   const { isTablet, isListPane } = usePane();
   const footerHeight = useContext(FooterHeightContext);
+  const keyboardGap = useIsCompactHeight() ? SPACING.sm : FIELD_ERROR_CLEARANCE;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -46,7 +50,9 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + SPACING.xxxl + SPACING.lg}
+      bottomOffset={footerHeight + keyboardGap}
+      // iOS's decimal keypad has no key that closes it.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       scrollEnabled={isScrollEnabled}
     >

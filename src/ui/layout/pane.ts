@@ -27,6 +27,11 @@ export const DEFAULT_PANE_STATE: PaneState = {
 
 export const PaneContext = createContext(DEFAULT_PANE_STATE);
 
+/** True for a phone in landscape, where the keyboard covers more than half of the window. */
+export function useIsCompactHeight(): boolean {
+  return useWindowDimensions().height < MIN_TABLET_HEIGHT;
+}
+
 /** True if the window shows the rail, a list pane and a detail pane. */
 export function useIsTablet(): boolean {
   const { width, height } = useWindowDimensions();

@@ -1,18 +1,15 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconBadge } from '../content/Icon';
-import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
 import { useIsTablet, usePane } from '../layout/pane';
 import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { SurfaceContext } from '../theme/surface';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { SheetHeader } from './SheetHeader';
 import { SheetPortal } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 import { useSheetMotion } from './useSheetMotion';
@@ -32,27 +29,6 @@ export type SheetProps = {
 /** Returns the width available to a sheet's `children`. */
 export function useSheetContentWidth(): number {
   return Math.min(useWindowDimensions().width, SIZE.maxSheetWidth) - 2 * SIZE.screenMargin;
-}
-
-function SheetHeader({ title, subtitle, onClose }: SheetProps) {
-  const styles = useStyles();
-  return (
-    <View style={styles.header}>
-      <View style={styles.fill}>
-        <Text variant="title" role="heading" numberOfLines={3}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="subheadline" color="textSecondary" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      <Touchable aria-label="Close" onPress={onClose} style={styles.closeButton}>
-        <IconBadge icon={X} tone="neutral" size={32} />
-      </Touchable>
-    </View>
-  );
 }
 
 function SheetPanel(props: SheetProps) {
@@ -81,6 +57,7 @@ function SheetPanel(props: SheetProps) {
       >
         <Animated.View
           role="dialog"
+          aria-modal
           aria-label={typeof title === 'string' ? title : 'Details'}
           onAccessibilityEscape={onClose}
           style={[styles.panel, shapeStyle, hasOwnScrollView && styles.fill, panelStyle]}
@@ -139,14 +116,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.controlBorder,
     opacity: 0.4,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 64,
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
-  closeButton: { padding: SPACING.sm },
   footer: { gap: 10, paddingHorizontal: SIZE.screenMargin, paddingTop: SPACING.md },
 }));

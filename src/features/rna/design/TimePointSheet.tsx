@@ -32,6 +32,7 @@ export function TimePointSheet({ onSubmit, onClose }: TimePointSheetProps) {
         name="timeText"
         label="Time"
         unit="h"
+        isSigned
         autoFocus
         onSubmitEditing={submitForm}
       />
