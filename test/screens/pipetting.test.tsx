@@ -101,6 +101,20 @@ describe('the mix table', () => {
     expect(getCheckbox('S1 no-RT, RT enzyme (water), 1.00 µL')).toBeVisible();
   });
 
+  test('accepts 1.5 portions only while fractional portions are on', async () => {
+    await openRun();
+    await pressButton(/^Parameters/);
+    await fillField('Portions', '1.5');
+    await pressControl('switch', 'Fractional portions');
+    await pressButton('Save');
+    expect(screen.getByText(/^Use a whole number/)).toBeOnTheScreen();
+
+    await pressControl('switch', 'Fractional portions');
+    await pressButton('Save');
+
+    expect(getCheckbox('S1, RNA, 6.00 µL')).toBeVisible();
+  });
+
   test('removes a row after asking', async () => {
     await openRun();
     await pressButton('S1, × 1');

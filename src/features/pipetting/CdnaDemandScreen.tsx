@@ -100,7 +100,7 @@ function DemandHeader({ demand: { balances, unplatedPlates, staleRuns } }: { dem
         </ListSection>
       )}
       <SectionHeader
-        title="Needed per sample"
+        title="Per sample"
         detail={formatCount(unplatedPlates.length, 'unplated plate')}
       />
     </View>
@@ -161,6 +161,10 @@ export function CdnaDemandScreen({ route }: ScreenProps<'CdnaDemand'>) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SIZE.screenMargin, paddingBottom: SPACING.xxl },
+  list: {
+    paddingLeft: SIZE.screenMargin,
+    paddingRight: SIZE.screenMargin,
+    paddingBottom: SPACING.xxl,
+  },
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -43,7 +43,7 @@ function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
 }
 
 function GuideSummary({ guide }: { guide: Guide }) {
-  const { steps, pendingSteps, layout, showStep } = guide;
+  const { pendingSteps, layout, showStep } = guide;
   const [firstPendingStep] = pendingSteps;
   return (
     <>

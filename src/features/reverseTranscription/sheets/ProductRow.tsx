@@ -29,12 +29,12 @@ type ProductRowProps = {
 };
 
 function createVolumeRules(maxVolumeUl: number) {
-  const { validate } = createNumberRules(
+  const rules = createNumberRules(
     (volumeUl) =>
       (volumeUl !== null && volumeUl >= 0 && volumeUl <= maxVolumeUl) ||
       `Enter 0 to ${formatFieldText(maxVolumeUl)} µL, before any dilution.`,
   );
-  return { validate: (text: string | undefined) => text === undefined || validate(text) };
+  return { validate: (text: string | undefined) => text === undefined || rules.validate(text) };
 }
 
 /** One tube's product volume. Its input mounts on the first tap, because a run can have 192. */
