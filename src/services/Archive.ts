@@ -8,9 +8,12 @@ export interface ArchiveWriter {
   dispose(): void;
 }
 
+/** `sizeBytes` is the inflated size that the zip file declares. */
+export type ArchiveEntry = { name: string; sizeBytes: number };
+
 export interface ArchiveReader {
-  /** `sizeBytes` is the inflated size that the zip file declares. Rejects if it is not a zip file. */
-  listEntries(): Promise<{ name: string; sizeBytes: number }[]>;
+  /** Rejects if the file is not a zip file. */
+  listEntries(): Promise<ArchiveEntry[]>;
   /** Makes `names` available to `readEntry`. */
   extractEntries(names: string[]): Promise<void>;
   /** Rejects if the entry is larger than `maxSizeBytes`. */

@@ -11,7 +11,11 @@ import { createPairingOffer } from './pairing/pairingCode';
 import { type CodeEntry, pairWithHost } from './pairing/pairingGuest';
 import type { Pairing } from './pairing/pairingHandshake';
 import { servePairingRequest } from './pairing/pairingHost';
-import { createSyncSessions, type SyncCompletionListener } from './session/syncSessions';
+import {
+  createSyncSessions,
+  sendUnpairingNotice,
+  type SyncCompletionListener,
+} from './session/syncSessions';
 import type { SyncContext, SyncServices } from './syncContext';
 import { catchSyncError, type SyncResult, unwrapStorageResult } from './syncError';
 import { createSyncScheduler } from './syncScheduler';
@@ -78,8 +82,10 @@ export function createSyncController(
 
   async function serveConnection(stream: FrameStream): Promise<void> {
     const message = await receivePlainMessage(stream, openingMessageSchema);
-    if (message.type === 'pair') await servePairingRequest(context, stream, message, savePairing);
-    else if (credentials) await sessions.serveSync(stream, message.nonce, credentials);
+    if (message.type === 'pair') return servePairingRequest(context, stream, message, savePairing);
+    const outcome =
+      credentials && (await sessions.servePeer(stream, message.publicKey, credentials));
+    if (outcome === 'unpaired') await deletePairing();
   }
 
   async function savePairing(pairing: Pairing): Promise<void> {
@@ -116,14 +122,18 @@ export function createSyncController(
     return result;
   }
 
-  function unpair(): SyncResult {
-    return catchSyncError(async () => {
-      await unwrapStorageResult(removePairedDevice(repository));
-      credentials = null;
-      scheduler.stop();
-      withdrawCode();
-      await deleteCredentials(secureStore);
-    });
+  async function deletePairing(): Promise<void> {
+    await unwrapStorageResult(removePairedDevice(repository, clock.getTimeMs()));
+    credentials = null;
+    scheduler.stop();
+    const isShowingCode = state.getState().offer?.isUsed === false;
+    if (!isShowingCode) withdrawCode();
+    await deleteCredentials(secureStore);
+  }
+
+  async function unpair(): SyncResult {
+    if (credentials) await sendUnpairingNotice(context, credentials);
+    return catchSyncError(deletePairing);
   }
 
   /** Call it when the app enters the foreground, and the returned function when it leaves. */

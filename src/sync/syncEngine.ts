@@ -3,6 +3,7 @@ import { applyChangePage } from '../data/sync/applyChangePage';
 import type { ChangePage } from '../data/sync/changePage';
 import { completeSync } from '../data/sync/completeSync';
 import { readChangePage } from '../data/sync/readChangePage';
+import type { RecordReference } from '../data/sync/recordReference';
 import type { Clock } from '../services/Clock';
 import type { Random } from '../services/Random';
 import { unwrapStorageResult } from './syncError';
@@ -15,6 +16,8 @@ export type Replica = {
   random: Random;
   /** Called with each page after it is committed, or read for sending. */
   onPage?: (page: ChangePage, direction: 'receiving' | 'sending') => void;
+  /** Called with each item that the peer purged and that this device keeps in the trash. */
+  onItemRecovered?: (item: RecordReference) => void;
 };
 
 async function readPage(replica: Replica, changeToken: string): Promise<ChangePage> {
@@ -25,32 +28,40 @@ async function readPage(replica: Replica, changeToken: string): Promise<ChangePa
 }
 
 async function applyPage(replica: Replica, page: ChangePage): Promise<void> {
-  await unwrapStorageResult(applyChangePage(replica.repository, page, replica.clock.getTimeMs()));
+  const { repository, clock } = replica;
+  const recoveredItems = await unwrapStorageResult(
+    applyChangePage(repository, page, clock.getTimeMs()),
+  );
   replica.onPage?.(page, 'receiving');
+  for (const item of recoveredItems) replica.onItemRecovered?.(item);
 }
 
 function recordCompletion({ repository, clock }: Replica): Promise<void> {
   return unwrapStorageResult(completeSync(repository, clock.getTimeMs()));
 }
 
-/**
- * Fetches all the other device's changes, then pushes all of this device's. After a failure, the
- * next call continues from the last committed page. A replica takes part in one sync at a time.
- */
-export async function runSync(replica: Replica, transport: SyncTransport): Promise<void> {
+/** Returns the last of this device's tokens that the other device has committed. */
+async function fetchAllChanges(replica: Replica, transport: SyncTransport): Promise<string> {
   let page: ChangePage;
   do {
     page = await transport.fetchChanges(replica.repository.store.getLocalValue('peerChangeToken'));
     await applyPage(replica, page);
   } while (page.rows.length > 0);
+  return page.acknowledgedToken;
+}
 
-  let changeToken = page.acknowledgedToken;
+/**
+ * Fetches all the other device's changes before each page that it pushes, so that a sync ends with
+ * an empty page in each direction. After a failure, the next call continues from the last committed
+ * page. A replica takes part in one sync at a time.
+ */
+export async function runSync(replica: Replica, transport: SyncTransport): Promise<void> {
+  let page: ChangePage;
   do {
-    page = await readPage(replica, changeToken);
+    const acknowledgedToken = await fetchAllChanges(replica, transport);
+    page = await readPage(replica, acknowledgedToken);
     await transport.pushChanges(page);
-    changeToken = page.changeToken;
   } while (page.rows.length > 0);
-
   await recordCompletion(replica);
 }
 

@@ -18,6 +18,7 @@ import {
   listPrimerNames,
   markAsPaired,
   openReplica,
+  purgePrimer,
   putPrimer,
   syncReplicas,
   trashPrimer,
@@ -66,6 +67,13 @@ async function expireTrashedPrimer() {
   await trashPrimer(phone, 'a');
   phone.clock.advanceTime(31 * MS_PER_DAY);
 }
+
+test('a new installation is not paired and has no waiting changes', async () => {
+  await renderApp({ route: { name: 'Settings' } });
+
+  expect(screen.getByText('Not paired')).toBeOnTheScreen();
+  expect(screen.getByText('0 changes')).toBeOnTheScreen();
+});
 
 test('counts the waiting changes before pairing and after the first sync', async () => {
   await renderSettings();
@@ -128,6 +136,17 @@ test('an edit that sync overwrites can be restored', async () => {
   await pressButton('Restore this version');
 
   expect(await listSavedPrimerNames()).toEqual(['Il6']);
+});
+
+test('says when an edited item that the other device purged is kept in the trash', async () => {
+  await putPrimer(tablet, 'a', 'Interleukin 6');
+  await purgePrimer(tablet, 'a');
+  await renderSettings();
+
+  await pairWithTablet();
+
+  expect(screen.getByText(/^The other device deleted Il6/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Trash/ })).toHaveTextContent(/1$/);
 });
 
 test('a synced change updates an open list, but not a form that is being typed in', async () => {
@@ -193,14 +212,20 @@ test('a paired device purges expired trash only after a completed sync', async (
   expect(await listSavedPrimerNames()).toEqual([]);
 });
 
-test('shares one backup file and shows its date', async () => {
+test.each([
+  ['Yes', /Today$/],
+  ['No', /Never$/],
+])('after a shared backup, the answer %s shows %s', async (answer, expectedDate) => {
   const { files } = await renderSettings();
 
   await pressButton(/^Back up to a file/);
   await pressButton('Share backup');
+  await pressButton(answer);
 
   expect(files.exportedFiles.map(({ name }) => name)).toEqual(['qPCR-2027-01-09.qpcrbackup']);
-  expect(screen.getByRole('button', { name: /^Back up to a file/ })).toHaveTextContent(/Today$/);
+  expect(screen.getByRole('button', { name: /^Back up to a file/ })).toHaveTextContent(
+    expectedDate,
+  );
 });
 
 test('a backup opened from another app changes nothing until it is confirmed', async () => {

@@ -87,6 +87,8 @@ test('units, backup, restore and overwritten edits', async ({ page }) => {
   await tapButton(page, /^Back up to a file/);
   await captureState(page, 'Share backup', 'backup');
   await tapButton(page, 'Share backup');
+  await captureState(page, 'Did you save or send it?', 'backup-shared');
+  await tapButton(page, 'Yes');
 
   await chooseFile(page, 'Restore from a backup', { name, bytes: bytes.subarray(0, 200) });
   await captureState(page, 'This backup is damaged', 'restore-damaged');

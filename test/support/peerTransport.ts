@@ -19,9 +19,9 @@ function createHandshakeInput(credentials) {
 export async function serveConnection(connection, replica) {
   const result = await catchSyncError(async () => {
     const stream = createFrameStream(connection);
-    const { nonce } = await receivePlainMessage(stream, openingMessageSchema);
+    const { publicKey } = await receivePlainMessage(stream, openingMessageSchema);
     const input = createHandshakeInput({ key: PAIRING_KEY, role: 'host' });
-    const { channel } = await acceptSyncChannel(stream, nonce, input);
+    const { channel } = await acceptSyncChannel(stream, publicKey, input);
     await serveSyncRequests(channel, createSyncResponder(replica));
   });
   connection.close();

@@ -102,7 +102,13 @@ export function dumpRecords({ database }) {
 
 export async function dumpTables({ database }) {
   const tables = {};
-  for (const name of ['records', 'local_values', 'overwritten_edits', 'sqlite_sequence']) {
+  for (const name of [
+    'records',
+    'deleted_records',
+    'local_values',
+    'overwritten_edits',
+    'sqlite_sequence',
+  ]) {
     tables[name] = await database.getAllAsync(`SELECT * FROM ${name} ORDER BY 1`);
   }
   return tables;

@@ -14,7 +14,7 @@ import {
 } from '../support/syncRecords';
 import { unwrapResult } from '../support/testRepository';
 
-/** The client sends: opening message, hello, fetch, push, and the final empty push. */
+/** The client sends: opening message, hello, fetch, push, fetch, and the final empty push. */
 const FETCH_FRAME_INDEX = 2;
 const PUSH_FRAME_INDEX = 3;
 
@@ -84,7 +84,7 @@ test('reassembles frames that arrive one byte at a time', async () => {
 test.each([
   ['another key', { key: new Uint8Array(32) }],
   ["the server's own role", { role: 'host' }],
-])('a client with %s receives only a nonce and changes nothing', async (_, credentials) => {
+])('a client with %s receives only a public key and changes nothing', async (_, credentials) => {
   const expectedTables = await dumpTables(tablet);
 
   const { errorCode, traffic, clientFrames } = await syncOverLink({ credentials });

@@ -1,6 +1,6 @@
 import { createMemoryNetwork } from '../../dev/fakes/memoryNetwork';
-import { enterCode, getPeerName, openDevice, showCode } from '../support/syncDevices';
-import { dumpTables, listPrimerNames, putPrimer } from '../support/syncRecords';
+import { enterCode, getPeerName, launchDevice, openDevice, showCode } from '../support/syncDevices';
+import { dumpTables, listPrimerNames, openReplica, putPrimer } from '../support/syncRecords';
 
 const WRONG_CODE = 'AAAAAAAA';
 
@@ -113,10 +113,22 @@ test('neither device is paired if the host cannot save the pairing', async () =>
   expect([getPeerName(phone), getPeerName(tablet)]).toEqual([undefined, undefined]);
 });
 
-test('unpairing keeps the data and stops sync until the devices pair again', async () => {
+test('unpairing one device also unpairs a peer that is reachable', async () => {
   await enterCode(tablet, await showCode(phone));
 
+  void phone.controller.unpair();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect([getPeerName(phone), getPeerName(tablet)]).toEqual([undefined, undefined]);
+  expect(network.listStartedHosts()).toEqual([]);
+});
+
+test('unpairing offline keeps the data and stops sync until the devices pair again', async () => {
+  await enterCode(tablet, await showCode(phone));
+
+  network.setConditions({ isOffline: true });
   await phone.controller.unpair();
+  network.setConditions({ isOffline: false });
   await putPrimer(tablet, 'c', 'Actb');
   await jest.advanceTimersByTimeAsync(120_000);
   expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf']);
@@ -124,4 +136,16 @@ test('unpairing keeps the data and stops sync until the devices pair again', asy
 
   await enterCode(phone, await showCode(tablet));
   expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf', 'Actb']);
+});
+
+test('a reinstalled app ignores the key left in its secure store, and can pair again', async () => {
+  await enterCode(tablet, await showCode(phone));
+  phone.deactivate();
+
+  const reinstalledPhone = launchDevice({ ...phone, ...(await openReplica()) });
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(await listPrimerNames(reinstalledPhone)).toEqual([]);
+
+  await enterCode(reinstalledPhone, await showCode(tablet));
+  expect(await listPrimerNames(reinstalledPhone)).toEqual(['Il6', 'Tnf']);
 });

@@ -1,7 +1,6 @@
 import { indexById } from '../../domain/collections';
 import type { SqlDatabase } from '../../services/SqlDatabase';
-import { type ItemType, trashEntrySchema } from '../records/listRecords';
-import type { RecordType } from '../records/recordSchemas';
+import { isItemType, ITEM_TYPES } from '../records/listRecords';
 import {
   RECORD_ROW_COLUMNS,
   type RecordRow,
@@ -9,8 +8,8 @@ import {
   type StoredRow,
 } from '../storage/recordRows';
 import type { BackupRow } from './backupFormat';
-import type { ProgressListener } from './createBackup';
 import type { Backup } from './openBackup';
+import { type ProgressListener, reportProgress } from './progress';
 import { classifyBackupRow, type RestoreCase } from './restoreRules';
 
 export type RowComparison = {
@@ -20,12 +19,6 @@ export type RowComparison = {
   /** The device's trash entry for an item that is not in the backup's trash. */
   deviceTrashEntry: RecordRow | undefined;
 };
-
-const ITEM_TYPES: readonly RecordType[] = trashEntrySchema.shape.itemType.options;
-
-export function isItemType(type: RecordType): type is ItemType {
-  return ITEM_TYPES.includes(type);
-}
 
 async function selectItemIds(database: SqlDatabase): Promise<Set<string>> {
   const items = await database.getAllAsync<{ id: string }>(
@@ -71,6 +64,6 @@ export async function compareBackup(
         };
       }),
     );
-    onProgress?.((entryIndex + 1) / backup.entries.length);
+    reportProgress(onProgress, entryIndex, backup.entries.length);
   }
 }

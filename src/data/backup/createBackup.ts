@@ -13,9 +13,7 @@ import {
   MANIFEST_ENTRY_NAME,
   type ScopeEntry,
 } from './backupFormat';
-
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
+import { type ProgressListener, reportProgress } from './progress';
 
 async function writeEntries(
   database: SqlDatabase,
@@ -23,8 +21,9 @@ async function writeEntries(
   onProgress?: ProgressListener,
 ): Promise<ScopeEntry[]> {
   const scopes = await database.getAllAsync<{ scopeId: string }>(
-    'SELECT DISTINCT scope_id AS scopeId FROM records ORDER BY scope_id',
-    [],
+    `SELECT DISTINCT scope_id AS scopeId FROM records
+     WHERE json IS NOT NULL OR scope_id = ? ORDER BY scope_id`,
+    [CATALOG_SCOPE_ID],
   );
   const entries: ScopeEntry[] = [];
   for (const [scopeIndex, { scopeId }] of scopes.entries()) {
@@ -32,11 +31,10 @@ async function writeEntries(
       `SELECT ${RECORD_ROW_COLUMNS} FROM records WHERE scope_id = ? AND json IS NOT NULL`,
       [scopeId],
     );
-    if (rows.length === 0 && scopeId !== CATALOG_SCOPE_ID) continue;
     const { entry, bytes } = encodeScope(scopeId, entries.length, rows);
     await writer.addEntry(entry.name, bytes);
     entries.push(entry);
-    onProgress?.((scopeIndex + 1) / scopes.length);
+    reportProgress(onProgress, scopeIndex, scopes.length);
   }
   return entries;
 }

@@ -71,6 +71,32 @@ test('refuses an entry name that is a path', async () => {
   expect(await getErrorCode(file)).toBe('damagedBackup');
 });
 
+test.each(['manifest.json/../../a', 'scope-0.json/../../a', 'scope-9.json'])(
+  'refuses the unlisted entry %s before extracting it',
+  async (name) => {
+    const value = zipSync({ ...entries, [name]: strToU8('[]') });
+    const file = { uri: 'a', name: 'a.qpcrbackup', sizeBytes: null };
+    const reader = await createMemoryArchive({
+      readFile: async () => ({ ok: true, value }),
+    }).openReader(file);
+    const extractEntries = jest.spyOn(reader, 'extractEntries');
+
+    const result = await openBackup({ openReader: async () => reader }, file);
+
+    expect(result.error).toEqual({ code: 'damagedBackup' });
+    expect(extractEntries.mock.calls.flat(2)).not.toContain(name.split('/')[0]);
+  },
+);
+
+test('refuses an entry whose size differs from the manifest', async () => {
+  const changedEntries = manifest.entries.map((entry) => ({
+    ...entry,
+    sizeBytes: entry.sizeBytes + 1,
+  }));
+
+  expect(await getErrorCode(changeManifest({ entries: changedEntries }))).toBe('damagedBackup');
+});
+
 test.each([{ formatVersion: 2 }, { schemaVersion: 99 }])(
   'refuses a backup with %j',
   async (changes) => {

@@ -1,5 +1,5 @@
 import type { Result } from '../../domain/result';
-import type { Archive, ArchiveReader } from '../../services/Archive';
+import type { Archive, ArchiveEntry, ArchiveReader } from '../../services/Archive';
 import type { FileReference } from '../../services/Files';
 import { CATALOG_SCOPE_ID } from '../records/scopes';
 import { isValidRecord } from '../storage/validateRecord';
@@ -14,7 +14,7 @@ import {
   MANIFEST_ENTRY_NAME,
   type ScopeEntry,
 } from './backupFormat';
-import type { ProgressListener } from './createBackup';
+import { type ProgressListener, reportProgress } from './progress';
 
 const MAX_INFLATED_SIZE_BYTES = 1_000_000_000;
 /** An entry is parsed as a whole. */
@@ -29,6 +29,11 @@ export type Backup = {
   dispose(): void;
 };
 
+function formatEntryList(entries: readonly ArchiveEntry[]): string {
+  return JSON.stringify(entries.map(({ name, sizeBytes }) => `${name}:${sizeBytes}`).sort());
+}
+
+/** Returns the manifest if the zip file has exactly the entries that it lists. */
 async function readManifest(reader: ArchiveReader, file: FileReference): Promise<Manifest> {
   const zipEntries = await reader.listEntries().catch((error: unknown) => {
     // A truncated zip file has lost its directory, so only its name tells it from a foreign file.
@@ -42,13 +47,23 @@ async function readManifest(reader: ArchiveReader, file: FileReference): Promise
   if (totalSizeBytes > MAX_INFLATED_SIZE_BYTES || hasOversizedEntry) {
     throw new BackupFileError('oversizedBackup');
   }
+  // The zip library treats a name as a directory too, and extracts every path below it.
+  if (zipEntries.some(({ name }) => /^manifest\.json[/\\]/.test(name))) {
+    throw new BackupFileError('damagedBackup');
+  }
   await reader.extractEntries([MANIFEST_ENTRY_NAME]);
-  return decodeManifest(await reader.readEntry(MANIFEST_ENTRY_NAME, MAX_ENTRY_SIZE_BYTES));
+  const manifest = decodeManifest(
+    await reader.readEntry(MANIFEST_ENTRY_NAME, MAX_ENTRY_SIZE_BYTES),
+  );
+  const scopeEntries = zipEntries.filter(({ name }) => name !== MANIFEST_ENTRY_NAME);
+  if (formatEntryList(scopeEntries) !== formatEntryList(manifest.entries)) {
+    throw new BackupFileError('damagedBackup');
+  }
+  return manifest;
 }
 
 async function readRecords(reader: ArchiveReader, entry: ScopeEntry) {
-  const maxSizeBytes = Math.min(entry.sizeBytes, MAX_ENTRY_SIZE_BYTES);
-  return decodeScope(entry, await reader.readEntry(entry.name, maxSizeBytes));
+  return decodeScope(entry, await reader.readEntry(entry.name, entry.sizeBytes));
 }
 
 async function readBackup(
@@ -65,7 +80,7 @@ async function readBackup(
     if (!records.every((record) => isValidRecord(record, record.data))) {
       throw new BackupFileError('damagedBackup');
     }
-    onProgress?.((entryIndex + 1) / entries.length);
+    reportProgress(onProgress, entryIndex, entries.length);
   }
 
   async function readRows(entry: ScopeEntry): Promise<BackupRow[]> {

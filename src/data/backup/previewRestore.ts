@@ -1,9 +1,9 @@
-import type { ItemType } from '../records/listRecords';
+import { isItemType, type ItemType } from '../records/listRecords';
 import type { Repository, StorageResult } from '../repository';
 import { getRecordReference, type RecordReference } from '../sync/recordReference';
-import { compareBackup, isItemType, type RowComparison } from './compareBackup';
-import type { ProgressListener } from './createBackup';
+import { compareBackup, type RowComparison } from './compareBackup';
 import type { Backup } from './openBackup';
+import type { ProgressListener } from './progress';
 
 export type RestorePreview = {
   /** Records that the device lacks or has purged, and how many of them are items of each type. */

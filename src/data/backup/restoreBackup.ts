@@ -3,8 +3,8 @@ import { createTombstone, type RecordRow } from '../storage/recordRows';
 import type { StorageSession } from '../storage/storageSession';
 import { insertOverwrittenEdits } from '../sync/overwrittenEditRows';
 import { compareBackup, type RowComparison } from './compareBackup';
-import type { ProgressListener } from './createBackup';
 import type { Backup } from './openBackup';
+import type { ProgressListener } from './progress';
 import { createRestoredRow } from './restoreRules';
 
 export type RestoreOptions = {

@@ -29,3 +29,9 @@ export const trashEntrySchema = z.object({
 
 export type TrashEntry = z.infer<typeof trashEntrySchema>;
 export type ItemType = TrashEntry['itemType'];
+
+export const ITEM_TYPES = trashEntrySchema.shape.itemType.options;
+
+export function isItemType(type: string): type is ItemType {
+  return ITEM_TYPES.some((itemType) => itemType === type);
+}

@@ -11,6 +11,8 @@ export type LocalValues = {
   listSortModes: Partial<Record<string, SortMode>>;
   /** The peer holds every local change up to this sequence number. */
   acknowledgedSequence: number;
+  /** The `acknowledgedSequence` of the last moment at which all the peer's changes had arrived. */
+  reconciledSequence: number;
   /** The change tokens that the peer may present, with the sequence numbers they stand for. */
   issuedChangeTokens: { changeToken: string; sequence: number }[];
   /** The token of the last page received from the peer. */
@@ -32,6 +34,7 @@ export const DEFAULT_LOCAL_VALUES: LocalValues = {
   listSortModes: {},
   units: { massUnit: 'ng', concentrationUnit: 'ng/µL', cqTerm: 'Cq' },
   acknowledgedSequence: 0,
+  reconciledSequence: 0,
   issuedChangeTokens: [],
   peerChangeToken: '',
   peerAddress: null,

@@ -16,6 +16,7 @@ function createShippedRow(type: RecordType, template: { id: string }): RecordRow
 
 async function migrateToVersion1(database: SqlDatabase): Promise<void> {
   // `json` is the last column, so that reading the other columns skips its overflow pages.
+  // `deleted_records` must have the same columns as `records`.
   await database.execAsync(`
     CREATE TABLE records (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -30,6 +31,15 @@ async function migrateToVersion1(database: SqlDatabase): Promise<void> {
     CREATE INDEX records_by_scope ON records (scope_id, modified_at);
     CREATE INDEX records_by_origin ON records (origin, sequence);
     CREATE TABLE local_values (key TEXT PRIMARY KEY, json TEXT NOT NULL);
+    CREATE TABLE deleted_records (
+      sequence INTEGER PRIMARY KEY,
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      scope_id TEXT NOT NULL,
+      modified_at INTEGER NOT NULL,
+      origin TEXT NOT NULL,
+      json TEXT
+    );
     CREATE TABLE overwritten_edits (
       edit_id INTEGER PRIMARY KEY AUTOINCREMENT,
       overwritten_at INTEGER NOT NULL,

@@ -1,5 +1,9 @@
 import type { RecordRow } from '../storage/recordRows';
 
+export const MAX_PAGE_ROW_COUNT = 200;
+/** A page ends with the row that reaches this size. */
+export const PAGE_SIZE_BYTES = 192 * 1024;
+
 export type RecordVersion = Pick<RecordRow, 'type' | 'id' | 'modifiedAt'>;
 
 /** A batch of one device's changes. A page without rows ends the transfer. */

@@ -1,22 +1,16 @@
 import { isUndoableType } from '../backup/restoreRules';
-import { CATALOG_SCOPE_ID } from '../records/scopes';
+import type { RecordType } from '../records/recordSchemas';
 import type { Repository, StorageResult } from '../repository';
 import { createRecordReader, type RecordReader } from '../storage/recordReader';
 import { getNextModifiedAt, type RecordRow, selectRowsByKey } from '../storage/recordRows';
 import type { StorageSession } from '../storage/storageSession';
-import { REQUIRED_CONTENT_TYPES } from './completeSync';
 import {
   insertOverwrittenEdits,
   OVERWRITTEN_EDIT_COLUMNS,
   OVERWRITTEN_EDIT_RETENTION_MS,
   type OverwrittenEditRow,
 } from './overwrittenEditRows';
-import {
-  findOwner,
-  getRecordReference,
-  getReferenceName,
-  parseRecordFields,
-} from './recordReference';
+import { findOwner, getRecordReference, getReferenceName, listOwnerIds } from './recordReference';
 
 export type OverwrittenEdit = OverwrittenEditRow & {
   /** The name of the record, or of the item that it belongs to. */
@@ -29,15 +23,12 @@ export type OverwrittenEdit = OverwrittenEditRow & {
 
 type OwnerPurgedError = { code: 'ownerPurged' };
 
-const PARENT_ID_FIELDS = ['experimentId', 'batchId', 'plateId', 'planId'];
+/** Items that cannot open without a second record, which a purge has deleted too. */
+const ITEM_TYPES_WITH_CONTENT: readonly RecordType[] = ['plate', 'resultImport', 'analysisResult'];
 
 function canRestoreRow(reader: RecordReader, row: RecordRow): boolean {
-  const needsContent = REQUIRED_CONTENT_TYPES.some(({ itemType }) => itemType === row.type);
-  if (needsContent && !findOwner(reader, row.id)) return false;
-  const fields = parseRecordFields(row.json);
-  return [row.scopeId, ...PARENT_ID_FIELDS.map((field) => fields?.[field])]
-    .filter((ownerId) => typeof ownerId === 'string')
-    .every((ownerId) => ownerId === CATALOG_SCOPE_ID || findOwner(reader, ownerId) !== null);
+  if (ITEM_TYPES_WITH_CONTENT.includes(row.type) && !findOwner(reader, row.id)) return false;
+  return listOwnerIds(row).every((ownerId) => findOwner(reader, ownerId) !== null);
 }
 
 /** A move to the trash or a purge that lost a conflict holds nothing to recover. */

@@ -1,6 +1,7 @@
 import { type NameError, validateName } from '../../domain/names';
 import type { PeerAddress } from '../../services/PeerLink';
 import type { Repository, StorageResult } from '../repository';
+import { recoverEditedItems } from './purgeRecovery';
 import { requeueAllRecords } from './requeueAllRecords';
 
 /** Both devices issue and hold this token when they pair. */
@@ -22,9 +23,11 @@ export function savePairedDevice(
   });
 }
 
-/** Keeps every record. */
-export function removePairedDevice(repository: Repository): StorageResult<void> {
+/** Keeps every record, and the edits inside an item whose purge has arrived only in part. */
+export function removePairedDevice(repository: Repository, nowMs: number): StorageResult<void> {
+  const { store } = repository;
   return repository.runStorageSession(async (session) => {
+    await recoverEditedItems(session, store, store.getLocalValue('reconciledSequence'), nowMs);
     await session.writeLocalValue('pairedDevice', null);
     await session.writeLocalValue('peerAddress', null);
     await session.writeLocalValue('lastSyncedAt', null);

@@ -2,13 +2,14 @@ import type { Random } from '../../services/Random';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import type { Repository, StorageResult } from '../repository';
 import { RECORD_ROW_COLUMNS, type RecordRow } from '../storage/recordRows';
-import type { ChangePage, RecordVersion } from './changePage';
+import {
+  type ChangePage,
+  MAX_PAGE_ROW_COUNT,
+  PAGE_SIZE_BYTES,
+  type RecordVersion,
+} from './changePage';
 import { countChangesAfter } from './countPendingChanges';
 import { requeueAllRecords } from './requeueAllRecords';
-
-const MAX_PAGE_ROW_COUNT = 200;
-/** A page ends with the row that reaches this size. */
-const PAGE_SIZE_BYTES = 192 * 1024;
 
 async function findPageEnd(database: SqlDatabase, startSequence: number) {
   const candidates = await database.getAllAsync<{ sequence: number; sizeBytes: number | null }>(

@@ -1,3 +1,6 @@
+import { listAncestorIds } from '../queries/catalog';
+import { isItemType } from '../records/listRecords';
+import { CATALOG_SCOPE_ID } from '../records/scopes';
 import type { RecordReader } from '../storage/recordReader';
 import type { RecordRow } from '../storage/recordRows';
 
@@ -22,6 +25,12 @@ export function parseRecordFields(json: string | null): Record<string, unknown> 
 export function getRecordReference({ type, id, scopeId, json }: RecordRow): RecordReference {
   const name = parseRecordFields(json)?.name;
   return { type, id, scopeId, name: typeof name === 'string' ? name : null };
+}
+
+/** Returns the ids of all ancestors of an item, or of the item that owns any other record. */
+export function listOwnerIds({ type, id, scopeId, json }: RecordRow): string[] {
+  if (isItemType(type)) return listAncestorIds({ ...parseRecordFields(json), id });
+  return scopeId === CATALOG_SCOPE_ID ? [] : [scopeId];
 }
 
 /** Returns the catalog item with `itemId`, trashed or not. */

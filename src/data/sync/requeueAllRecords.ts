@@ -10,6 +10,7 @@ export async function requeueAllRecords(
 ): Promise<void> {
   await session.database.runAsync("UPDATE records SET origin = 'local' WHERE origin = 'peer'", []);
   await session.writeLocalValue('acknowledgedSequence', 0);
+  await session.writeLocalValue('reconciledSequence', 0);
   await session.writeLocalValue(
     'issuedChangeTokens',
     validChangeTokens.map((changeToken) => ({ changeToken, sequence: 0 })),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { SyncError } from '../syncError';
 import { type FrameStream, HANDSHAKE_LIMITS } from './frameStream';
 
-/** A nonce, key or CPace share, written as hexadecimal. */
+/** A session id, key or CPace share, written as hexadecimal. */
 export const bytes32Schema = z
   .string()
   .regex(/^[0-9a-f]{64}$/)
@@ -12,7 +12,7 @@ export const bytes32Schema = z
 
 /** The first message of every connection. It identifies neither device. */
 export const openingMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('sync'), nonce: bytes32Schema }),
+  z.object({ type: z.literal('sync'), publicKey: bytes32Schema }),
   z.object({ type: z.literal('pair'), sessionId: bytes32Schema, share: bytes32Schema }),
 ]);
 

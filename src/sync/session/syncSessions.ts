@@ -1,8 +1,10 @@
 import { saveLocalValue } from '../../data/commands/saveLocalValue';
 import type { RecordType } from '../../data/records/recordSchemas';
+import type { RecordReference } from '../../data/sync/recordReference';
 import type { PeerEndpoint } from '../../services/PeerLink';
 import type { FrameStream } from '../channel/frameStream';
 import type { Credentials } from '../channel/secureChannel';
+import { withTimeout } from '../channel/withTimeout';
 import { isPeerServiceName } from '../network/serviceNames';
 import type { SyncContext } from '../syncContext';
 import { createSyncResponder, type Replica, runSync } from '../syncEngine';
@@ -20,12 +22,19 @@ import {
   type SyncHandshakeInput,
 } from './syncHandshake';
 
-export type CompletedSync = { startedAt: number; receivedTypes: ReadonlySet<RecordType> };
+const UNPAIRING_TIMEOUT_MS = 2000;
+
+export type CompletedSync = {
+  startedAt: number;
+  receivedTypes: ReadonlySet<RecordType>;
+  recoveredItems: readonly RecordReference[];
+};
 export type SyncCompletionListener = (sync: CompletedSync) => void;
 
-/** Returns a replica that reports its progress to `state` and collects the types it receives. */
+/** Returns a replica that reports its progress to `state` and collects a `CompletedSync`. */
 function createObservedReplica({ repository, clock, random, state }: SyncContext) {
   const receivedTypes = new Set<RecordType>();
+  const recoveredItems: RecordReference[] = [];
   const transferredCounts = { receiving: 0, sending: 0 };
   const onPage: Replica['onPage'] = ({ rows, remainingCount }, direction) => {
     if (rows.length === 0) return;
@@ -35,7 +44,9 @@ function createObservedReplica({ repository, clock, random, state }: SyncContext
     const progress = { direction, transferredCount, totalCount: transferredCount + remainingCount };
     state.updateState({ activity: { type: 'syncing', progress } });
   };
-  return { replica: { repository, clock, random, onPage }, receivedTypes };
+  const onItemRecovered = (item: RecordReference) => recoveredItems.push(item);
+  const sync: CompletedSync = { startedAt: clock.getTimeMs(), receivedTypes, recoveredItems };
+  return { replica: { repository, clock, random, onPage, onItemRecovered }, sync };
 }
 
 async function acceptHello(
@@ -73,8 +84,7 @@ export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompl
     peer: AuthenticatedPeer,
     transfer: (replica: Replica) => Promise<void>,
   ) {
-    const { replica, receivedTypes } = createObservedReplica(context);
-    const startedAt = context.clock.getTimeMs();
+    const { replica, sync } = createObservedReplica(context);
     isSessionActive = true;
     startedSessionCount += 1;
     const result = await catchSyncError(async () => {
@@ -84,7 +94,7 @@ export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompl
     isSessionActive = false;
     if (result.ok) {
       state.updateState({ activity: { type: 'completed' } });
-      onCompleted?.({ startedAt, receivedTypes });
+      onCompleted?.(sync);
     } else if (result.error.code !== 'busy') {
       state.updateState({ activity: { type: 'paused', errorCode: result.error.code } });
     }
@@ -114,13 +124,34 @@ export function createSyncSessions(context: SyncContext, onCompleted?: SyncCompl
     throw new SyncError('unreachable');
   }
 
-  async function serveSync(stream: FrameStream, peerNonce: Uint8Array, credentials: Credentials) {
+  /** Serves a sync, or resolves with `unpaired` if the peer has connected to end the pairing. */
+  async function servePeer(
+    stream: FrameStream,
+    peerPublicKey: Uint8Array,
+    credentials: Credentials,
+  ) {
     const input = createHandshakeInput(context, credentials);
-    const peer = await acceptSyncChannel(stream, peerNonce, input);
+    const peer = await acceptSyncChannel(stream, peerPublicKey, input);
+    if (peer.hello.isUnpairing) return 'unpaired';
     const transfer = (replica: Replica) =>
       serveSyncRequests(peer.channel, createSyncResponder(replica));
     await (isSessionActive ? refuseSyncRequests(peer.channel) : runSession(peer, transfer));
+    return 'served';
   }
 
-  return { initiateSync, serveSync };
+  return { initiateSync, servePeer };
+}
+
+/** Tells the peer that the pairing has ended, if it can be reached. Never rejects. */
+export async function sendUnpairingNotice(
+  context: SyncContext,
+  credentials: Credentials,
+): Promise<void> {
+  const input = createHandshakeInput(context, credentials);
+  const sendNotice = (stream: FrameStream) =>
+    openSyncChannel(stream, { ...input, hello: { ...input.hello, isUnpairing: true } });
+  const attempts = listPeerEndpoints(context, credentials).map((endpoint) =>
+    withTimeout(context.network.runConnection(endpoint, sendNotice), UNPAIRING_TIMEOUT_MS),
+  );
+  await Promise.allSettled(attempts);
 }

@@ -3,13 +3,27 @@ import Share from 'lucide-react-native/icons/share';
 import { ProgressBar } from '../../../ui/content/ProgressBar';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { SheetMessage } from '../SheetMessage';
 import { useBackupExport } from './useBackupExport';
 
 export function BackupSheet({ onClose }: { onClose: () => void }) {
-  const { exportBackup, progress, hasFailed } = useBackupExport(onClose);
+  const { exportBackup, recordBackup, sharedBackupAt, progress, hasFailed } =
+    useBackupExport(onClose);
   const isWorking = progress !== null;
+  if (sharedBackupAt !== null) {
+    return (
+      <ConfirmSheet
+        title="Did you save or send it?"
+        message="The app can’t see what happened in the share sheet. Confirm to record today as your last backup."
+        confirmLabel="Yes"
+        cancelLabel="No"
+        onConfirm={() => recordBackup(sharedBackupAt)}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet
       title="Back up to a file"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { RestorePreview } from '../../../data/backup/previewRestore';
 import { useCatalogQuery } from '../../../data/hooks';
-import { type ItemType, trashEntrySchema } from '../../../data/records/listRecords';
+import { ITEM_TYPES, type ItemType } from '../../../data/records/listRecords';
 import { getReferenceName, type RecordReference } from '../../../data/sync/recordReference';
 import { formatTrimmed } from '../../../domain/formatNumber';
 import { ListRow } from '../../../ui/content/ListRow';
@@ -24,7 +24,7 @@ function formatItemsTitle(type: ItemType): string {
 export function AddedSection({ preview }: { preview: RestorePreview }) {
   const { addedRecordCount, addedItemCounts, addedToTrashCount } = preview;
   if (addedRecordCount === 0) return null;
-  const types = trashEntrySchema.shape.itemType.options.filter((type) => addedItemCounts.has(type));
+  const types = ITEM_TYPES.filter((type) => addedItemCounts.has(type));
   return (
     <>
       <SectionHeader

@@ -11,6 +11,14 @@ export function useBackupExport(onExported: () => void) {
   const showSnackbar = useSnackbar();
   const [progress, setProgress] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  /** The share sheet does not report a cancellation, so the user confirms a shared backup. */
+  const [sharedBackupAt, setSharedBackupAt] = useState<number | null>(null);
+
+  async function recordBackup(createdAt: number): Promise<void> {
+    // The file exists even if its date cannot be saved.
+    await saveLocalValue(repository, 'lastBackupAt', createdAt);
+    onExported();
+  }
 
   async function exportBackup(method: 'shareFile' | 'saveFile'): Promise<void> {
     const createdAt = clock.getTimeMs();
@@ -20,12 +28,11 @@ export function useBackupExport(onExported: () => void) {
     setProgress(null);
     const result = file.ok ? await files[method](file.value) : file;
     if (!result.ok) return setHasFailed(true);
+    if (method === 'shareFile') return setSharedBackupAt(createdAt);
     if (result.value === 'cancelled') return;
-    // The file exists even if its date cannot be saved.
-    await saveLocalValue(repository, 'lastBackupAt', createdAt);
-    if (result.value === 'saved') showSnackbar({ message: 'Backup saved' });
-    onExported();
+    await recordBackup(createdAt);
+    showSnackbar({ message: 'Backup saved' });
   }
 
-  return { exportBackup, progress, hasFailed };
+  return { exportBackup, recordBackup, sharedBackupAt, progress, hasFailed };
 }

@@ -36,7 +36,10 @@ const STORAGE_ERROR = { title: 'Storage error', tone: 'error', icon: TriangleAle
 function getErrorSummary(errorCode: SyncErrorCode, peerName: string): SyncSummary {
   switch (errorCode) {
     case 'unreachable':
-      return { ...PAUSED, detail: `Open the app on ${peerName}, on the same Wi-Fi` };
+      return {
+        ...PAUSED,
+        detail: `Open the app on ${peerName}, on the same Wi-Fi. If it says Not paired, pair again.`,
+      };
     case 'peerNeedsUpdate':
       return { ...UPDATE_NEEDED, detail: `Update the app on ${peerName} to keep syncing` };
     case 'deviceNeedsUpdate':
