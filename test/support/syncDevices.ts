@@ -11,12 +11,12 @@ export function launchDevice(device, options = {}) {
 }
 
 /** `host` identifies the device on the in-memory `network`. */
-export async function openDevice(network, name, host) {
+export async function openDevice(network, name, host, storage = {}) {
   const services = {
     peerLink: network.createPeerLink(host),
     secureStore: createMemorySecureStore(),
   };
-  return launchDevice({ ...(await openReplica()), ...services, name });
+  return launchDevice({ ...(await openReplica(storage)), ...services, name });
 }
 
 export async function showCode({ controller, name }) {

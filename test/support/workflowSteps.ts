@@ -56,7 +56,7 @@ export async function enterGenes(page, geneNames) {
   await tapButton(page, 'Done');
 }
 
-/** `stepNames` are the genes and then the samples of the plate. */
+/** `stepNames` are the genes of the plate, then its samples and controls. */
 export async function completePipettingGuide(page, stepNames) {
   for (const name of stepNames.slice(1)) await tapButton(page, `Next: ${name}`);
   await tapButton(page, 'Finish');
