@@ -29,7 +29,7 @@ function openImport({ storage = null, plateId = undefined } = {}) {
 
 async function chooseFile(app, bytes) {
   app.files.setPickedFile('run.xlsx', bytes);
-  await pressButton('Choose file');
+  await pressButton('Choose a file');
   await flushPendingWork();
 }
 

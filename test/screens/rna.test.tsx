@@ -41,7 +41,7 @@ async function pasteTable(device, text) {
   device.state.clipboardText = text;
   await pressButton('Add samples');
   await pressButton('Import or paste a table');
-  await pressButton('Paste table');
+  await pressButton('Paste a table');
 }
 
 describe('sample entry', () => {

@@ -78,7 +78,7 @@ test('batch, sample entry and import', async ({ page }) => {
   await tapButton(page, /^Import or paste/);
   await saveScreenshot(page, 'rna-import');
   await page.evaluate((text) => navigator.clipboard.writeText(text), PASTED_TABLE);
-  await tapButton(page, 'Paste table');
+  await tapButton(page, 'Paste a table');
   await expect(getVisibleText(page, 'Import 3 samples')).toBeVisible();
   await saveScreenshot(page, 'rna-import-preview');
 });

@@ -38,9 +38,9 @@ export async function pasteConcentrations(page, sampleNames) {
     (text) => navigator.clipboard.writeText(text),
     createConcentrationTable(rows),
   );
-  await tapButton(page, 'Add samples');
+  await tapButton(page, 'Add measurements');
   await tapButton(page, /^Import or paste/);
-  await tapButton(page, 'Paste table');
+  await tapButton(page, 'Paste a table');
   await tapButton(page, `Import ${sampleNames.length} samples`);
 }
 
@@ -64,7 +64,7 @@ export async function completePipettingGuide(page, stepNames) {
 }
 
 export async function importWells(page, fileName, wells) {
-  await chooseFile(page, 'Choose file', { name: fileName, bytes: writeSimulatedWorkbook(wells) });
+  await chooseFile(page, 'Choose a file', { name: fileName, bytes: writeSimulatedWorkbook(wells) });
   await tapButton(page, `Import ${wells.length} wells`);
   await expect(getVisibleText(page, `${wells.length} wells imported`)).toBeVisible();
 }

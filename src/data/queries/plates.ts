@@ -87,10 +87,13 @@ export function getLayoutDestination(
   if (plateId !== null && !plateDetail) return null;
   const experiment = plateDetail?.experiment ?? getExperiment(reader, experimentId ?? '');
   const otherPlates = listPlates(reader, experiment?.id ?? '').filter(({ id }) => id !== plateId);
+  reader.requireScopes(otherPlates.map(({ id }) => id));
+  const otherLayouts = otherPlates.map(({ id }) => getPlateLayout(reader, id));
   return {
     experiment,
     plateDetail,
     choices: plateDetail?.choices ?? getLayoutChoices(reader, experiment?.id ?? null),
-    wellsByOtherPlate: otherPlates.map(({ id }) => getPlateLayout(reader, id).wells),
+    wellsByOtherPlate: otherLayouts.map((layout) => layout.wells),
+    previousLayout: otherLayouts.at(-1),
   };
 }

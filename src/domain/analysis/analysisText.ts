@@ -17,9 +17,9 @@ const TEST_NAMES: Record<TestMethod, string> = {
   welch: 'Welch’s t-test',
   paired: 'Paired t-test',
   oneWayAnova: 'One-way ANOVA',
-  blockedOneWayAnova: 'One-way ANOVA with source as a block',
+  blockedOneWayAnova: 'One-way ANOVA with donor as a block',
   twoWayAnova: 'Two-way ANOVA (Type III)',
-  blockedTwoWayAnova: 'Two-way ANOVA (Type III) with source as a block',
+  blockedTwoWayAnova: 'Two-way ANOVA (Type III) with donor as a block',
 };
 
 const ADJUSTMENT_NAMES: Record<CompletedTest['adjustment'], string> = {

@@ -39,7 +39,7 @@ function formatOneFactorTest(settings: PlanSettings, factor: PlanFactor): string
   const controlName = factor.controlLevelName ?? 'the control';
   if (isTwoLevelQuestion(settings.question)) {
     const comparison = `will compare ${findTreatedLevelName(factor) ?? `one ${level}`} with ${controlName}`;
-    return settings.question === 'paired' ? `${comparison} within each source` : comparison;
+    return settings.question === 'paired' ? `${comparison} within each donor` : comparison;
   }
   switch (getAdjustment(settings)) {
     case 'dunnett':

@@ -24,6 +24,19 @@ test('suggests each repeated word of the names, and not the replicate number', (
   ]);
 });
 
+test('omits the words that another factor already holds', () => {
+  const samples = ['WT Veh', 'WT Dex', 'KO Veh', 'KO Dex'].map((name) => ({
+    name,
+    groupName: '',
+    timeHours: null,
+    factors: [{ factorName: 'Genotype', levelName: name.split(' ')[0] }],
+  }));
+
+  expect(listDesignSuggestions(samples, { kind: 'custom', name: 'Treatment' })).toEqual([
+    { kind: 'fromNames', values: ['Veh', 'Dex', 'Veh', 'Dex'] },
+  ]);
+});
+
 test('converts the times in names to hours', () => {
   const names = ['D1_0h', 'D1 30min', 'D1 1,5 h', 'Mouse 4 D1 2d'];
 

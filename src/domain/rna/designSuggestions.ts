@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import { getLevelKey, listVaryingVariables } from '../analysis/designVariables';
+import { areVariablesEqual, getLevelKey, listVaryingVariables } from '../analysis/designVariables';
 import type { DesignSample } from '../analysis/experimentData';
+import type { DesignVariable } from '../analysis/planSettings';
 import { groupBy } from '../collections';
-import { listDistinctNames, sortByName } from '../names';
+import { getNameKey, listDistinctNames, sortByName } from '../names';
 import { type DesignColumn, SOURCE_COLUMN } from './designColumns';
 
 /** One value for each sample, in the samples' order. */
@@ -98,6 +99,20 @@ function suggestSources(samples: readonly DesignSample[]): DesignSuggestion[] {
   return wordLists.map((values) => ({ kind: 'fromNames', values }));
 }
 
+/** Omits the words that are already the levels of another factor. */
+function listUnusedWords(samples: readonly DesignSample[], column: DesignVariable): string[][] {
+  const otherFactors = listVaryingVariables({ samples, groupOrder: [] }).filter(
+    (variable) => variable.kind === 'custom' && !areVariablesEqual(variable, column),
+  );
+  const areLevelsOf = (factor: DesignVariable, words: string[]) =>
+    samples.every(
+      (sample, index) => getLevelKey(sample, factor) === getNameKey(words[index] ?? ''),
+    );
+  return listRepeatedWords(samples).filter(
+    (words) => !otherFactors.some((factor) => areLevelsOf(factor, words)),
+  );
+}
+
 /** Returns the ways to fill `column` with a different value per sample. `samples` is not empty. */
 export function listDesignSuggestions(
   samples: readonly DesignSample[],
@@ -105,6 +120,6 @@ export function listDesignSuggestions(
 ): DesignSuggestion[] {
   if (column.kind === 'source') return suggestSources(samples);
   const valueLists =
-    column.kind === 'time' ? listTimesInNames(samples) : listRepeatedWords(samples);
+    column.kind === 'time' ? listTimesInNames(samples) : listUnusedWords(samples, column);
   return valueLists.map((values) => ({ kind: 'fromNames', values }));
 }

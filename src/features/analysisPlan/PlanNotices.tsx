@@ -1,5 +1,7 @@
 import { formatSkipReason } from '../../domain/analysis/analysisText';
+import { includesName } from '../../domain/analysis/designVariables';
 import { applyQuestion } from '../../domain/analysis/planDefaults';
+import { listPlanGeneNames } from '../../domain/analysis/planGenes';
 import { hasRepeatedSources } from '../../domain/analysis/planProblems';
 import { listUnassignedSamples } from '../../domain/analysis/planReview';
 import { getVariableLabels } from '../../domain/analysis/planText';
@@ -24,6 +26,28 @@ function UnassignedSamplesNotice() {
       action={{
         label: 'Assign',
         onPress: () => navigation.navigate('DesignTable', { experimentId: data.experiment.id }),
+      }}
+    />
+  );
+}
+
+/** A plan that was saved before a plate was imported lacks that plate's genes. */
+function UnusedGenesNotice() {
+  const { data, wellIndex, settings, updateSettings } = usePlanFormContext();
+  if (!data.plan) return null;
+  const usedNames = [data.plan.settings, settings].flatMap(listPlanGeneNames);
+  const geneNames = [...wellIndex.values()]
+    .filter((gene) => !gene.hasReferenceWells && !includesName(usedNames, gene.name))
+    .map((gene) => gene.name);
+  if (geneNames.length === 0) return null;
+  return (
+    <Banner
+      tone="neutral"
+      title={`${formatCount(geneNames.length, 'measured target')} not in this plan`}
+      action={{
+        label: 'Add',
+        onPress: () =>
+          updateSettings({ targetGeneNames: [...settings.targetGeneNames, ...geneNames] }),
       }}
     />
   );
@@ -72,6 +96,7 @@ export function PlanNotices() {
   return (
     <>
       <UnassignedSamplesNotice />
+      <UnusedGenesNotice />
       <UnmatchedSourcesNotice />
       {isDesignComplete && <SkippedTestsNotice />}
     </>

@@ -6,6 +6,7 @@ import { useQuery } from '../../data/hooks';
 import type { ListEntry } from '../../data/queries/listEntries';
 import { getPlateSummary, type PlateStatus } from '../../data/queries/plates';
 import type { Plate } from '../../data/records/plateRecords';
+import { listDistinctNames } from '../../domain/names';
 import { countWells } from '../../domain/plates/wellText';
 import type { StatusBadgeProps } from '../../ui/content/StatusBadge';
 import { Span } from '../../ui/content/Text';
@@ -27,7 +28,9 @@ const LOAD_ERROR_BADGE: StatusBadgeProps = {
   icon: CircleAlert,
 };
 
-function PlateRow({ entry }: { entry: ListEntry<Plate> }) {
+type PlateRowProps = { entry: ListEntry<Plate>; isInExperiment?: boolean };
+
+function PlateRow({ entry, isInExperiment = false }: PlateRowProps) {
   const summary = useQuery(getPlateSummary, entry.id, entry.item.experimentId);
   const { isListPane } = useListNavigation();
   const width = useThumbnailWidth();
@@ -35,7 +38,7 @@ function PlateRow({ entry }: { entry: ListEntry<Plate> }) {
     return (
       <ManagedRow
         title={entry.name}
-        subtitle={entry.experimentName}
+        subtitle={isInExperiment ? '' : entry.experimentName}
         thumbnail={<LayoutThumbnail format={96} wells={[]} width={width} />}
         badges={summary.status === 'error' ? [LOAD_ERROR_BADGE] : []}
       />
@@ -44,10 +47,11 @@ function PlateRow({ entry }: { entry: ListEntry<Plate> }) {
   const { layout, status } = summary.value;
   const badge = STATUS_BADGES[status];
   const wellCount = countWells(layout.wells);
+  const geneNames = listDistinctNames(new Set(layout.wells.map((well) => well.geneName)));
   return (
     <ManagedRow
       title={entry.name}
-      subtitle={entry.experimentName}
+      subtitle={isInExperiment ? geneNames.join(', ') || 'No genes yet' : entry.experimentName}
       thumbnail={<LayoutThumbnail format={layout.format} wells={layout.wells} width={width} />}
       badges={[
         isListPane ? { ...badge, label: `${badge.label} · ${wellCount}/${layout.format}` } : badge,
@@ -64,6 +68,11 @@ function PlateRow({ entry }: { entry: ListEntry<Plate> }) {
   );
 }
 
+/** Within one experiment, its genes are what tells a plate from the others. */
+function ExperimentPlateRow({ entry }: PlateRowProps) {
+  return <PlateRow entry={entry} isInExperiment />;
+}
+
 /** Lists the plates of one experiment, or of all if `experimentId` is omitted. */
 export function PlateList({ experimentId }: { experimentId?: string }) {
   const { openDetail } = useListNavigation();
@@ -72,7 +81,7 @@ export function PlateList({ experimentId }: { experimentId?: string }) {
       itemType="plate"
       title="Plates"
       experimentId={experimentId}
-      RowContent={PlateRow}
+      RowContent={experimentId ? ExperimentPlateRow : PlateRow}
       getDestination={(plate) => ({ name: 'PlateEditor', params: { plateId: plate.id } })}
       createAction={{
         label: 'New plate',

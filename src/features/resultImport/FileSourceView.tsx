@@ -78,7 +78,7 @@ export function FileSourceView({ reader }: { reader: ResultFileReader }) {
           title="Choose a result file"
           message="Use the export just as your instrument wrote it: Excel, CSV, text or RDML."
         >
-          <Button label="Choose file" icon={FileInput} onPress={reader.chooseFile} />
+          <Button label="Choose a file" icon={FileInput} onPress={reader.chooseFile} />
           <Button
             variant="tonal"
             label="Paste a table"

@@ -1,17 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import { useQuery } from '../../data/hooks';
-import { getVisibleItem } from '../../data/queries/catalog';
+import { getVisibleItem, listPlans } from '../../data/queries/catalog';
 import { countOpenFlags } from '../../data/queries/dataChecks';
 import { listWellMeasurements } from '../../data/queries/importMeasurements';
 import { listPlatesWithoutResults } from '../../data/queries/importTarget';
 import type { ResultImport } from '../../data/records/importRecords';
 import type { RecordReader } from '../../data/storage/recordReader';
+import { includesName } from '../../domain/analysis/designVariables';
+import { listPlanGeneNames } from '../../domain/analysis/planGenes';
 import { formatCount } from '../../domain/formatNumber';
+import type { Well } from '../../domain/plates/well';
+import { isMeasurementRole } from '../../domain/plates/wellRoles';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { formatPlateQcLabel } from '../common/plateQcLabel';
+import { findOtherFlaggedPlate, formatPlateQcLabel, type Link } from '../common/plateQcLinks';
 import { QueryScreen } from '../common/QueryScreen';
 import type { Destination } from '../common/routes';
 import { getAnalysisDestination } from '../common/stages/analysisStage';
@@ -19,7 +23,22 @@ import { useWorkflowNavigation } from '../common/useWorkflowNavigation';
 import { getCountNoun } from './importText';
 
 type ImportOutcome = NonNullable<ReturnType<typeof getImportOutcome>>;
-type Link = { label: string; destination: Destination };
+
+/** A saved result would not show genes that its plan lacks, so those lead to the plan instead. */
+function getDestinationForWells(
+  reader: RecordReader,
+  experimentId: string,
+  wells: readonly Well[],
+): Destination {
+  const plan = listPlans(reader, experimentId).at(-1);
+  const planGeneNames = plan ? listPlanGeneNames(plan.settings) : [];
+  const hasNewGenes = wells.some(
+    ({ role, geneName }) => isMeasurementRole(role) && !includesName(planGeneNames, geneName),
+  );
+  return hasNewGenes
+    ? { name: 'PlanEditor', params: { experimentId, planId: plan?.id } }
+    : getAnalysisDestination(reader, experimentId);
+}
 
 function getImportOutcome(reader: RecordReader, resultImport: ResultImport) {
   const plate = getVisibleItem(reader, 'plate', resultImport.plateId);
@@ -33,7 +52,8 @@ function getImportOutcome(reader: RecordReader, resultImport: ResultImport) {
     wells,
     flagCount: countOpenFlags(reader, resultImport),
     pendingPlateCount: listPlatesWithoutResults(reader, experimentId).length,
-    analysisDestination: getAnalysisDestination(reader, experimentId),
+    otherFlaggedPlate: findOtherFlaggedPlate(reader, resultImport),
+    analysisDestination: getDestinationForWells(reader, experimentId, wells),
   };
 }
 
@@ -46,7 +66,7 @@ function describeOutcome({ plateName, flagCount, pendingPlateCount }: ImportOutc
   ];
   if (pendingPlateCount > 0)
     sentences.push(`${formatCount(pendingPlateCount, 'plate')} still to import.`);
-  return sentences.join(' ');
+  return sentences.join('\n');
 }
 
 /** Returns the links in the order of the work: other plates, open flags, analysis. */
@@ -54,7 +74,7 @@ function listLinks(
   { id: importId, experimentId, plateId }: ResultImport,
   outcome: ImportOutcome,
 ): Link[] {
-  const { flagCount, pendingPlateCount, analysisDestination } = outcome;
+  const { flagCount, pendingPlateCount, otherFlaggedPlate, analysisDestination } = outcome;
   const nextImport: Link = {
     label: 'Import the next plate',
     destination: { name: 'ResultImport', params: { experimentId } },
@@ -64,9 +84,10 @@ function listLinks(
     destination: { name: 'PlateQc', params: { importId } },
   };
   const analysis: Link = { label: 'Open analysis', destination: analysisDestination };
+  const review = flagCount > 0 ? checks : otherFlaggedPlate;
   return [
     ...(pendingPlateCount > 0 ? [nextImport] : []),
-    ...(flagCount > 0 ? [checks, analysis] : [analysis, checks]),
+    ...(review ? [review, analysis] : [analysis, checks]),
     { label: 'Go to the plate', destination: { name: 'PlateEditor', params: { plateId } } },
   ];
 }

@@ -66,7 +66,7 @@ export function NewBatchScreen({ route, navigation }: ScreenProps<'NewBatch'>) {
     </BottomActionBar>
   );
   return (
-    <Screen header={<ScreenHeader title="New batch" backStyle="cancel" />} footer={footer}>
+    <Screen header={<ScreenHeader title="New batch" backStyle="close" />} footer={footer}>
       <ScrollContent>
         <TextField control={form.control} name="name" label="Batch name" selectTextOnFocus />
         <ListSection>

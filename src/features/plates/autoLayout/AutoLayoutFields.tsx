@@ -29,9 +29,9 @@ const MAX_GENE_SUMMARY_LENGTH = 14;
 
 function formatSampleSummary(samples: readonly LayoutSample[]): string {
   const groupNames = listDistinctNames(samples.map((sample) => sample.groupName));
-  return groupNames.length > 0
-    ? `${samples.length} in ${groupNames.join(', ')}`
-    : String(samples.length);
+  if (groupNames.length === 0) return String(samples.length);
+  const groupText = groupNames.length > 2 ? `${groupNames.length} groups` : groupNames.join(', ');
+  return `${samples.length} in ${groupText}`;
 }
 
 function GeneSummary({ genes }: { genes: readonly LayoutGene[] }) {

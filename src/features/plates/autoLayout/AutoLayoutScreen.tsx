@@ -127,9 +127,7 @@ function AutoLayoutContent(props: ContentProps) {
 /** Holds the form above the query, so that choosing another experiment keeps the typed values. */
 function AutoLayoutContainer({ title, params }: { title: string; params: DestinationParams }) {
   const { query, setExperimentId } = useLayoutDestination(params);
-  const form = useAutoLayoutForm(
-    query.status === 'ready' ? query.value?.plateDetail?.layout : undefined,
-  );
+  const form = useAutoLayoutForm(query.status === 'ready' ? query.value : null);
   return (
     <QueryScreen query={query} title={title} surface="surface">
       {(destination) => (

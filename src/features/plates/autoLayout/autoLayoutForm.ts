@@ -10,7 +10,6 @@ import {
   type LayoutSample,
   limitSamplesPerGroup,
 } from '../../../domain/plates/layoutSamples';
-import type { Layout } from '../../../domain/plates/well';
 import { NAME_LIST_RULES } from '../nameListRules';
 
 type Settings = Omit<AutoLayoutOptions, 'samples' | 'wellsByOtherPlate'> & {
@@ -37,12 +36,22 @@ const DEFAULT_SETTINGS: Settings = {
   canSplit: false,
 };
 
-/** For an existing plate, the settings start as those of its `layout`. */
-export function useAutoLayoutForm(layout: Layout | undefined) {
+/** An existing plate keeps its settings. A new one takes the format and counts of the previous. */
+function getInitialSettings({ plateDetail, previousLayout }: LayoutDestination): Partial<Settings> {
+  if (plateDetail) return inferLayoutSettings(plateDetail.layout);
+  return previousLayout
+    ? { ...inferLayoutSettings(previousLayout), genes: [], noRtSampleIds: [] }
+    : {};
+}
+
+export function useAutoLayoutForm(destination: LayoutDestination | null) {
   const { control, setFocus } = useForm({ defaultValues: { groupText: '' }, mode: 'onChange' });
   const groupText = useWatch({ control, name: 'groupText' });
   const [edits, setEdits] = useState<Partial<Settings>>({});
-  const layoutSettings = useMemo(() => layout && inferLayoutSettings(layout), [layout]);
+  const layoutSettings = useMemo(
+    () => destination && getInitialSettings(destination),
+    [destination],
+  );
   const settings: Settings = { ...DEFAULT_SETTINGS, ...layoutSettings, ...edits };
   return {
     control,

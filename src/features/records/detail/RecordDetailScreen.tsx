@@ -7,7 +7,7 @@ import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { type MenuAction, MenuButton } from '../../../ui/sheets/MenuSheet';
-import { formatPlateQcLabel } from '../../common/plateQcLabel';
+import { formatPlateQcLabel } from '../../common/plateQcLinks';
 import { QueryScreen } from '../../common/QueryScreen';
 import { type ScreenProps, useStackNavigation } from '../../common/routes';
 import { useItemActions } from '../../common/useItemActions';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogQuery, useQuery } from '../../../data/hooks';
 import { getImportDetails, type ImportDetails } from '../../../data/queries/importDetails';
+import type { ResultImport } from '../../../data/records/importRecords';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
@@ -9,6 +10,7 @@ import { usePane } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { usePlateViewport } from '../../../ui/plate/usePlateViewport';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
+import { findOtherFlaggedPlate } from '../../common/plateQcLinks';
 import { QueryScreen } from '../../common/QueryScreen';
 import { type ScreenProps } from '../../common/routes';
 import { getAnalysisDestination } from '../../common/stages/analysisStage';
@@ -24,11 +26,27 @@ const SIDE_LIST_WIDTH = 340;
 /** The heatmap's largest share of the window's height. */
 const MAX_HEATMAP_HEIGHT_FRACTION = 0.55;
 
-function OpenAnalysisBar({ experimentId }: { experimentId: string }) {
+function OtherPlateButton({ resultImport }: { resultImport: ResultImport }) {
+  const { openNextStep } = useWorkflowNavigation();
+  const query = useQuery(findOtherFlaggedPlate, resultImport);
+  if (query.status !== 'ready' || !query.value) return null;
+  const { label, destination } = query.value;
+  return (
+    <Button
+      variant="warning"
+      isCompact
+      label={label}
+      onPress={() => openNextStep(resultImport.experimentId, destination)}
+    />
+  );
+}
+
+function PlateQcFooter({ details: { resultImport, checks } }: { details: ImportDetails }) {
   const { openScreen } = useWorkflowNavigation();
-  const destination = useCatalogQuery(getAnalysisDestination, experimentId);
+  const destination = useCatalogQuery(getAnalysisDestination, resultImport.experimentId);
   return (
     <BottomActionBar>
+      {checks.openFlags.length === 0 && <OtherPlateButton resultImport={resultImport} />}
       <Button label="Open analysis" onPress={() => openScreen(destination)} />
     </BottomActionBar>
   );
@@ -84,7 +102,7 @@ function PlateQc({ details }: { details: ImportDetails }) {
     <Screen
       surface="surface"
       header={<PlateQcHeader details={details} />}
-      footer={<OpenAnalysisBar experimentId={details.resultImport.experimentId} />}
+      footer={<PlateQcFooter details={details} />}
     >
       {isWide ? (
         <View style={styles.columns}>

@@ -82,7 +82,7 @@ function AddSamplesContent({ detail }: { detail: BatchDetail }) {
   );
   return (
     <Screen
-      header={<ScreenHeader title="Add samples" subtitle={detail.batch.name} backStyle="cancel" />}
+      header={<ScreenHeader title="Add samples" subtitle={detail.batch.name} backStyle="close" />}
       footer={footer}
     >
       <ScrollContent>

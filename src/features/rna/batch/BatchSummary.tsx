@@ -9,6 +9,7 @@ import { MetricValue } from '../../../ui/content/MetricValue';
 import { Banner } from '../../../ui/feedback/Banner';
 import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
+import { GroupSuggestionBanner } from './GroupSuggestionBanner';
 import { SharedVolumesSheet } from './SharedVolumesSheet';
 
 export function BatchSummary({ detail, summary }: { detail: BatchDetail; summary: SampleSummary }) {
@@ -38,6 +39,7 @@ export function BatchSummary({ detail, summary }: { detail: BatchDetail; summary
           action={{ label: 'Set', onPress: () => setIsSettingVolumes(true) }}
         />
       )}
+      <GroupSuggestionBanner detail={detail} />
       {isSettingVolumes && (
         <SharedVolumesSheet
           batch={detail.batch}

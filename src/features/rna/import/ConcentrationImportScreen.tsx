@@ -57,7 +57,7 @@ function TableSource({ onRead }: { onRead: (table: ConcentrationTable) => void }
   return (
     <Screen header={<ScreenHeader title={TITLE} backStyle="cancel" />}>
       <EmptyState {...content} tone={error ? 'error' : 'accent'}>
-        <Button label="Paste table" icon={ClipboardPaste} onPress={pasteTable} />
+        <Button label="Paste a table" icon={ClipboardPaste} onPress={pasteTable} />
         <Button variant="tonal" label="Choose a file" icon={FileUp} onPress={chooseFile} />
       </EmptyState>
     </Screen>
