@@ -1,4 +1,5 @@
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import type { Subscribe } from '../domain/emitter';
 import type { Repository } from './repository';
 import type { LocalValueKey, LocalValues } from './storage/localValues';
 import { createQueryObserver, type QueryState } from './storage/queryObserver';
@@ -12,8 +13,7 @@ type Query<Arguments extends QueryArgument[], Value> = (
 
 export const RepositoryContext = createContext<Repository | null>(null);
 
-/** False inside a hidden screen, whose queries then wait until it is shown again. */
-export const QueriesActiveContext = createContext(true);
+export const CommitSubscriptionContext = createContext<Subscribe | null>(null);
 
 export function useRepository(): Repository {
   const repository = useContext(RepositoryContext);
@@ -21,8 +21,10 @@ export function useRepository(): Repository {
   return repository;
 }
 
-function skipSubscription(): () => void {
-  return () => {};
+/** Returns the function that subscribes to commits. A hidden screen receives none. */
+export function useCommitSubscription(): Subscribe {
+  const { store } = useRepository();
+  return useContext(CommitSubscriptionContext) ?? store.subscribe;
 }
 
 /**
@@ -34,13 +36,17 @@ export function useQuery<Arguments extends QueryArgument[], Value>(
   ...queryArguments: Arguments
 ): QueryState<Value> {
   const repository = useRepository();
-  const isActive = useContext(QueriesActiveContext);
+  const subscribeToCommits = useCommitSubscription();
   const argumentsJson = JSON.stringify(queryArguments);
   const observer = useMemo(() => {
     const stableArguments = JSON.parse(argumentsJson) as Arguments;
-    return createQueryObserver(repository, (reader) => query(reader, ...stableArguments));
-  }, [repository, query, argumentsJson]);
-  return useSyncExternalStore(isActive ? observer.subscribe : skipSubscription, observer.getState);
+    return createQueryObserver(
+      repository,
+      (reader) => query(reader, ...stableArguments),
+      subscribeToCommits,
+    );
+  }, [repository, query, argumentsJson, subscribeToCommits]);
+  return useSyncExternalStore(observer.subscribe, observer.getState);
 }
 
 /** Like `useQuery`, for a `query` that reads only the catalog and therefore never loads. */

@@ -23,6 +23,7 @@ export type StorageResult<Value, Failure = never> = Promise<Result<Value, Failur
 export interface Repository {
   /** Committed records in memory. It changes only after SQLite has committed. */
   readonly store: RecordStore;
+  /** Also evicts unused scopes. Calls made in one render share an SQL query. */
   loadScopes(scopeIds: readonly string[]): StorageResult<void>;
   /** Runs `query`, loading the scopes that it reads. `query` may be called more than once. */
   runQuery<Value>(query: (reader: RecordReader) => Value): StorageResult<Value>;
@@ -42,6 +43,11 @@ export interface Repository {
 export type OpenError = StorageError | NewerDatabaseError;
 type RepositoryServices = Pick<Services, 'openDatabase' | 'clock' | 'random'>;
 
+type LoadBatch = { scopeIds: Set<string>; result: StorageResult<void> };
+
+/** About one screen of list rows. A larger batch would be parsed in one long task. */
+const FULL_BATCH_SCOPE_COUNT = 20;
+
 async function catchStorageError<Value>(task: () => Promise<Value>): StorageResult<Value> {
   try {
     return { ok: true, value: await task() };
@@ -56,6 +62,7 @@ function createRepository(
   { clock, random }: RepositoryServices,
 ): Repository {
   let lastTask: Promise<unknown> = Promise.resolve();
+  let openBatch: LoadBatch | null = null;
 
   function enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
     const result = lastTask.then(task);
@@ -69,6 +76,23 @@ function createRepository(
       if (missingScopeIds.length === 0) return;
       store.addScopes(missingScopeIds, await selectScopeRows(database, missingScopeIds));
     });
+  }
+
+  function createLoadBatch(): LoadBatch {
+    const scopeIds = new Set<string>();
+    const result = enqueueTask(() => {
+      if (openBatch?.scopeIds === scopeIds) openBatch = null;
+      store.evictScopes();
+      return loadScopes([...scopeIds]);
+    });
+    return { scopeIds, result };
+  }
+
+  function enqueueLoad(scopeIds: readonly string[]): StorageResult<void> {
+    const batch = openBatch ?? createLoadBatch();
+    for (const scopeId of scopeIds) batch.scopeIds.add(scopeId);
+    openBatch = batch.scopeIds.size < FULL_BATCH_SCOPE_COUNT ? batch : null;
+    return batch.result;
   }
 
   async function runWithScopes<Value>(read: () => Value): StorageResult<Value> {
@@ -106,7 +130,7 @@ function createRepository(
 
   return {
     store,
-    loadScopes: (scopeIds) => enqueueTask(() => loadScopes(scopeIds)),
+    loadScopes: enqueueLoad,
     runQuery: (query) => enqueueTask(() => runWithScopes(() => query(createRecordReader(store)))),
     runTransaction: (command) => enqueueTask(() => runTransaction(command)),
     runStorageSession: (task) => enqueueTask(() => runStorageSession(task)),

@@ -19,7 +19,10 @@ export function memoize<Key, Value>(calculateValue: (key: Key) => Value): (key: 
   return (key) => cache.get(key) ?? getOrCreate(cache, key, () => calculateValue(key));
 }
 
-/** Creates a cache that keeps one value per `key` until an element of `inputs` changes identity. */
+/**
+ * Creates a cache that keeps one value per `key` until an element of `inputs` changes identity.
+ * An entry lives as long as its `key`, so choose the input that leaves memory first.
+ */
 export function createInputCache<Value>() {
   const entries = new WeakMap<object, { inputs: readonly unknown[]; value: Value }>();
   return function getValue(

@@ -7,21 +7,30 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
-import { QueriesActiveContext } from '../data/hooks';
+import { QueryPauseProvider } from '../data/QueryPauseProvider';
 import { type ListNavigation, ListNavigationContext } from '../features/common/listNavigation';
 import { useStackNavigation } from '../features/common/routes';
 import { ErrorBoundary } from '../ui/feedback/ErrorBoundary';
-import { DEFAULT_PANE_STATE, PaneContext, type PaneState, useIsTablet } from '../ui/layout/pane';
+import {
+  DEFAULT_PANE_STATE,
+  PaneContext,
+  PaneFocusContext,
+  type PaneState,
+  useIsTablet,
+} from '../ui/layout/pane';
 
 type PaneProviderProps = { pane: PaneState; listNavigation: ListNavigation; children: ReactNode };
 
 function PaneProvider({ pane, listNavigation, children }: PaneProviderProps) {
+  const isFocused = useIsFocused();
   return (
     <PaneContext value={pane}>
       <ListNavigationContext value={listNavigation}>
-        <QueriesActiveContext value={pane.isFocused}>
-          <ErrorBoundary>{children}</ErrorBoundary>
-        </QueriesActiveContext>
+        <PaneFocusContext value={isFocused}>
+          <QueryPauseProvider isPaused={!isFocused}>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </QueryPauseProvider>
+        </PaneFocusContext>
       </ListNavigationContext>
     </PaneContext>
   );
@@ -42,7 +51,6 @@ export function StackScreenProvider({
   children,
 }: StackScreenProviderProps) {
   const navigation = useStackNavigation();
-  const isFocused = useIsFocused();
   const isTablet = useIsTablet();
   const stackIndex = useNavigationState((state) =>
     state.routes.findIndex((route) => route.key === routeKey),
@@ -51,12 +59,11 @@ export function StackScreenProvider({
   const pane = useMemo<PaneState>(
     () => ({
       isListPane: false,
-      isFocused,
       isAboveTabBar,
       isDetailRoot: isTablet && stackIndex === 1,
       goBack: stackIndex === 0 ? null : () => navigation.goBack(),
     }),
-    [isFocused, isTablet, stackIndex, isAboveTabBar, navigation],
+    [isTablet, stackIndex, isAboveTabBar, navigation],
   );
   const listNavigation = useMemo<ListNavigation>(
     () => ({
@@ -78,6 +85,8 @@ export function StackScreenProvider({
   );
 }
 
+const LIST_PANE_STATE = { ...DEFAULT_PANE_STATE, isListPane: true };
+
 type ListPaneProviderProps = {
   stackState: NavigationState;
   dispatchToStack: (
@@ -88,8 +97,6 @@ type ListPaneProviderProps = {
 
 /** Provides the contexts of a tablet's list pane, which controls the stack beside it. */
 export function ListPaneProvider({ stackState, dispatchToStack, children }: ListPaneProviderProps) {
-  const isFocused = useIsFocused();
-  const pane = useMemo(() => ({ ...DEFAULT_PANE_STATE, isListPane: true, isFocused }), [isFocused]);
   const listNavigation = useMemo<ListNavigation>(
     () => ({
       openDetail: (destination) =>
@@ -109,7 +116,7 @@ export function ListPaneProvider({ stackState, dispatchToStack, children }: List
     [stackState, dispatchToStack],
   );
   return (
-    <PaneProvider pane={pane} listNavigation={listNavigation}>
+    <PaneProvider pane={LIST_PANE_STATE} listNavigation={listNavigation}>
       {children}
     </PaneProvider>
   );

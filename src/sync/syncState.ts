@@ -1,3 +1,4 @@
+import { createEmitter } from '../domain/emitter';
 import type { PeerAddress } from '../services/PeerLink';
 import type { PairingOffer } from './pairing/pairingCode';
 import type { SyncErrorCode } from './syncError';
@@ -29,7 +30,7 @@ export type SyncState = {
 export type SyncStateStore = ReturnType<typeof createSyncStateStore>;
 
 export function createSyncStateStore() {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createEmitter();
   let state: SyncState = {
     activity: { type: 'connecting' },
     pendingChangeCount: 0,
@@ -42,13 +43,7 @@ export function createSyncStateStore() {
 
   function updateState(changes: Partial<SyncState>): void {
     state = { ...state, ...changes };
-    for (const listener of listeners) listener();
-  }
-
-  /** Returns the function that unsubscribes `listener`. */
-  function subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+    notifyListeners();
   }
 
   return { getState: () => state, updateState, subscribe };

@@ -71,11 +71,18 @@ export function setFault(page, fault) {
   return page.evaluate((value) => sessionStorage.setItem('fault', value), fault);
 }
 
-/** Copies the records of a seeded `openTestRepository()` into the preview and restarts it. */
-export async function loadRecords(page, { database }) {
-  const rows = await database.getAllAsync(
+export function selectLocalRows({ database }) {
+  return database.getAllAsync(
     `SELECT ${RECORD_ROW_COLUMNS} FROM records WHERE origin = 'local' ORDER BY sequence`,
   );
+}
+
+/** Copies the records of a seeded `openTestRepository()` into the preview and restarts it. */
+export async function loadRecords(page, storage) {
+  await insertPreviewRows(page, await selectLocalRows(storage));
+}
+
+export async function insertPreviewRows(page, rows) {
   // The first screen appears after the migrations have created the tables.
   await page.getByRole('heading').first().waitFor({ state: 'attached' });
   await page.addInitScript(

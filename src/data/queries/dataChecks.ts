@@ -45,14 +45,14 @@ function checkImport(reader: RecordReader, resultImport: ResultImport): ImportCh
 export function getImportChecks(reader: RecordReader, resultImport: ResultImport): ImportChecks {
   const { id, plateId, experimentId } = resultImport;
   reader.requireScopes([id, plateId, experimentId]);
+  const cqTables = reader.listScopedRecords('cqTable', id);
   const inputs = [
     reader.getScopedRecord('plateLayout', plateId),
-    reader.getScopedRecord('cqTable', id),
     reader.listScopedRecords('wellExclusion', id),
     reader.listScopedRecords('flagReview', id),
     getCheckThresholds(reader, experimentId),
   ];
-  return getCachedChecks(resultImport, inputs, () => checkImport(reader, resultImport));
+  return getCachedChecks(cqTables, inputs, () => checkImport(reader, resultImport));
 }
 
 export function countOpenFlags(reader: RecordReader, resultImport: ResultImport): number {

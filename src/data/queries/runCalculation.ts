@@ -80,15 +80,16 @@ function calculateUncachedRun(reader: RecordReader, run: RtRun): RunCalculation 
 
 export function calculateRun(reader: RecordReader, run: RtRun): RunCalculation {
   reader.requireScopes([run.experimentId, run.id]);
+  const rtRows = reader.listScopedRecords('rtRow', run.id);
   const inputs = [
+    run,
     reader.getRecord('experiment', run.experimentId),
     reader.listRecords('rnaBatch'),
     reader.listRecords('trashEntry'),
     reader.listScopedRecords('rnaSample', run.experimentId),
     reader.listScopedRecords('rtConfirmation', run.experimentId),
-    reader.listScopedRecords('rtRow', run.id),
   ];
-  return getCachedCalculation(run, inputs, () => calculateUncachedRun(reader, run));
+  return getCachedCalculation(rtRows, inputs, () => calculateUncachedRun(reader, run));
 }
 
 /** Reads no marks, so marking a cell does not run this query again. */

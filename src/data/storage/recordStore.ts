@@ -1,5 +1,8 @@
 import { createStore } from 'tinybase/store';
+import { groupBy } from '../../domain/collections';
+import { createEmitter } from '../../domain/emitter';
 import type { RecordType } from '../records/recordSchemas';
+import { SCOPED_RECORD_TYPES } from '../records/scopes';
 import {
   DEFAULT_LOCAL_VALUES,
   type LocalValueKey,
@@ -7,6 +10,7 @@ import {
   type LocalValues,
 } from './localValues';
 import type { RecordRow } from './recordRows';
+import { createScopeRegistry } from './scopeRegistry';
 
 /** A parsed row. `json` and `record` are `null` in a tombstone. */
 export type RecordEntry = { json: string | null; modifiedAt: number; record: object | null };
@@ -29,13 +33,18 @@ export function getTableId(type: RecordType, scopeId: string): string {
   return `${type}/${scopeId}`;
 }
 
+function sumJsonLengths(rows: readonly RecordRow[]): number {
+  return rows.reduce((sum, { json }) => sum + (json?.length ?? 0), 0);
+}
+
 /**
  * Creates the in-memory copy of the loaded scopes. TinyBase holds the committed JSON and reports
  * changes. A table is parsed on first read, and an unchanged record keeps its object identity.
  */
 export function createRecordStore() {
   const store = createStore();
-  const loadedScopeIds = new Set<string>();
+  const scopes = createScopeRegistry();
+  const commitEmitter = createEmitter();
   const parsedTables = new Map<string, RecordTable>();
   const changedTableIds = new Set<string>();
   let localValues = DEFAULT_LOCAL_VALUES;
@@ -69,33 +78,49 @@ export function createRecordStore() {
     return table;
   }
 
-  /** Applies committed rows and notifies subscribers once. */
-  function applyRows(rows: readonly RecordRow[], localValueRows: readonly LocalValueRow[]): void {
+  function setRows(rows: readonly RecordRow[]): void {
     store.transaction(() => {
       for (const { type, scopeId, id, json, modifiedAt } of rows) {
         store.setRow(getTableId(type, scopeId), id, { json, modifiedAt });
       }
-      for (const { key, json } of localValueRows) store.setValue(key, json);
     });
   }
 
-  function addScopes(scopeIds: readonly string[], rows: readonly RecordRow[]): void {
-    for (const scopeId of scopeIds) loadedScopeIds.add(scopeId);
-    applyRows(rows, []);
+  /** Applies committed rows and notifies subscribers once. */
+  function applyRows(rows: readonly RecordRow[], localValueRows: readonly LocalValueRow[]): void {
+    setRows(rows);
+    for (const { key, json } of localValueRows) store.setValue(key, json);
+    commitEmitter.notifyListeners();
   }
 
-  /** Calls `listener` after each commit or scope load. Returns the function that unsubscribes. */
-  function subscribe(listener: () => void): () => void {
-    const listenerId = store.addDidFinishTransactionListener(listener);
-    return () => store.delListener(listenerId);
+  function addScopes(scopeIds: readonly string[], rows: readonly RecordRow[]): void {
+    const rowsByScopeId = groupBy(rows, (row) => row.scopeId);
+    for (const scopeId of scopeIds) {
+      scopes.addScope(scopeId, sumJsonLengths(rowsByScopeId.get(scopeId) ?? []));
+    }
+    setRows(rows);
+  }
+
+  function evictScopes(): void {
+    const tableIds = scopes
+      .evictScopes()
+      .flatMap((scopeId) => SCOPED_RECORD_TYPES.map((type) => getTableId(type, scopeId)));
+    for (const tableId of tableIds) {
+      if (store.hasTable(tableId)) store.delTable(tableId);
+      parsedTables.delete(tableId);
+      changedTableIds.delete(tableId);
+    }
   }
 
   return {
     getTable,
     applyRows,
     addScopes,
-    subscribe,
-    isScopeLoaded: (scopeId: string) => loadedScopeIds.has(scopeId),
+    evictScopes,
+    retainScopes: scopes.retainScopes,
+    isScopeLoaded: scopes.isScopeLoaded,
+    /** Calls its listener after each commit. */
+    subscribe: commitEmitter.subscribe,
     getLocalValue: <Key extends LocalValueKey>(key: Key): LocalValues[Key] => localValues[key],
   };
 }

@@ -1,5 +1,5 @@
-import { useContext, useEffect, useState } from 'react';
-import { QueriesActiveContext, useRepository } from '../../data/hooks';
+import { useEffect, useState } from 'react';
+import { useCommitSubscription, useRepository } from '../../data/hooks';
 import type { Repository, StorageResult } from '../../data/repository';
 import type { QueryState } from '../../data/storage/queryObserver';
 import { useServices } from '../../services/Services';
@@ -10,12 +10,10 @@ export function useDatabaseQuery<Value>(
 ): QueryState<Value> {
   const repository = useRepository();
   const { clock } = useServices();
-  const isActive = useContext(QueriesActiveContext);
+  const subscribeToCommits = useCommitSubscription();
   const [state, setState] = useState<QueryState<Value>>({ status: 'loading' });
 
   useEffect(() => {
-    if (!isActive) return;
-
     function runQuery(): void {
       void query(repository, clock.getTimeMs()).then((result) => {
         if (result.ok) setState({ status: 'ready', value: result.value });
@@ -24,8 +22,8 @@ export function useDatabaseQuery<Value>(
     }
 
     runQuery();
-    return repository.store.subscribe(runQuery);
-  }, [repository, clock, query, isActive]);
+    return subscribeToCommits(runQuery);
+  }, [repository, clock, query, subscribeToCommits]);
 
   return state;
 }

@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
-import { usePane } from '../layout/pane';
+import { useIsPaneFocused, usePane } from '../layout/pane';
 import { createStylesHook } from '../theme/theme';
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '../theme/tokens';
 
@@ -45,7 +45,8 @@ export function Snackbar() {
   const { insets } = usePane();
   const content = useContext(SnackbarContentContext);
   const setContent = useContext(SetSnackbarContext);
-  if (!content) return null;
+  const isFocused = useIsPaneFocused();
+  if (!content || !isFocused) return null;
   const { message, isError, action } = content;
 
   function handlePress() {

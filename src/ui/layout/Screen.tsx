@@ -30,7 +30,7 @@ export function Screen({
   surface = 'background',
 }: ScreenLayoutProps) {
   const { colors } = useTheme();
-  const { insets, isFocused, isListPane } = usePane();
+  const { insets, isListPane } = usePane();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
   const screenStyle = {
@@ -49,7 +49,7 @@ export function Screen({
             {children}
           </FooterHeightContext>
           <View style={isListPane && floatingAction ? styles.listPaneAction : styles.overlay}>
-            {isFocused && !isListPane && <Snackbar />}
+            {!isListPane && <Snackbar />}
             {floatingAction}
           </View>
         </View>

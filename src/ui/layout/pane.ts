@@ -9,7 +9,6 @@ const MIN_WIDE_PANE_WIDTH = 640;
 
 export type PaneState = {
   isListPane: boolean;
-  isFocused: boolean;
   /** The tab bar, not the screen, then covers the bottom safe area. */
   isAboveTabBar: boolean;
   /** True for the first screen of a tablet's detail pane, which shows no back arrow. */
@@ -19,13 +18,19 @@ export type PaneState = {
 
 export const DEFAULT_PANE_STATE: PaneState = {
   isListPane: false,
-  isFocused: true,
   isAboveTabBar: false,
   isDetailRoot: false,
   goBack: null,
 };
 
 export const PaneContext = createContext(DEFAULT_PANE_STATE);
+
+/** Separate from `PaneContext`, so that covering a screen does not re-render its content. */
+export const PaneFocusContext = createContext(true);
+
+export function useIsPaneFocused(): boolean {
+  return useContext(PaneFocusContext);
+}
 
 /** True for a phone in landscape, where the keyboard covers more than half of the window. */
 export function useIsCompactHeight(): boolean {

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTablet, usePane } from '../layout/pane';
+import { useIsPaneFocused, useIsTablet } from '../layout/pane';
 import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { SurfaceContext } from '../theme/surface';
 import { createStylesHook } from '../theme/theme';
@@ -80,7 +80,7 @@ function SheetPanel(props: SheetProps) {
 
 /** A bottom sheet on a phone and a centered dialog on a tablet. It is open while it is rendered. */
 export function Sheet(props: SheetProps) {
-  const { isFocused } = usePane();
+  const isFocused = useIsPaneFocused();
   // This runs before the portal mounts the panel, so a field with `autoFocus` keeps its keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   if (!isFocused) return null;

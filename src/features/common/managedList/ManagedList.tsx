@@ -18,6 +18,7 @@ import { ITEM_NOUNS } from '../itemNouns';
 import { useListNavigation } from '../listNavigation';
 import type { Destination } from '../routes';
 import { useItemActions } from '../useItemActions';
+import { ManagedListEffects } from './ManagedListEffects';
 import { ManagedListFooter } from './ManagedListFooter';
 import { ManagedListHeader } from './ManagedListHeader';
 import { SelectableRow } from './SelectableRow';
@@ -140,6 +141,7 @@ export function ManagedList<Type extends ListItemType>(props: ManagedListProps<T
       floatingAction={canCreate && <FloatingActionButton {...props.createAction} />}
     >
       <ListBody {...props} list={list} />
+      <ManagedListEffects list={list} />
       {itemSheets}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { ListItemType } from '../../../data/commands/listItemFields';
 import { reorderItems } from '../../../data/commands/listItems';
 import { saveLocalValue } from '../../../data/commands/saveLocalValue';
@@ -8,9 +8,6 @@ import type { RecordOf } from '../../../data/records/recordSchemas';
 import type { SortMode } from '../../../domain/listOrder';
 import { getNameKey } from '../../../domain/names';
 import { parseSearchTerms } from '../../../domain/search';
-import { usePane } from '../../../ui/layout/pane';
-import { useAndroidBackButton } from '../../../ui/layout/useAndroidBackButton';
-import { useListNavigation } from '../listNavigation';
 import { useSaveFailureSnackbar } from '../useSaveFailureSnackbar';
 
 type ListMode = 'browse' | 'select' | 'reorder';
@@ -26,16 +23,8 @@ export type ListSource<Type extends ListItemType> = {
 export type ManagedListState = ReturnType<typeof useManagedList>;
 
 function useListMode() {
-  const { setTabBarHidden } = useListNavigation();
   const [mode, setMode] = useState<ListMode>('browse');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const { isFocused } = usePane();
-
-  useEffect(() => {
-    if (mode === 'browse' || !isFocused) return;
-    setTabBarHidden(true);
-    return () => setTabBarHidden(false);
-  }, [mode, isFocused, setTabBarHidden]);
 
   function toggleSelection(id: string): void {
     const nextIds = new Set(selectedIds);
@@ -49,7 +38,6 @@ function useListMode() {
     setMode('browse');
   }
 
-  useAndroidBackButton(finishEditing, isFocused && mode !== 'browse');
   return { mode, setMode, selectedIds, setSelectedIds, toggleSelection, finishEditing };
 }
 
@@ -64,7 +52,6 @@ export function useManagedList<Type extends ListItemType>({
   const sortMode = sortModes[itemType] ?? 'date';
   const allEntries = useCatalogQuery(listEntries<Type>, itemType, experimentId ?? null, sortMode);
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
-  useAndroidBackButton(() => setIsArchiveOpen(false), usePane().isFocused && isArchiveOpen);
   const listMode = useListMode();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
