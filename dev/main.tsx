@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
+import { GeneSymbolStyle } from './browser/GeneSymbolStyle';
 import { HiddenScreenStyle } from './browser/HiddenScreenStyle';
 import { simulateFontScale } from './browser/simulateFontScale';
 import { createPreviewServices } from './createPreviewServices';
@@ -14,6 +15,7 @@ const services = createPreviewServices(simulation.previewPeerLink);
 
 registerRootComponent(() => (
   <SingleTabGate>
+    <GeneSymbolStyle />
     <HiddenScreenStyle />
     <App services={services} />
     <SimulationPanel simulation={simulation} />

@@ -32,3 +32,7 @@ test.each([
 ])('formats the p-value %p as %s', (pValue, expected) => {
   expect(formatPValue(pValue)).toBe(expected);
 });
+
+test('a p-value below 0.05 is never displayed as 0.050', () => {
+  expect([0.0496, 0.049999, 0.0504].map(formatPValue)).toEqual(['0.0496', '0.0499', '0.050']);
+});

@@ -53,7 +53,9 @@ export function formatFoldChange(foldChange: number | null): string {
 export function formatPValue(pValue: number | null): string {
   if (pValue === null || Number.isNaN(pValue)) return MISSING_VALUE;
   if (pValue < MIN_DISPLAYED_P_VALUE) return `< ${MIN_DISPLAYED_P_VALUE}`;
-  return formatTwoSignificantDigits(pValue);
+  const text = formatTwoSignificantDigits(pValue);
+  // A significant p-value that rounds up to 0.050 would contradict its star.
+  return text === '0.050' && pValue < 0.05 ? Big(pValue).toFixed(4, Big.roundDown) : text;
 }
 
 /** Formats the text that follows the symbol p: `= 0.032`, `< 0.0001`. */

@@ -131,3 +131,18 @@ test('asks before edits are discarded', async () => {
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('an experiment without results offers the import instead of a plan', async () => {
+  await openEditor([]);
+
+  expect(screen.getByText('Nothing to analyse yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import results' })).toBeEnabled();
+});
+
+test('standard curves open while the efficiency correction is off', async () => {
+  await openEditor([...ROWS, ...createStandardRows('Il6', 98.4)]);
+
+  await pressButton('Standard curves');
+
+  expect(await screen.findByRole('button', { name: 'Il6: Save to primer' })).toBeEnabled();
+});

@@ -123,6 +123,20 @@ test('a stale result names the change and still exports', async () => {
   expect(rows).toHaveLength(8);
 });
 
+test('a result whose current data fail to load does not look current', async () => {
+  const { repository, database } = await openTestRepository();
+  const { result, imports } = await seedRecords(repository, insertSimulatedAnalysis);
+  const getAllAsync = (sql, parameters) =>
+    String(parameters).includes(imports[0].id)
+      ? Promise.reject(new Error('disk I/O error'))
+      : database.getAllAsync(sql, parameters);
+  const storage = await openTestRepository({ database: { ...database, getAllAsync } });
+
+  await renderApp({ storage, route: { name: 'AnalysisResult', params: { resultId: result.id } } });
+
+  expect(await screen.findByText('This result may be out of date')).toBeOnTheScreen();
+});
+
 test('rerunning keeps the stale result in the history', async () => {
   await renderStaleResult();
 

@@ -3,25 +3,20 @@ import {
   expect,
   fillField,
   getVisibleText,
-  loadRecords,
   saveScreenshot,
   setFault,
   tapButton,
   tapControl,
   test,
 } from '../support/browser';
+import { seedPreview } from '../support/resultBrowser';
 import { createSimulatedRows, insertSimulatedExperiment } from '../support/simulatedAnalysis';
-import { openTestRepository, seedRecords } from '../support/testRepository';
 
 const LONG_NAME =
   'Lipopolysaccharide 100 ng/mL with interferon gamma after overnight serum removal';
 
 async function openPlanEditor(page, rows) {
-  const storage = await openTestRepository();
-  await seedRecords(storage.repository, (transaction) =>
-    insertSimulatedExperiment(transaction, { rows }),
-  );
-  await loadRecords(page, storage);
+  await seedPreview(page, (transaction) => insertSimulatedExperiment(transaction, { rows }));
   await tapControl(page, 'tab', 'Records');
   await tapButton(page, /^Plate 1/);
   await tapButton(page, 'Open plate QC');
@@ -93,8 +88,15 @@ test('a time × group plan over several runs', async ({ page }) => {
   await saveScreenshot(page, 'plan-repeated-runs');
   await tapButton(page, 'Done');
 
-  await tapControl(page, 'switch', 'Correct for efficiency');
   await tapButton(page, 'Standard curves');
   await expect(getVisibleText(page, 'No standard curves yet')).toBeVisible();
   await saveScreenshot(page, 'standard-curves-empty');
+});
+
+test('a plan before any import', async ({ page }) => {
+  await seedPreview(page, (transaction) => insertSimulatedExperiment(transaction, { rows: [] }));
+  await tapButton(page, /^LPS response in BMDM/);
+  await tapButton(page, /^Analysis:/);
+  await expect(getVisibleText(page, 'Nothing to analyse yet')).toBeVisible();
+  await saveScreenshot(page, 'plan-empty');
 });

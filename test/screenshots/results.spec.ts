@@ -15,6 +15,15 @@ const LONG_NAME = 'Lipopolysaccharide 100 ng/mL after dexamethasone pretreatment
 
 const STUDIES = {
   interaction: { planName: 'Genotype × LPS', question: 'interaction' },
+  'time-by-group': {
+    planName: 'Time × treatment',
+    question: 'time',
+    groupNames: ['Control', 'IL-4', 'LPS'],
+    timesHours: [0, 4, 8, 24],
+    targetGeneNames: ['Il6', 'Mrc1'],
+    replicateCount: 3,
+    chartOptions: { isLog2: true },
+  },
   paired: {
     planName: 'Paired donors',
     question: 'paired',

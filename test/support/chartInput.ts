@@ -1,4 +1,5 @@
 import { DEFAULT_CHART_OPTIONS } from '../../src/domain/charts/chartOptions';
+import { createGroupRows } from './analysisRows';
 import { createSimulatedResult } from './simulatedAnalysis';
 
 /** `simulation` holds the options of `createSimulatedResult`. */
@@ -13,12 +14,6 @@ export function createChartInput(simulation = {}, options = {}) {
 /** Returns one well each of Il6 and Gapdh per sample. A ΔCq of `null` means Il6 is not detected. */
 export function createDeltaCqRows(deltaCqsByGroup) {
   return Object.entries(deltaCqsByGroup).flatMap(([group, deltaCqs]) =>
-    deltaCqs.flatMap((deltaCq, index) => {
-      const sample = { group, sample: `${group} ${index + 1}` };
-      return [
-        { ...sample, gene: 'Il6', role: 'target', cq: deltaCq === null ? null : 20 + deltaCq },
-        { ...sample, gene: 'Gapdh', role: 'reference', cq: 20 },
-      ];
-    }),
+    createGroupRows(group, deltaCqs),
   );
 }

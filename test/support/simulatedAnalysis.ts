@@ -3,6 +3,7 @@ import { insertExperiment } from '../../src/data/commands/experiments';
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
 import { createListItemFields } from '../../src/data/commands/listItemFields';
 import { getExperimentData } from '../../src/data/queries/analysisInput';
+import { groupBy } from '../../src/domain/collections';
 import { DEFAULT_CHECK_THRESHOLDS } from '../../src/domain/dataChecks/checkThresholds';
 import { listResultFlags } from '../../src/domain/dataChecks/listResultFlags';
 import { analyseRows, createExperimentData, createPlanSettings } from './analysisRows';
@@ -139,6 +140,7 @@ function insertRun(transaction, experimentId, { run, wellMeasurements }, sampleI
     ...well,
     sampleId: sampleIdsByName.get(well.sampleId) ?? null,
   }));
+  const wellsByPosition = groupBy(wells, ({ position }) => position);
   const rows = wellMeasurements.map(({ well, cq }) => ({
     position: well.position,
     sampleName: well.sampleId,
@@ -147,6 +149,7 @@ function insertRun(transaction, experimentId, { run, wellMeasurements }, sampleI
     cq,
     oddValueText: null,
     assignedGeneName: well.geneName,
+    isMultiplex: wellsByPosition.get(well.position).length > 1,
     isDiscardedDuplicate: false,
   }));
   transaction.putRecord('plate', plate);

@@ -69,7 +69,7 @@ export function getInputDigest(
         wells: reader.getScopedRecord('plateLayout', resultImport.plateId)?.wells ?? [],
         exclusions: reader
           .listScopedRecords('wellExclusion', resultImport.id)
-          .map(({ rowIndex }) => ({ rowIndex, position: rows[rowIndex]?.position })),
+          .map(({ rowIndex }) => ({ rowIndex, row: rows[rowIndex] })),
       };
     },
   );

@@ -1,13 +1,14 @@
+import { createGroupRows } from '../../../test/support/analysisRows';
 import { insertSimulatedAnalysis } from '../../../test/support/simulatedAnalysis';
 import { openTestRepository, readQuery, seedRecords } from '../../../test/support/testRepository';
 import { formatInputChange } from '../../domain/analysis/inputDigest';
 import { getResultStaleness } from './resultStaleness';
 
 // The plan has Il6 as its only target. Rows 0–23 of the plate are Il6 and rows 24–47 are Tnf.
-async function openStudy() {
+async function openStudy(simulation) {
   const { repository } = await openTestRepository();
   const study = await seedRecords(repository, (transaction) =>
-    insertSimulatedAnalysis(transaction, { settings: { targetGeneNames: ['Il6'] } }),
+    insertSimulatedAnalysis(transaction, { ...simulation, settings: { targetGeneNames: ['Il6'] } }),
   );
   return {
     editStudy: (edit) => seedRecords(repository, (transaction) => edit(transaction, study)),
@@ -111,4 +112,33 @@ test('undoing a change makes the result current again', async () => {
   );
 
   expect(await listChanges()).toEqual([]);
+});
+
+const TWO_GROUP_ROWS = [...createGroupRows('Control', [5]), ...createGroupRows('LPS', [7])];
+
+test('a result stays current after trashing a plate that holds only other groups', async () => {
+  const rows = [...TWO_GROUP_ROWS, ...createGroupRows('Dex', [6], { plate: 'Plate 2' })];
+  const { editStudy, listChanges } = await openStudy({ rows, question: 'twoGroups' });
+
+  await editStudy((transaction, { imports }) => trashPlate(transaction, { imports: [imports[1]] }));
+
+  expect(await listChanges()).toEqual([]);
+});
+
+test.each([
+  ['Il6', 0, ['A well was excluded on Plate 1.']],
+  ['Tnf', 1, []],
+])('excluding %s in a multiplex well concerns that gene only', async (_, rowIndex, expected) => {
+  const multiplexRows = ['Il6', 'Tnf'].map((gene) => ({
+    ...TWO_GROUP_ROWS[0],
+    gene,
+    position: 'P24',
+  }));
+  const { editStudy, listChanges } = await openStudy({
+    rows: [...multiplexRows, ...TWO_GROUP_ROWS],
+  });
+
+  await editStudy(excludeRow(rowIndex));
+
+  expect(await listChanges()).toEqual(expected);
 });

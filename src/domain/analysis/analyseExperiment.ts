@@ -3,7 +3,8 @@ import { getNameKey } from '../names';
 import { adjustBenjaminiHochberg } from '../statistics/adjustPValues';
 import { createDistributionCache } from '../statistics/distributionCache';
 import { analyseGene } from './analyseGene';
-import type { ExperimentData } from './experimentData';
+import { listExcludedControlWells } from './excludedControlWells';
+import type { ExperimentData, RunData } from './experimentData';
 import type { GeneResult } from './geneResult';
 import { createMeasurementTable, type GeneMeasurements } from './measurements';
 import { type GeneColumn, normaliseTarget } from './normaliseTarget';
@@ -11,7 +12,12 @@ import { listAppliedEfficiencies, listPlanGeneNames } from './planGenes';
 import type { PlanSettings } from './planSettings';
 import { resolveDesign } from './resolveDesign';
 import type { Calibration, ResultContent, ResultSample } from './resultContent';
-import { createWellIndex, getMeasuredDesign, listIndexedGenes } from './wellIndex';
+import {
+  createWellIndex,
+  getMeasuredDesign,
+  type IndexedGene,
+  listIndexedGenes,
+} from './wellIndex';
 
 /** The calculated part of a saved result. */
 export type Analysis = Pick<
@@ -22,23 +28,46 @@ export type Analysis = Pick<
   | 'conditions'
   | 'samples'
   | 'measurements'
+  | 'excludedControlWells'
   | 'calibrations'
   | 'genes'
 >;
 
 export type AnalysisProgress = { completedGeneCount: number; geneCount: number };
 
+/** Returns the runs that measured one of `genes` in a sample that is not left out. */
+function listPlanRuns(
+  runs: readonly RunData[],
+  genes: IndexedGene[],
+  samples: ResultSample[],
+): RunData[] {
+  const usedSamples = samples.filter(({ role }) => role !== 'leftOut');
+  return runs.filter(({ run }) => {
+    const hasUsedSample = ({ replicateSetsBySampleId }: IndexedGene) =>
+      usedSamples.some(({ id }) => replicateSetsBySampleId.get(id)?.some((set) => set.run === run));
+    return genes.some((gene) => gene.runs.has(run) && hasUsedSample(gene));
+  });
+}
+
 function collectMeasurements(experiment: ExperimentData, settings: PlanSettings) {
   const wellIndex = createWellIndex(experiment.runs, settings.leftOutPlateIds);
-  const genes = listIndexedGenes(wellIndex, listPlanGeneNames(settings));
+  const geneNames = listPlanGeneNames(settings);
+  const genes = listIndexedGenes(wellIndex, geneNames);
   const design = resolveDesign(getMeasuredDesign(experiment, genes), settings);
-  const usedRuns = new Set(genes.flatMap((gene) => [...gene.runs]));
-  const runs = experiment.runs.map(({ run }) => run).filter((run) => usedRuns.has(run));
+  const planRuns = listPlanRuns(experiment.runs, genes, design.samples);
+  const runs = planRuns.map(({ run }) => run);
   const table = createMeasurementTable(design.samples, runs, settings.runChoices);
   const addGene = (name: string) => table.addGene(name, wellIndex.get(getNameKey(name)));
   const targets = settings.targetGeneNames.map(addGene);
   const references = settings.referenceGeneNames.map(addGene);
-  return { design, runs, targets, references, measurements: table.measurements };
+  return {
+    design,
+    runs,
+    targets,
+    references,
+    measurements: table.measurements,
+    excludedControlWells: listExcludedControlWells(planRuns, geneNames),
+  };
 }
 
 /** Marks each repeated measurement that entered no target's expression. */
@@ -78,10 +107,7 @@ export function* analyseExperimentByGene(
 ): Generator<AnalysisProgress, Analysis> {
   const efficiencies = listAppliedEfficiencies(planSettings);
   const settings = { ...planSettings, efficiencies };
-  const { design, runs, targets, references, measurements } = collectMeasurements(
-    experiment,
-    settings,
-  );
+  const { design, targets, references, ...rawData } = collectMeasurements(experiment, settings);
   const { samples } = design;
   const calibratorSampleIndexes = samples.flatMap(({ role }, index) =>
     role === 'calibrator' ? [index] : [],
@@ -107,9 +133,8 @@ export function* analyseExperimentByGene(
   setBenjaminiHochbergPValues(genes);
   return {
     settings,
-    runs,
     ...design,
-    measurements,
+    ...rawData,
     calibrations: listDistinctCalibrations(columns),
     genes,
   };

@@ -56,10 +56,15 @@ function testGene(
   { design, settings, distributions }: AnalysisContext,
 ) {
   const layout = selectLayout(observations, design);
-  const groups = layout.ok
+  const drawnGroups = observations.filter((group) => group.length > 0);
+  const modelledGroups = layout.ok
     ? layout.value.conditionIndexes.flat().map((index) => getElement(observations, index))
-    : observations.filter((group) => group.length > 0);
-  const { runHandling, skipReason } = checkTestPreconditions(columns, groups, settings);
+    : drawnGroups;
+  const { runHandling, skipReason } = checkTestPreconditions(
+    columns,
+    { modelledGroups, drawnGroups },
+    settings,
+  );
 
   function runTest(): GeneTest {
     if (!layout.ok) return { status: 'skipped', reason: layout.error };
@@ -68,7 +73,7 @@ function testGene(
   }
 
   const test = runTest();
-  return { test, runHandling, testedGroups: test.status === 'completed' ? groups : [] };
+  return { test, runHandling, testedGroups: test.status === 'completed' ? modelledGroups : [] };
 }
 
 /** Summarises and tests one target. `benjaminiHochbergPValue` is set later, across all genes. */

@@ -73,7 +73,7 @@ export function formatSkipReason(reason: SkipReason): { cause: string; remedy: s
       return {
         cause: `${formatSubject(reason.sourceNames, 'does', 'do')} not have a value in every condition.`,
         remedy:
-          'A matched test needs every donor in every condition. Leave their samples out of the plan, or measure the missing ones.',
+          'A matched test needs every donor in every condition. Leave their samples out of the plan, measure the missing ones, or compare only conditions that share their donors.',
       };
     case 'sourcesSpanRuns':
       return {

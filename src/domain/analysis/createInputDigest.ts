@@ -2,8 +2,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { groupBy } from '../collections';
 import { getOrCreate, memoize } from '../memoize';
-import { getNameKey } from '../names';
+import { areNamesEqual, getNameKey } from '../names';
 import type { Well } from '../plates/well';
+import type { CqRow } from '../resultImport/cqRow';
 import { type DesignSample, isSampleWell } from './experimentData';
 import type { InputDigest, RunDigest } from './inputDigest';
 import { listAppliedEfficiencies, listPlanGeneNames } from './planGenes';
@@ -16,7 +17,7 @@ import { getAdjustment } from './testMethod';
 type RunLayout = {
   run: ResultRun;
   wells: readonly Well[];
-  exclusions: { rowIndex: number; position: string | undefined }[];
+  exclusions: { rowIndex: number; row: CqRow | undefined }[];
 };
 
 type SampleWell = Well & { sampleId: string };
@@ -90,6 +91,11 @@ function listGeneLayouts(wells: readonly Well[], geneKeys: string[]): GeneLayout
   return geneKeys.flatMap((geneKey) => geneLayouts.get(geneKey) ?? []);
 }
 
+/** A singleplex value follows its position. A multiplex value belongs to its own gene only. */
+function isRowOfWell({ isMultiplex, assignedGeneName }: CqRow, well: Well): boolean {
+  return !isMultiplex || areNamesEqual(assignedGeneName ?? well.geneName, well.geneName);
+}
+
 function createExclusionDigests(
   exclusions: RunLayout['exclusions'],
   genes: GeneLayout[],
@@ -99,11 +105,17 @@ function createExclusionDigests(
   const planWells = genes.flatMap((gene) =>
     planSamples.flatMap(({ id }) => gene.wellsBySampleId.get(id) ?? []),
   );
-  const planPositions = new Set<string | undefined>(planWells.map(({ position }) => position));
-  return exclusions.map(({ rowIndex, position }) => ({
+  const wellsByPosition = groupBy(planWells, ({ position }) => position);
+  const isPlanRow = (row: CqRow) =>
+    (wellsByPosition.get(row.position) ?? []).some((well) => isRowOfWell(row, well));
+  return exclusions.map(({ rowIndex, row }) => ({
     rowIndex,
-    isInPlan: planPositions.has(position),
+    isInPlan: row !== undefined && isPlanRow(row),
   }));
+}
+
+function hasSample(genes: GeneLayout[], sampleId: string): boolean {
+  return genes.some((gene) => gene.wellsBySampleId.has(sampleId));
 }
 
 /** Digests the input of a plan. `runLayouts` must omit the plates that `settings` leaves out. */
@@ -118,10 +130,12 @@ export function createInputDigest(
     .map((layout) => ({ ...layout, genes: listGeneLayouts(layout.wells, geneKeys) }))
     .filter(({ genes }) => genes.length > 0);
   const measuredSamples = samples.filter(({ id }) =>
-    runs.some(({ genes }) => genes.some((gene) => gene.wellsBySampleId.has(id))),
+    runs.some(({ genes }) => hasSample(genes, id)),
   );
   const calibrators = measuredSamples.filter(({ id }) => settings.calibratorSampleIds.includes(id));
   const analysedSamples = listAnalysedSamples(measuredSamples, settings);
+  const planSamples = [...analysedSamples, ...calibrators];
+  const planRuns = runs.filter(({ genes }) => planSamples.some(({ id }) => hasSample(genes, id)));
   const sampleKeys = analysedSamples.map((sample) => [
     sample.id,
     getConditionKey(sample, settings.factors),
@@ -130,12 +144,12 @@ export function createInputDigest(
   return {
     settingsHash: getHash(serialiseSettings(settings)),
     samplesHash: getHash(serialiseSet([...sampleKeys, ...calibrators.map(({ id }) => id)])),
-    runs: runs.map(({ run, genes, exclusions }) => ({
+    runs: planRuns.map(({ run, genes, exclusions }) => ({
       plateId: run.plateId,
       plateName: run.plateName,
       importId: run.importId,
       layoutHash: getHash(genes.map(({ hash }) => hash).join()),
-      exclusions: createExclusionDigests(exclusions, genes, [...analysedSamples, ...calibrators]),
+      exclusions: createExclusionDigests(exclusions, genes, planSamples),
     })),
   };
 }

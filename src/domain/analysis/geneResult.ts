@@ -80,6 +80,7 @@ export const geneResultSchema = z.object({
    * How differences between runs are handled: the weakest case among the target and its references.
    * `balanced`: every run holds the conditions in the same proportions. `matchedWithinRuns`: each
    * source stays in one run. `statedComparable`: only the plan's `hasComparableRuns` allows a test.
+   * `confoundedOutsideModel`: the test is valid, but a condition that it omits is confounded.
    */
   runHandling: z.enum([
     'singleRun',
@@ -87,6 +88,7 @@ export const geneResultSchema = z.object({
     'matchedWithinRuns',
     'balanced',
     'statedComparable',
+    'confoundedOutsideModel',
     'confounded',
   ]),
   leftOutSamples: z.array(leftOutSampleSchema),

@@ -64,3 +64,11 @@ test('a left-out plate is not used', () => {
   expect(treated.meanDeltaCq).toBe(7);
   expect(analysis.runs).toHaveLength(1);
 });
+
+test('a plate that holds none of the plan’s samples is not a run of the result', () => {
+  const rows = [...FIRST_RUN_ROWS, ...createGroupRows('Dex', [6], { plate: 'Plate 2' })];
+
+  const { runs } = analyseRows(rows, { question: 'twoGroups' });
+
+  expect(runs.map(({ plateName }) => plateName)).toEqual(['Plate 1']);
+});

@@ -9,6 +9,8 @@ const UNCALIBRATED_RUN_CLAUSES: Partial<Record<RunHandling, string>> = {
   balanced: 'every run held the groups in the same proportions',
   statedComparable:
     'the groups were unevenly distributed over these runs, which the investigator stated to be comparable',
+  confoundedOutsideModel:
+    'this does not bias the tested comparisons, but a fold change that involves an untested group may include a difference between runs',
   confounded: 'run and group were confounded',
 };
 
@@ -44,15 +46,22 @@ function describeRepeatedRuns(
       ({ sampleIndex, geneName }) => `${sampleIndex}:${geneName}`,
     ).values(),
   ].flatMap((sampleMeasurements) => sampleMeasurements.slice(1));
-  if (repeatedMeasurements.length === 0) return [];
   const geneNames = listDistinctNames(repeatedMeasurements.map(({ geneName }) => geneName));
+  const referenceNames = geneNames.filter((name) => settings.referenceGeneNames.includes(name));
+  const targetNames = geneNames.filter((name) => !referenceNames.includes(name));
   const exception = settings.runChoices.length > 0 ? ' unless the investigator chose another' : '';
-  return [
-    `Where a sample was measured for ${formatNameList(geneNames)} in more than one run, the latest run with an included well was used${exception}; wells from different runs were not pooled.`,
-    geneNames.some((name) => settings.referenceGeneNames.includes(name))
-      ? `A reference ${cqTerm} from the target’s own run took precedence.`
-      : '',
-  ];
+  const sentences: string[] = [];
+  if (targetNames.length > 0) {
+    sentences.push(
+      `Where a sample was measured for ${formatNameList(targetNames)} in more than one run, the latest run with an included well was used${exception}; wells from different runs were not pooled.`,
+    );
+  }
+  if (referenceNames.length > 0) {
+    sentences.push(
+      `The ${cqTerm} of ${formatNameList(referenceNames)} was taken from each target’s own run where that run had one, and otherwise from the latest run${exception}.`,
+    );
+  }
+  return sentences;
 }
 
 /** Returns the methods sentences on calibration and on genes and samples that span runs. */

@@ -69,10 +69,12 @@ function describeGeneAdjustment(test: CompletedTest, testedGeneCount: number): s
   return `The ${subject} were also adjusted across the ${testedGeneCount} tested genes by the Benjamini–Hochberg method.`;
 }
 
-export function describeUnmodelledConditions(
-  testedGenes: readonly GeneResult[],
-  { conditions, factors }: ResultContent,
-): string[] {
+/** Groups the tested genes by the list of conditions that their model omits, if it omits any. */
+export function groupGenesByUnmodelledLabels({
+  genes,
+  conditions,
+}: ResultContent): Map<string, GeneResult[]> {
+  const testedGenes = genes.filter(({ test }) => test.status === 'completed');
   const genesByLabels = groupBy(testedGenes, (gene) =>
     formatNameList(
       gene.conditions
@@ -81,9 +83,13 @@ export function describeUnmodelledConditions(
     ),
   );
   genesByLabels.delete('');
+  return genesByLabels;
+}
+
+export function describeUnmodelledConditions(content: ResultContent): string[] {
   const requirement =
-    factors.length === 1 ? 'in each group' : 'in every combination of the included levels';
-  return [...genesByLabels].map(
+    content.factors.length === 1 ? 'in each group' : 'in every combination of the included levels';
+  return [...groupGenesByUnmodelledLabels(content)].map(
     ([labels, genes]) =>
       `The model for ${formatGeneNames(genes)} omitted ${labels}, because it required n ≥ ${MIN_REPLICATE_COUNT} ${requirement}.`,
   );
@@ -97,7 +103,7 @@ function describeCompletedTests(content: ResultContent): string[] {
   return [
     `Log₂ fold changes were analysed by ${formatModel(test, content)}.`,
     describeIgnoredSources(content),
-    ...describeUnmodelledConditions(testedGenes, content),
+    ...describeUnmodelledConditions(content),
     describeComparisons(test, content),
     describeGeneAdjustment(test, testedGenes.length),
   ];

@@ -69,6 +69,19 @@ describe('omitted data', () => {
     expect(createText({ rows })).toContain('Of 48 sample wells, 2 were excluded (2 for “Bubble”).');
   });
 
+  test('counts the excluded negative controls of the plan’s genes', () => {
+    const controlRows = ['Il6', 'Tnf'].map((gene) => ({
+      gene,
+      role: 'ntc',
+      cq: 31,
+      exclusionReason: 'Primer dimer',
+    }));
+
+    expect(createText({ rows: [...createSimulatedRows(STUDY), ...controlRows] })).toContain(
+      'excluded 1 negative-control well from the data checks (1 for “Primer dimer”).',
+    );
+  });
+
   test('names a sample that was left out of the plan and gives n per group', () => {
     expect(createText({ settings: { leftOutSampleIds: ['S8'] } })).toMatch(
       /left S8 out of the analysis.*n = 4 for Control and n = 3 for LPS\./,
@@ -124,6 +137,20 @@ describe('runs', () => {
 
   test('omits a statement of comparability that the analysis did not rely on', () => {
     expect(createText({ settings: { hasComparableRuns: true } })).not.toContain('comparable');
+  });
+
+  test('does not call a reference on each target’s plate a repeat', () => {
+    const rows = createSimulatedRows(STUDY);
+    const secondPlateRows = rows.map((row) => ({
+      ...row,
+      plate: 'Plate 2',
+      gene: row.gene.replace('Il6', 'Tnf'),
+    }));
+
+    const text = createText({ rows: [...rows, ...secondPlateRows] });
+
+    expect(text).toContain('The Cq of Gapdh was taken from each target’s own run');
+    expect(text).not.toContain('more than one run');
   });
 
   test('states which of two repeated runs was used', () => {

@@ -1,5 +1,5 @@
 import { getElement, groupBy } from '../collections';
-import { formatFixed, formatTrimmed } from '../formatNumber';
+import { formatCount, formatTrimmed } from '../formatNumber';
 import { formatNameList } from '../names';
 import type { CqTerm } from '../units';
 import { formatLeftOutReason } from './analysisText';
@@ -52,14 +52,24 @@ function describeNormalisation({ settings, conditions }: ResultContent, cqTerm: 
   ];
 }
 
+/** Formats as `2 for “Bubble”, 1 for “Evaporation”`. */
+function formatReasonCounts(reasons: string[]): string {
+  return [...groupBy(reasons, (reason) => reason)]
+    .map(([reason, { length }]) => `${length} for “${reason}”`)
+    .join(', ');
+}
+
 function describeExcludedWells({ measurements }: ResultContent): string {
   const wells = measurements.flatMap((measurement) => measurement.wells);
   const reasons = wells.flatMap(({ exclusionReason }) => exclusionReason ?? []);
   if (reasons.length === 0) return 'No sample wells were excluded.';
-  const reasonCounts = [...groupBy(reasons, (reason) => reason)].map(
-    ([reason, { length }]) => `${length} for “${reason}”`,
-  );
-  return `Of ${formatFixed(wells.length, 0)} sample wells, ${reasons.length} ${reasons.length === 1 ? 'was' : 'were'} excluded (${reasonCounts.join(', ')}).`;
+  return `Of ${formatCount(wells.length, 'sample well')}, ${formatCount(reasons.length, 'was', 'were')} excluded (${formatReasonCounts(reasons)}).`;
+}
+
+function describeExcludedControls({ excludedControlWells }: ResultContent): string {
+  const reasons = excludedControlWells.map(({ exclusionReason }) => exclusionReason);
+  if (reasons.length === 0) return '';
+  return `The investigator excluded ${formatCount(reasons.length, 'negative-control well')} from the data checks (${formatReasonCounts(reasons)}).`;
 }
 
 function describeLeftOutSamples({ samples, genes }: ResultContent): string[] {
@@ -112,6 +122,7 @@ export function createMethodsText(content: ResultContent, cqTerm: CqTerm): strin
   const sentences = [
     ...describeMeasurements(content, cqTerm),
     describeExcludedWells(content),
+    describeExcludedControls(content),
     ...describeRuns(content, cqTerm),
     ...describeNormalisation(content, cqTerm),
     ...describeLeftOutSamples(content),

@@ -53,6 +53,15 @@ const wellSchema = z.object({
   exclusionReason: z.string().nullable(),
 });
 
+const excludedControlWellSchema = z.object({
+  runIndex: indexSchema,
+  position: z.string(),
+  role: z.enum(['ntc', 'noRt']),
+  geneName: z.string(),
+  cq: z.number().nullable(),
+  exclusionReason: z.string(),
+});
+
 /** The technical replicates of one sample and gene in one run. */
 const measurementSchema = z.object({
   sampleIndex: indexSchema,
@@ -88,7 +97,7 @@ export const resultContentSchema = z.object({
   /** `efficiencies` holds exactly the plan's genes if corrected, and is empty otherwise. */
   settings: planSettingsSchema,
   thresholds: checkThresholdsSchema,
-  /** Oldest first. */
+  /** The runs that measured a plan gene in a sample or calibrator of the plan, oldest first. */
   runs: z.array(runSchema),
   factors: z.array(factorSchema),
   /** In display order, the first factor varying slowest. A cell without samples is omitted. */
@@ -96,6 +105,8 @@ export const resultContentSchema = z.object({
   samples: z.array(sampleSchema),
   /** Every well of the plan's samples and genes, each exactly once. */
   measurements: z.array(measurementSchema),
+  /** Negative controls of the plan's genes. They enter no number, but excluding one clears its flag. */
+  excludedControlWells: z.array(excludedControlWellSchema),
   calibrations: z.array(calibrationSchema),
   /** One per target gene, in the plan's order. */
   genes: z.array(geneResultSchema),
@@ -110,4 +121,5 @@ export type Condition = z.infer<typeof conditionSchema>;
 export type ResultSample = z.infer<typeof sampleSchema>;
 export type ResultWell = z.infer<typeof wellSchema>;
 export type Measurement = z.infer<typeof measurementSchema>;
+export type ExcludedControlWell = z.infer<typeof excludedControlWellSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;

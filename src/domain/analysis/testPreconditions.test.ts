@@ -29,6 +29,15 @@ describe('a gene in several runs', () => {
     expect(gene.conditions[1].status).toBe('descriptiveOnly');
   });
 
+  test('is tested, with a caveat, if only a group outside the model is in another run', () => {
+    const gene = analyseTarget([...ROWS, ...createGroupRows('Dex', [3, 4], { plate: 'Plate 2' })]);
+
+    expect(gene).toMatchObject({
+      runHandling: 'confoundedOutsideModel',
+      test: { status: 'completed' },
+    });
+  });
+
   test('blocks the test of a target even as a reference', () => {
     const rows = moveToSecondPlate(ROWS, ({ group, gene }) => group === 'LPS' && gene === 'Gapdh');
 

@@ -10,14 +10,17 @@ import type { Observation } from './summariseConditions';
 const PROPORTION_TOLERANCE = 1e-9;
 const WEAKEST_FIRST_RUN_HANDLINGS: RunHandling[] = [
   'confounded',
+  'confoundedOutsideModel',
   'statedComparable',
   'balanced',
   'matchedWithinRuns',
   'calibrated',
 ];
 
-/** The observations of each condition in the model. No condition is empty. */
+/** The observations of each condition. No condition is empty. */
 type Groups = Observation[][];
+/** `modelledGroups` is the subset of `drawnGroups` that enters the test. */
+type GeneGroups = { modelledGroups: Groups; drawnGroups: Groups };
 
 /** Returns the sources whose observations satisfy `predicate`, in natural order. */
 function findSourceNames(
@@ -51,11 +54,7 @@ function areRunsBalanced(column: GeneColumn, groups: Groups): boolean {
   });
 }
 
-function getColumnRunHandling(
-  column: GeneColumn,
-  groups: Groups,
-  settings: PlanSettings,
-): RunHandling {
+function getRunHandling(column: GeneColumn, groups: Groups, settings: PlanSettings): RunHandling {
   if (column.runIndexes.length < 2 || !hasSeveralRuns(column, groups.flat())) return 'singleRun';
   if (column.calibrations.length > 0) return 'calibrated';
   if (settings.isMatchedBySource && !findSourceProblem(groups, settings)) {
@@ -64,6 +63,20 @@ function getColumnRunHandling(
   }
   if (areRunsBalanced(column, groups)) return 'balanced';
   return settings.hasComparableRuns ? 'statedComparable' : 'confounded';
+}
+
+/** A condition outside the model is still drawn against the control, so its runs matter too. */
+function getColumnRunHandling(
+  column: GeneColumn,
+  { modelledGroups, drawnGroups }: GeneGroups,
+  settings: PlanSettings,
+): RunHandling {
+  const modelHandling = getRunHandling(column, modelledGroups, settings);
+  if (modelHandling === 'confounded' || drawnGroups.length === modelledGroups.length) {
+    return modelHandling;
+  }
+  const handling = getRunHandling(column, drawnGroups, settings);
+  return handling === 'confounded' ? 'confoundedOutsideModel' : handling;
 }
 
 function findSourceProblem(groups: Groups, settings: PlanSettings): SkipReason | null {
@@ -97,7 +110,7 @@ function findSplitPairs(
 /** Checks the sources and runs behind `groups`. `skipReason` is `null` if a test is valid. */
 export function checkTestPreconditions(
   columns: GeneColumn[],
-  groups: Groups,
+  groups: GeneGroups,
   settings: PlanSettings,
 ): { runHandling: RunHandling; skipReason: SkipReason | null } {
   const runHandlings = columns.map((column) => getColumnRunHandling(column, groups, settings));
@@ -111,8 +124,8 @@ export function checkTestPreconditions(
       WEAKEST_FIRST_RUN_HANDLINGS.find((handling) => runHandlings.includes(handling)) ??
       'singleRun',
     skipReason:
-      findSourceProblem(groups, settings) ??
-      findSplitPairs(columns, groups, settings) ??
+      findSourceProblem(groups.modelledGroups, settings) ??
+      findSplitPairs(columns, groups.modelledGroups, settings) ??
       confounding,
   };
 }

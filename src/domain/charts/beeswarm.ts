@@ -13,6 +13,8 @@ type SwarmOptions = {
   minDistance: number;
   /** `sides` keeps the points off the error bar. */
   alignment: keyof typeof OFFSET_FRACTIONS;
+  /** Other markers to keep clear of, with `x` as an offset. */
+  fixedPoints?: Point[];
 };
 
 /** Returns the first offset that overlaps no neighbor, or else the one that overlaps least. */
@@ -38,7 +40,8 @@ export function calculateSwarmOffsets(yPositions: number[], options: SwarmOption
     const candidates = OFFSET_FRACTIONS[options.alignment].map(
       (fraction) => direction * fraction * options.maxOffset,
     );
-    const x = chooseOffset(candidates, y, points.slice(-NEIGHBOR_COUNT), options.minDistance);
+    const neighbors = [...(options.fixedPoints ?? []), ...points.slice(-NEIGHBOR_COUNT)];
+    const x = chooseOffset(candidates, y, neighbors, options.minDistance);
     points.push({ x, y });
     offsets[index] = x;
   }

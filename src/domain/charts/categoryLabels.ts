@@ -18,22 +18,35 @@ const MAX_LINE_COUNT = 3;
 const REDUCED_FONT_SCALE = 0.88;
 const MAX_ROTATED_LENGTH_EM = 16;
 
-/** Returns `null` if a label needs a split word or more than `MAX_LINE_COUNT` lines. */
+/** A word is never split, so the returned extent may exceed the label's `width`. */
+function wrapLabel({ run, x, width }: CategoryLabel, style: ChartStyle) {
+  const gap = LABEL_GAP_EM * style.fontSize;
+  const maxWidth = Math.max(width - gap, measureWidestWord(run, style));
+  const lines = wrapText([run], { maxWidth }, style);
+  const halfWidth = (measureWidestText(lines, style) + gap) / 2;
+  return { lines, x, left: x - halfWidth, right: x + halfWidth, maxRight: x + width / 2 };
+}
+
+/**
+ * A long word may use the room beside a short neighbor. Returns `null` if two labels touch, or if
+ * one crosses an edge or needs more than `MAX_LINE_COUNT` lines.
+ */
 function layoutHorizontal(labels: CategoryLabel[], top: number, style: ChartStyle): Block | null {
   const { fontSize } = style;
-  const block: Block = { shapes: [], bottom: top };
-  for (const { run, x, width } of labels) {
-    const maxWidth = width - LABEL_GAP_EM * fontSize;
-    if (measureWidestWord(run, style) > maxWidth) return null;
-    const lines = wrapText([run], { maxWidth }, style);
-    if (lines.length > MAX_LINE_COUNT) return null;
-    lines.forEach((line, index) => {
+  const wrappedLabels = labels.map((label) => wrapLabel(label, style));
+  const canFit = wrappedLabels.every(
+    ({ left, right, maxRight }, index) =>
+      left >= 0 && right <= (wrappedLabels[index + 1]?.left ?? maxRight),
+  );
+  const lineCount = Math.max(...wrappedLabels.map(({ lines }) => lines.length));
+  if (!canFit || lineCount > MAX_LINE_COUNT) return null;
+  const shapes = wrappedLabels.flatMap(({ lines, x }) =>
+    lines.map((line, index) => {
       const y = top + (ASCENT_EM + index * LINE_HEIGHT_EM) * fontSize;
-      block.shapes.push(createText(line, { x, y }, style));
-    });
-    block.bottom = Math.max(block.bottom, top + lines.length * LINE_HEIGHT_EM * fontSize);
-  }
-  return block;
+      return createText(line, { x, y }, style);
+    }),
+  );
+  return { shapes, bottom: top + lineCount * LINE_HEIGHT_EM * fontSize };
 }
 
 /** Returns `null` if a label is too long, touches its neighbor or crosses the left edge. */

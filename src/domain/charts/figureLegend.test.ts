@@ -29,6 +29,11 @@ test.each([
   ],
   [{ question: 'severalGroups' }, {}, 'Brackets show comparisons with Control, Dunnett-adjusted.'],
   [{ question: 'interaction' }, {}, 'with Control within each level of Genotype, Holm-adjusted.'],
+  [
+    { question: 'time' },
+    { facetBy: 'group' },
+    'geometric mean and error bars the geometric SD, over',
+  ],
   [{ question: 'time' }, {}, 'Labels above the data show comparisons with 0 h'],
 ])('follows the design %j and the options %j', (simulation, options, expectedText) => {
   expect(createLegendText(simulation, options)).toContain(expectedText);

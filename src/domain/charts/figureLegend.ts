@@ -1,5 +1,5 @@
 import type { GeneResult } from '../analysis/geneResult';
-import { describeUnmodelledConditions } from '../analysis/methodsStatisticsText';
+import { groupGenesByUnmodelledLabels } from '../analysis/methodsStatisticsText';
 import type { ResultContent } from '../analysis/resultContent';
 import { MIN_REPLICATE_COUNT } from '../analysis/selectModel';
 import { getElement } from '../collections';
@@ -14,7 +14,7 @@ import { createItalicRun, createRichText, joinRichTexts, type RichText } from '.
 const MARK_NAMES = {
   bar: { mean: 'Bars', replicate: 'points' },
   scatter: { mean: 'Horizontal lines', replicate: 'points' },
-  time: { mean: 'Large symbols', replicate: 'small symbols' },
+  time: { mean: 'Symbols on the lines', replicate: 'pale points' },
 };
 
 /** Like `formatNameList`, with italic names. */
@@ -25,10 +25,11 @@ function formatGeneList(geneNames: readonly string[]): RichText {
 }
 
 function describeNormalisation(result: ResultContent): RichText {
-  const { referenceGeneNames, efficiencies, sampleFilters } = result.settings;
-  const filters = sampleFilters.map(
-    ({ variable, levelName }) => ` (${variable.name}: ${levelName})`,
-  );
+  const { referenceGeneNames, efficiencies, sampleFilters, pooledVariables } = result.settings;
+  const qualifiers = [
+    ...sampleFilters.map(({ variable, levelName }) => ` (${variable.name}: ${levelName})`),
+    ...pooledVariables.map(({ name }) => ` (${name}: pooled)`),
+  ];
   const percentages = efficiencies.map(({ geneName, efficiencyPercent }) =>
     createRichText(createItalicRun(geneName), ` ${formatTrimmed(efficiencyPercent)}%`),
   );
@@ -37,7 +38,7 @@ function describeNormalisation(result: ResultContent): RichText {
       ? ', assuming 100% efficiency.'
       : createRichText(' and corrected for efficiency (', joinRichTexts(percentages, ', '), ').');
   return createRichText(
-    `Expression${filters.join('')} relative to ${getControlLabel(result)}, normalised to `,
+    `Expression${qualifiers.join('')} relative to ${getControlLabel(result)}, normalised to `,
     formatGeneList(referenceGeneNames),
     efficiencyClause,
   );
@@ -54,8 +55,14 @@ function describeMarks(input: ChartInput, panels: Panel[]): string[] {
   const columns = panels.flatMap((entry) => entry.columns);
   const isBackTransformed = panel.valueKind === 'foldChange';
   const names = MARK_NAMES[panel.plotType];
+  const meanClause = `${names.mean} show the ${isBackTransformed ? 'geometric mean' : 'mean'}`;
+  const errorBarClause = `error bars ${formatErrorBars(input, isBackTransformed)}`;
+  const replicates = `the biological replicates (${formatReplicateCounts(input.result.genes)} per group)`;
+  const hasMeansOnly = panels.every(({ plotType, gene }) => plotType === 'time' && gene === null);
   const sentences = [
-    `${names.mean} show the ${isBackTransformed ? 'geometric mean' : 'mean'}, error bars ${formatErrorBars(input, isBackTransformed)} and ${names.replicate} the biological replicates (${formatReplicateCounts(input.result.genes)} per group).`,
+    hasMeansOnly
+      ? `${meanClause} and ${errorBarClause}, over ${replicates}.`
+      : `${meanClause}, ${errorBarClause} and ${names.replicate} ${replicates}.`,
   ];
   if (columns.some(({ mean, errorBar }) => mean !== null && errorBar === null)) {
     sentences.push(`Groups with n < ${MIN_REPLICATE_COUNT} have no error bar.`);
@@ -82,6 +89,10 @@ function describeGeneExceptions({ result, cqTerm }: ChartInput): RichText[] {
       'Uncalibrated runs were taken as comparable for ',
       (gene) => gene.runHandling === 'statedComparable',
     ],
+    [
+      'Run and an untested group are confounded for ',
+      (gene) => gene.runHandling === 'confoundedOutsideModel',
+    ],
     ['Run and group are confounded for ', (gene) => gene.runHandling === 'confounded'],
   ];
   return exceptions.flatMap(([prefix, isAffected]) => {
@@ -90,11 +101,17 @@ function describeGeneExceptions({ result, cqTerm }: ChartInput): RichText[] {
   });
 }
 
+function describeUntestedGroups(result: ResultContent): RichText[] {
+  return [...groupGenesByUnmodelledLabels(result)].map(([labels, genes]) => {
+    const geneList = formatGeneList(genes.map(({ geneName }) => geneName));
+    return createRichText('The test for ', geneList, ` omits ${labels}.`);
+  });
+}
+
 function describeOmissions(result: ResultContent): string[] {
   const wellCount = countExcludedWells(result);
   const sampleCount = countLeftOutSamples(result);
-  const testedGenes = result.genes.filter(({ test }) => test.status === 'completed');
-  const sentences = describeUnmodelledConditions(testedGenes, result);
+  const sentences: string[] = [];
   if (wellCount > 0) {
     const subject = formatCount(wellCount, 'technical replicate was', 'technical replicates were');
     sentences.push(`${subject} excluded.`);
@@ -122,6 +139,7 @@ export function createFigureLegend(input: ChartInput): RichText {
       [{ text: title, isBold: true }],
       describeNormalisation(result),
       createRichText(methodSentences.join(' ')),
+      ...describeUntestedGroups(result),
       ...describeGeneExceptions(input),
       ...describeOmissions(result).map((sentence) => createRichText(sentence)),
     ],

@@ -33,8 +33,11 @@ function layoutHeading(input: ChartInput, panel: Panel, layout: PanelLayout): Bl
     const text = createRichText(formatPrimaryPValue(panel.gene));
     headings.push({ text, fontSize: FIGURE_STYLE.fontSize });
   }
-  const limits = { maxWidth: layout.width - layout.plotLeft, maxLineCount: MAX_TITLE_LINE_COUNT };
-  const x = (layout.plotLeft + layout.width) / 2;
+  const limits = {
+    maxWidth: layout.plotRight - layout.plotLeft,
+    maxLineCount: MAX_TITLE_LINE_COUNT,
+  };
+  const x = (layout.plotLeft + layout.plotRight) / 2;
   const block: Block = { shapes: [], bottom: 0 };
   for (const { text, fontSize } of headings) {
     const style = { ...FIGURE_STYLE, fontSize };

@@ -24,6 +24,8 @@ const MAX_PANELS_HEIGHT_PT = 235 * PT_PER_MM;
 const MAX_PANEL_STRETCH = 2.5;
 const LEGEND_STYLE = { ...FIGURE_STYLE, textColor: '#222222' };
 const LEGEND_LINE_HEIGHT_PT = 9.8;
+/** The parts of `* p < 0.05`, `n = 4` and `24 h` that contain a space and must stay on one line. */
+const UNBREAKABLE_TEXT_PATTERN = /\* | [<=≥] |\d h\b/g;
 
 function getColumnContentWidth(columnWidth: FigureOptions['columnWidth']): number {
   return COLUMN_WIDTHS_MM[columnWidth] * PT_PER_MM - 2 * MARGIN_PT;
@@ -59,7 +61,11 @@ function layoutPanelRows(input: ChartInput, panels: Panel[], contentWidth: numbe
 }
 
 function layoutLegend(input: ChartInput, maxWidth: number): FigureRow {
-  const lines = wrapText(createFigureLegend(input), { maxWidth }, LEGEND_STYLE);
+  const legend = createFigureLegend(input).map((run) => ({
+    ...run,
+    text: run.text.replace(UNBREAKABLE_TEXT_PATTERN, (text) => text.replace(/ /g, '\u00a0')),
+  }));
+  const lines = wrapText(legend, { maxWidth }, LEGEND_STYLE);
   const shapes = lines.map((line, index) => {
     const y = LEGEND_STYLE.fontSize + index * LEGEND_LINE_HEIGHT_PT;
     return createText(line, { x: 0, y, anchor: 'start' }, LEGEND_STYLE);

@@ -1,5 +1,7 @@
+import { createGroupRows } from '../../../test/support/analysisRows';
 import { createChartInput, createDeltaCqRows } from '../../../test/support/chartInput';
 import { listSubpaths } from '../../../test/support/drawingGeometry';
+import { createSimulatedRows } from '../../../test/support/simulatedAnalysis';
 import { calculateSwarmOffsets } from './beeswarm';
 import { FIGURE_STYLE } from './chartStyle';
 import { layoutPanel } from './layoutPanel';
@@ -78,6 +80,36 @@ test('the time axis is proportional', () => {
 
   const [start, middle, end] = ['0', '6', '24'].map((text) => findLabel(shapes, text).x);
   expect((middle - start) / (end - start)).toBeCloseTo(0.25, 9);
+});
+
+test('a paired before-and-after design joins its pairs', () => {
+  const rows = createSimulatedRows({ question: 'time', timesHours: [0, 24], isMatched: true });
+
+  expect(findSubpaths(layoutFirstPanel({ rows, question: 'paired' }), 'line')).toHaveLength(4);
+});
+
+test('each line of a time course is named at its end, in the order of the lines', () => {
+  const shapes = layoutFirstPanel({ question: 'time', groupNames: ['Control', 'LPS'] });
+
+  const [control, treated] = ['Control', 'LPS'].map((name) => findLabel(shapes, name, 'start'));
+  expect(treated.x).toBeGreaterThan(findLabel(shapes, '24').x);
+  expect(treated.y).toBeLessThan(control.y);
+});
+
+test('equal replicates of a time point are drawn beside their mean and each other', () => {
+  const rows = [0, 24].flatMap((timeHours) => createGroupRows('LPS', [5, 5, 5], { timeHours }));
+
+  const markers = findSubpaths(layoutFirstPanel({ rows, question: 'time' }), 'marker');
+
+  const xPositions = markers.map(([vertex]) => vertex.x).sort((first, second) => first - second);
+  const gaps = xPositions.slice(1).map((x, index) => x - xPositions[index]);
+  expect(Math.min(...gaps)).toBeGreaterThan(FIGURE_STYLE.markerRadius);
+});
+
+test('a label that is wider than its bar stays level beside short labels', () => {
+  const shapes = layoutFirstPanel({ groupNames: ['Untreated', ...'ABCDEFGHIJK'] });
+
+  expect(findLabel(shapes, 'Untreated').rotationDegrees).toBe(0);
 });
 
 test('an undetected time point interrupts the line', () => {

@@ -2,6 +2,7 @@ import { layoutAnnotations } from './annotations';
 import { countBands } from './categoryAxis';
 import { layoutCategoryPlot } from './categoryPlot';
 import type { ChartStyle } from './chartStyle';
+import { layoutLineLabels, measureLineLabels } from './lineLabels';
 import type { Panel } from './panel';
 import { layoutSeriesKey } from './seriesKey';
 import { type Drawing, mergePaths, type Shape } from './shapes';
@@ -13,6 +14,7 @@ export type PanelLayout = {
   shapes: Shape[];
   width: number;
   plotLeft: number;
+  plotRight: number;
   top: number;
   bottom: number;
 };
@@ -50,11 +52,15 @@ export function countPanelsPerRow(
 /** The layout is wider than `frame.width` if its columns cannot fit in that width. */
 export function layoutPanel(panel: Panel, frame: PanelFrame, style: ChartStyle): PanelLayout {
   const width = Math.max(frame.width, getPanelWidth(panel, 'min', style));
-  const axis = layoutValueAxis(panel, { ...frame, width }, style);
+  const lineLabelWidth = measureLineLabels(panel, { ...frame, width }, style);
+  const axis = layoutValueAxis(panel, { ...frame, width: width - lineLabelWidth }, style);
   const layoutPlot = panel.plotType === 'time' ? layoutTimePlot : layoutCategoryPlot;
   const plot = layoutPlot(panel, axis.area, style);
   const annotations = layoutAnnotations(panel, plot, axis.area, style);
-  const key = layoutSeriesKey(panel.keySeries, plot.bottom, axis.area, style);
+  const key =
+    lineLabelWidth > 0
+      ? { shapes: layoutLineLabels(panel, axis.area, style), bottom: plot.bottom }
+      : layoutSeriesKey(panel.keySeries, plot.bottom, axis.area, style);
   return {
     shapes: mergePaths([
       ...axis.gridlines,
@@ -65,6 +71,7 @@ export function layoutPanel(panel: Panel, frame: PanelFrame, style: ChartStyle):
     ]),
     width,
     plotLeft: axis.area.left,
+    plotRight: axis.area.right,
     top: Math.min(annotations.top - style.strokeWidth, -MIN_TOP_MARGIN_EM * style.fontSize),
     bottom: key.bottom + style.strokeWidth,
   };

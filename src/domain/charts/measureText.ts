@@ -25,7 +25,7 @@ const CHARACTERS_BY_WIDTH_EM: Record<Typeface, Record<number, string>> = {
   },
   helvetica: {
     0.24: "ijl’'",
-    0.28: ' !,./:;I[]ft·|',
+    0.28: ' \u00a0!,./:;I[]ft·|',
     0.34: '()-r',
     0.5: 'Jcksvxyz',
     0.56: '0123456789L_abdeghnopqu–±',

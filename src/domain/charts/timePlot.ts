@@ -1,15 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { groupBy } from '../collections';
 import { formatTrimmed } from '../formatNumber';
-import { calculateSwarmOffsets } from './beeswarm';
 import { type ChartStyle, createStroke, createText } from './chartStyle';
-import { createMarkers, MAX_MARKER_EXTENT } from './markers';
 import { measureText, measureWidestText } from './measureText';
 import type { Column, Panel } from './panel';
 import {
   type Block,
   createColumnObstacle,
-  createErrorBar,
   type Obstacle,
   type PlotArea,
   type PlotLayout,
@@ -17,20 +14,20 @@ import {
 } from './plotArea';
 import type { RichText } from './richText';
 import { createPath, formatLine, type Point, type Shape } from './shapes';
+import { createMeanShapes, createReplicateShapes } from './timePoint';
 import { TICK_LENGTH_EM } from './valueAxis';
 
 type Tick = { x: number; label: RichText };
 type Segment = { start: Point; end: Point; color: string };
 
-const MIN_EDGE_GAP_EM = 1;
+const MIN_EDGE_GAP_EM = 1.25;
 const TICK_LABEL_GAP_EM = 0.25;
 const TICK_LABEL_BASELINE_EM = 1.5;
 const TITLE_BASELINE_EM = 3.1;
 const AXIS_HEIGHT_EM = 3.5;
 const LINE_WIDTH_FACTOR = 1.6;
-const REPLICATE_RADIUS_FACTOR = 0.66;
-const REPLICATE_OPACITY = 0.5;
-const MAX_REPLICATE_OFFSET_RADII = 2.6;
+/** The minimum keeps a replicate clear of its mean marker. */
+const REPLICATE_OFFSET_RADII = { min: 1.8, max: 3.2 };
 
 function getTimeHours({ condition }: Column): number {
   return condition.timeHours ?? 0;
@@ -95,28 +92,25 @@ function listSegmentObstacles({ start, end }: Segment, stepWidth: number): Obsta
   }));
 }
 
-function createTimePoint(
-  column: PositionedColumn,
-  maxOffset: number,
+/** Replicates spread as far as the nearest other time point allows. */
+function getMaxReplicateOffset(x: number, ticks: Tick[], { markerRadius }: ChartStyle): number {
+  const distances = ticks.filter((tick) => tick.x !== x).map((tick) => Math.abs(tick.x - x));
+  const offsetRadii = Math.min(...distances) / 2 / markerRadius;
+  const { min, max } = REPLICATE_OFFSET_RADII;
+  return Math.min(Math.max(offsetRadii, min), max) * markerRadius;
+}
+
+/** A panel with several genes shows their means only. */
+function layoutReplicates(
+  panel: Panel,
+  { columns, ticks }: { columns: PositionedColumn[]; ticks: Tick[] },
   area: PlotArea,
   style: ChartStyle,
 ): Shape[] {
-  const { x, mean, series, replicates } = column;
-  if (mean === null) return [];
-  const markerRadius = REPLICATE_RADIUS_FACTOR * style.markerRadius;
-  const yPositions = replicates.map(({ value }) => area.getY(value));
-  const offsets = calculateSwarmOffsets(yPositions, {
-    maxOffset,
-    minDistance: 2 * markerRadius,
-    alignment: 'sides',
-  });
-  const points = yPositions.map((y, index) => ({ x: x + (offsets[index] ?? 0), y }));
-  const axisColor = style.seriesColors[series.colorName];
-  return [
-    createMarkers(series, points, { ...style, markerRadius }, REPLICATE_OPACITY),
-    ...createErrorBar(column, style.markerRadius, area, { ...style, axisColor }),
-    createMarkers(series, [{ x, y: area.getY(mean) }], style),
-  ];
+  if (panel.gene === null) return [];
+  return [...groupBy(columns, ({ x }) => x)].flatMap(([x, timeColumns]) =>
+    createReplicateShapes(timeColumns, getMaxReplicateOffset(x, ticks, style), area, style),
+  );
 }
 
 /** Lays out lines through the means on an axis that is proportional to time. */
@@ -132,8 +126,6 @@ export function layoutTimePlot(panel: Panel, area: PlotArea, style: ChartStyle):
   const columnSpacing = Math.min(
     ...ticks.map(({ x }, index) => (ticks[index + 1]?.x ?? Infinity) - x),
   );
-  const maxOffset = Math.min(MAX_REPLICATE_OFFSET_RADII * style.markerRadius, columnSpacing / 2);
-  const halfWidth = Math.max(maxOffset, MAX_MARKER_EXTENT * style.markerRadius);
   const columns = panel.columns.map((column) => ({ ...column, x: getX(getTimeHours(column)) }));
   const segments = listSegments(columns, area, style);
   const strokeWidth = LINE_WIDTH_FACTOR * style.strokeWidth;
@@ -146,13 +138,17 @@ export function layoutTimePlot(panel: Panel, area: PlotArea, style: ChartStyle):
     shapes: [
       ...axis.shapes,
       ...lines,
-      ...columns.flatMap((column) => createTimePoint(column, maxOffset * 0.7, area, style)),
+      ...layoutReplicates(panel, { columns, ticks }, area, style),
+      ...columns.flatMap((column) => createMeanShapes(column, area, style)),
     ],
     bottom: axis.bottom,
     columns,
     columnSpacing,
     obstacles: [
-      ...columns.map((column) => createColumnObstacle(column, halfWidth, area, style)),
+      ...columns.map((column) => {
+        const halfWidth = getMaxReplicateOffset(column.x, ticks, style) + style.markerRadius;
+        return createColumnObstacle(column, halfWidth, area, style);
+      }),
       ...segments.flatMap((segment) => listSegmentObstacles(segment, style.fontSize / 4)),
     ],
   };

@@ -4,8 +4,8 @@ import type { RichText, TextRun } from './richText';
 
 type Glyph = { character: string; run: TextRun; width: number };
 
-/** A line can break before a space or a CJK character. */
-const BREAK_PATTERN = /\s|(?=[\u2e80-\ud7af])/;
+/** A line can break before a CJK character or any space but the no-break space. */
+const BREAK_PATTERN = /[^\S\u00a0]|(?=[\u2e80-\ud7af])/;
 const ELLIPSIS: TextRun = { text: '…' };
 
 function listGlyphs(text: RichText, font: Font): Glyph[] {

@@ -3,8 +3,9 @@ import type { Comparison, CompletedTest } from '../analysis/geneTest';
 import type { Condition, ResultContent } from '../analysis/resultContent';
 import { getElement } from '../collections';
 
+/** Any other question treats time points as groups, as in a paired before-and-after design. */
 export function isTimeCourse(result: ResultContent): boolean {
-  return getElement(result.factors, 0).kind === 'time';
+  return result.settings.question === 'time';
 }
 
 /** True if time is the only factor. */

@@ -68,8 +68,7 @@ function listSkippedTestNotes({ genes }: ResultContent): ResultNote[] {
 
 /** Returns what a reader must know about a result besides its numbers, warnings first. */
 export function listResultNotes(result: ResultContent, cqTerm: CqTerm): ResultNote[] {
-  const testedGenes = result.genes.filter(({ test }) => test.status === 'completed');
-  const omissions = describeUnmodelledConditions(testedGenes, result);
+  const omissions = describeUnmodelledConditions(result);
   return [
     ...listFlagNotes(result, cqTerm),
     ...listLeftOutNotes(result),

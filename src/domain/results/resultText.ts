@@ -2,7 +2,9 @@ import { formatTestName } from '../analysis/analysisText';
 import type { ConditionSummary, GeneResult } from '../analysis/geneResult';
 import type { AnovaTerm, Comparison, CompletedTest, TestMethod } from '../analysis/geneTest';
 import { formatCountRange } from '../analysis/methodsText';
+import type { ResultContent } from '../analysis/resultContent';
 import type { ErrorBarType } from '../charts/chartOptions';
+import { getElement } from '../collections';
 import {
   formatFixed,
   formatFoldChange,
@@ -10,6 +12,7 @@ import {
   formatTrimmed,
 } from '../formatNumber';
 import type { Interval } from '../statistics/tDistribution';
+import { getLevel } from './resultDesign';
 
 const SHORT_TEST_NAMES: Partial<Record<TestMethod, string>> = {
   blockedOneWayAnova: 'Matched ANOVA',
@@ -43,6 +46,26 @@ export function formatReplicateCounts(genes: readonly GeneResult[]): string {
   return `n = ${counts.length === 0 ? 0 : formatCountRange(counts)}`;
 }
 
+/** Names both sides of a comparison. A shared level is named once: `WT: LPS` and `Control`. */
+export function formatComparisonLabels(
+  result: ResultContent,
+  conditionIndex: number,
+  baselineIndex: number,
+) {
+  const condition = getElement(result.conditions, conditionIndex);
+  const baseline = getElement(result.conditions, baselineIndex);
+  const sharedFactorIndex = condition.levelIndexes.findIndex(
+    (levelIndex, factorIndex) => levelIndex === baseline.levelIndexes[factorIndex],
+  );
+  if (sharedFactorIndex === -1) return { label: condition.label, baselineLabel: baseline.label };
+  const sharedName = getLevel(result, condition, sharedFactorIndex).name;
+  const comparedFactorIndex = 1 - sharedFactorIndex;
+  return {
+    label: `${sharedName}: ${getLevel(result, condition, comparedFactorIndex).name}`,
+    baselineLabel: getLevel(result, baseline, comparedFactorIndex).name,
+  };
+}
+
 export function formatTestStatistic(value: number): string {
   return formatFixed(value, Math.abs(value) < 10 ? 2 : 1);
 }
@@ -72,5 +95,6 @@ export function formatPrimaryPValue({ test }: GeneResult): string {
   const relation = `p ${formatPValueRelation(test.pValue)}`;
   const term = test.anova?.terms.find(({ isPrimary }) => isPrimary);
   if (!term) return relation;
-  return `${term.term === 'firstFactor' ? 'ANOVA' : formatTermName(term)} ${relation}`;
+  if (term.term === 'secondFactor') return `${term.label} effect ${relation}`;
+  return `${term.term === 'interaction' ? 'Interaction' : 'ANOVA'} ${relation}`;
 }

@@ -16,7 +16,8 @@ import { usePlanFormContext } from './usePlanForm';
 
 function EfficiencyActions() {
   const navigation = useStackNavigation();
-  const { data, efficiencyFields, efficiencyTexts, setEfficiencyTexts } = usePlanFormContext();
+  const { data, settings, efficiencyFields, efficiencyTexts, setEfficiencyTexts } =
+    usePlanFormContext();
   const idealTexts = efficiencyFields
     .filter(({ text }) => text.trim() === '')
     .map(({ geneName }) => ({ geneName, text: formatFieldText(IDEAL_EFFICIENCY_PERCENT) }));
@@ -32,6 +33,7 @@ function EfficiencyActions() {
     }));
 
   const renderFillRow = (title: string, updates: EfficiencyText[]) =>
+    settings.isEfficiencyCorrected &&
     updates.length > 0 && (
       <ListRow
         title={title}
@@ -69,13 +71,9 @@ export function EfficiencySection() {
           value={settings.isEfficiencyCorrected}
           onChange={(isEfficiencyCorrected) => updateSettings({ isEfficiencyCorrected })}
         />
-        {settings.isEfficiencyCorrected && (
-          <>
-            <EfficiencyGrid />
-            <Separator />
-            <EfficiencyActions />
-          </>
-        )}
+        {settings.isEfficiencyCorrected && <EfficiencyGrid />}
+        <Separator />
+        <EfficiencyActions />
       </Card>
       {settings.isEfficiencyCorrected && unusualGeneNames.length > 0 && (
         <Banner

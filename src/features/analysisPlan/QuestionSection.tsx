@@ -3,6 +3,7 @@ import { formatQuestionName } from '../../domain/analysis/analysisText';
 import { applyQuestion } from '../../domain/analysis/planDefaults';
 import { planSettingsSchema } from '../../domain/analysis/planSettings';
 import { formatPlannedTest } from '../../domain/analysis/planText';
+import { RichSpans } from '../../ui/charts/RichSpans';
 import { Text } from '../../ui/content/Text';
 import { Chip } from '../../ui/controls/Chip';
 import { SPACING } from '../../ui/theme/tokens';
@@ -24,7 +25,7 @@ export function QuestionSection() {
         ))}
       </View>
       <Text variant="subheadline" color="textSecondary" aria-live="polite" style={styles.sentence}>
-        {formatPlannedTest(settings)}
+        <RichSpans text={formatPlannedTest(settings)} />
       </Text>
     </>
   );

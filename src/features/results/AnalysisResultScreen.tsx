@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useQuery } from '../../data/hooks';
+import { getResultStaleness } from '../../data/queries/resultStaleness';
 import { getSavedResult, type SavedResult } from '../../data/queries/savedResults';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { usePane } from '../../ui/layout/pane';
@@ -17,7 +18,7 @@ import { ResultBody, type ResultView } from './ResultBody';
 import { ResultContext, useResultContextValue } from './resultContext';
 import { ResultFooter, StaleResultFooter } from './ResultFooter';
 import { ResultHeader, type ResultSheetName } from './ResultHeader';
-import { useStaleMessage } from './StaleBanner';
+import { isResultStale } from './StalenessBanner';
 
 const VIEW_OPTIONS = [
   { value: 'cards', label: 'Cards' },
@@ -51,8 +52,8 @@ function ResultContent({ savedResult }: { savedResult: SavedResult }) {
   const isWideLayout = usePane().isWide && width > height;
   const [view, setView] = useState<ResultView>('cards');
   const [sheetName, setSheetName] = useState<ResultSheetName | null>(null);
-  const staleMessage = useStaleMessage(savedResult.item.id);
-  const isStale = staleMessage !== null;
+  const staleness = useQuery(getResultStaleness, savedResult.item.id);
+  const isStale = isResultStale(staleness);
   const actionsProps = { isWideLayout, isStale, onOpenSheet: setSheetName };
   const Footer = isStale ? StaleResultFooter : ResultFooter;
   const closeSheet = () => setSheetName(null);
@@ -64,7 +65,7 @@ function ResultContent({ savedResult }: { savedResult: SavedResult }) {
         footer={(isStale || !isWideLayout) && <Footer {...actionsProps} />}
       >
         {!isWideLayout && <ViewToolbar view={view} onChange={setView} />}
-        <ResultBody view={isWideLayout ? 'wide' : view} staleMessage={staleMessage} />
+        <ResultBody view={isWideLayout ? 'wide' : view} staleness={staleness} />
         {sheetName === 'chart' && (
           <ChartOptionsSheet onChangeFacets={() => setView('facets')} onClose={closeSheet} />
         )}

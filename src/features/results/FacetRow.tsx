@@ -24,7 +24,7 @@ type FacetRowProps = {
   panelsPerRow: number;
   isFirst: boolean;
   isLast: boolean;
-  /** Taller charts without a card, with one axis title per row. */
+  /** Taller charts without a card, in which adjacent charts of one quantity share an axis title. */
   isWideLayout: boolean;
 };
 
@@ -64,10 +64,10 @@ export function FacetRow({ panels, panelsPerRow, isFirst, isLast, isWideLayout }
   const variant = isWideLayout ? 'wide' : 'card';
   const titleWidth = isWideLayout ? VALUE_TITLE_WIDTH_EM * chartStyle.fontSize : 0;
   const chartWidth = (useContentWidth() - titleWidth) / panelsPerRow - 2 * FACET_PADDING[variant];
-  const frames = panels.map((_, index) => ({
+  const frames = panels.map(({ valueKind }, index) => ({
     width: index === 0 ? chartWidth + titleWidth : chartWidth,
     plotHeight: plotHeights[variant],
-    hasValueTitle: isWideLayout && index === 0,
+    hasValueTitle: isWideLayout && valueKind !== panels[index - 1]?.valueKind,
   }));
   const layouts = panels.map((panel, index) =>
     layoutPanel(panel, getElement(frames, index), chartStyle),

@@ -16,7 +16,7 @@ import { ElementList, useContentWidth } from './ElementList';
 import { FACET_PADDING, FacetRow } from './FacetRow';
 import { useGeneNavigation, useOpenResult } from './resultContext';
 import { ResultNotes, ResultWarningBanner } from './ResultNotes';
-import { StaleBanner } from './StaleBanner';
+import { type Staleness, StalenessBanner } from './StalenessBanner';
 import { GeneStatistics } from './tables/GeneStatistics';
 import { SummaryTable } from './tables/SummaryTable';
 
@@ -99,9 +99,9 @@ function listViewElements(view: ResultView, context: ViewContext): ReactElement[
   }
 }
 
-type ResultBodyProps = { view: ResultView; staleMessage: string | null };
+type ResultBodyProps = { view: ResultView; staleness: Staleness };
 
-export const ResultBody = memo(function ResultBody({ view, staleMessage }: ResultBodyProps) {
+export const ResultBody = memo(function ResultBody({ view, staleness }: ResultBodyProps) {
   const context = {
     input: useOpenResult(),
     width: useContentWidth(),
@@ -111,7 +111,7 @@ export const ResultBody = memo(function ResultBody({ view, staleMessage }: Resul
   };
   const banners = (
     <>
-      {staleMessage !== null && <StaleBanner message={staleMessage} />}
+      <StalenessBanner staleness={staleness} />
       <ResultWarningBanner />
     </>
   );

@@ -1,6 +1,7 @@
 import type { GeneResult, Replicate } from '../../domain/analysis/geneResult';
 import type { ResultContent } from '../../domain/analysis/resultContent';
 import { getElement } from '../../domain/collections';
+import { isTimeCourse } from '../../domain/results/resultDesign';
 import type { CqTerm } from '../../domain/units';
 import type { Table } from './table';
 
@@ -95,12 +96,9 @@ const GROUPED_LAYOUT = { name: 'Grouped', createBlock: createSubcolumnBlock };
 const XY_LAYOUT = { name: 'XY', createBlock: createSubcolumnBlock };
 
 /** Prism plots a time course from an XY table, and runs a one-way ANOVA on a Column table. */
-function listLayouts({ factors, settings }: ResultContent) {
-  const isTimeCourse = getElement(factors, 0).kind === 'time';
-  if (factors.length === 2) return [isTimeCourse ? XY_LAYOUT : GROUPED_LAYOUT];
-  return isTimeCourse && settings.question === 'time'
-    ? [XY_LAYOUT, COLUMN_LAYOUT]
-    : [COLUMN_LAYOUT];
+function listLayouts(content: ResultContent) {
+  if (content.factors.length === 2) return [isTimeCourse(content) ? XY_LAYOUT : GROUPED_LAYOUT];
+  return isTimeCourse(content) ? [XY_LAYOUT, COLUMN_LAYOUT] : [COLUMN_LAYOUT];
 }
 
 function listQuantities(gene: GeneResult, cqTerm: CqTerm): Quantity[] {

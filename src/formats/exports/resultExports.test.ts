@@ -43,6 +43,29 @@ describe('workbook', () => {
     ]);
   });
 
+  test('lists an excluded negative control', () => {
+    const rows = [
+      ...createSampleRows(['Control', 'LPS'].map((group) => ({ group, targetCq: 25 }))),
+      { position: 'H12', gene: 'Il6', role: 'ntc', cq: 31.5, exclusionReason: 'Primer dimer' },
+    ];
+
+    expect(listRows(readSheets(createSimulatedResult({ rows })).Exclusions)).toMatchObject([
+      { Well: 'H12', Sample: 'NTC', Gene: 'Il6', 'Raw Cq': 31.5, Reason: 'Primer dimer' },
+    ]);
+  });
+
+  test('has a filter over all rows of a data sheet', () => {
+    const { Wells } = readSheets(createSimulatedResult(STUDY));
+
+    expect(Wells['!autofilter'].ref).toBe(Wells['!ref']);
+  });
+
+  test('never says Cq if the chosen term is Ct', () => {
+    const sheets = readSheets(createSimulatedResult(STUDY), 'Ct');
+
+    expect(Object.values(sheets).map(listCellRows).join()).not.toContain('Cq');
+  });
+
   test('lists the open flags', () => {
     const openFlags = [
       { kind: 'referenceDrift', geneName: 'Gapdh', driftCycles: 1.4, thresholdCycles: 1 },

@@ -8,6 +8,7 @@ import type {
 import { getElement } from '../../domain/collections';
 import { formatFlag } from '../../domain/dataChecks/flagText';
 import { formatWellStatus } from '../../domain/dataChecks/wellStatusText';
+import { ROLE_NAMES } from '../../domain/plates/wellRoles';
 import type { CqTerm } from '../../domain/units';
 import { createTable, listFactorColumns, type Table } from './table';
 
@@ -25,7 +26,7 @@ type ExclusionRow = {
   reason: string | null;
   geneName?: string;
   plateName?: string;
-  well?: ResultWell;
+  well?: Pick<ResultWell, 'position' | 'cq'>;
 };
 
 function listWellRows({ measurements, samples, runs }: ResultContent): WellRow[] {
@@ -77,6 +78,14 @@ function listExclusionRows(content: ResultContent): ExclusionRow[] {
       plateName,
       well,
     }));
+  const excludedControls = content.excludedControlWells.map((well) => ({
+    kind: 'Control well',
+    sampleName: ROLE_NAMES[well.role],
+    reason: well.exclusionReason,
+    geneName: well.geneName,
+    plateName: getElement(content.runs, well.runIndex).plateName,
+    well,
+  }));
   const deselectedSamples = content.samples
     .filter(({ role }) => role === 'leftOut')
     .map(({ name }) => ({ kind: 'Sample', sampleName: name, reason: 'Left out of the plan' }));
@@ -88,7 +97,7 @@ function listExclusionRows(content: ResultContent): ExclusionRow[] {
       geneName,
     })),
   );
-  return [...excludedWells, ...deselectedSamples, ...samplesWithoutValue];
+  return [...excludedWells, ...excludedControls, ...deselectedSamples, ...samplesWithoutValue];
 }
 
 export function createExclusionTable(content: ResultContent, cqTerm: CqTerm): Table {

@@ -1,5 +1,6 @@
 import { type ColInfo, utils, type WorkSheet, write } from '@e965/xlsx';
 import type { ResultContent } from '../../domain/analysis/resultContent';
+import { getElement } from '../../domain/collections';
 import type { CqTerm } from '../../domain/units';
 import type { CsvCell } from '../writeCsv';
 import { createGroupTable } from './groupTable';
@@ -41,21 +42,28 @@ function createSheet(table: Table): WorkSheet {
   return { ...utils.aoa_to_sheet(rows, { dense: true }), '!cols': calculateColumnWidths(table) };
 }
 
+/** `table` must have one header row, which gets Excel's sort and filter buttons. */
+function createFilteredSheet(table: Table): WorkSheet {
+  const lastCell = { r: table.length - 1, c: getElement(table, 0).length - 1 };
+  const ref = utils.encode_range({ r: 0, c: 0 }, lastCell);
+  return { ...createSheet(table), '!autofilter': { ref } };
+}
+
 /** Numbers are stored at full precision. Text is stored as text and is never a formula. */
 export function writeResultWorkbook(content: ResultContent, cqTerm: CqTerm): Uint8Array {
-  const tablesBySheetName = {
-    Groups: createGroupTable(content, cqTerm),
-    Tests: createTestTable(content),
-    Samples: createSampleTable(content, cqTerm),
-    Wells: createWellTable(content, cqTerm),
-    Exclusions: createExclusionTable(content, cqTerm),
-    Flags: createFlagTable(content, cqTerm),
-    Settings: createSettingsTable(content, cqTerm),
-    Prism: createPrismTable(content, cqTerm),
+  const sheetsByName = {
+    Groups: createFilteredSheet(createGroupTable(content, cqTerm)),
+    Tests: createFilteredSheet(createTestTable(content)),
+    Samples: createFilteredSheet(createSampleTable(content, cqTerm)),
+    Wells: createFilteredSheet(createWellTable(content, cqTerm)),
+    Exclusions: createFilteredSheet(createExclusionTable(content, cqTerm)),
+    Flags: createFilteredSheet(createFlagTable(content, cqTerm)),
+    Settings: createSheet(createSettingsTable(content, cqTerm)),
+    Prism: createSheet(createPrismTable(content, cqTerm)),
   };
   const workbook = utils.book_new();
-  for (const [sheetName, table] of Object.entries(tablesBySheetName)) {
-    utils.book_append_sheet(workbook, createSheet(table), sheetName);
+  for (const [sheetName, sheet] of Object.entries(sheetsByName)) {
+    utils.book_append_sheet(workbook, sheet, sheetName);
   }
   // Without a global Buffer, type `buffer` returns a Uint8Array. It is twice as fast as `array`.
   return write(workbook, { bookType: 'xlsx', type: 'buffer', bookSST: true }) as Uint8Array;

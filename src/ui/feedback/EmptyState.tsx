@@ -7,6 +7,7 @@ import { usePane } from '../layout/pane';
 import { SIZE, SPACING } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { PlateIllustration } from './PlateIllustration';
+import { useIsSnackbarVisible } from './Snackbar';
 
 type EmptyStateProps = {
   title: string;
@@ -25,6 +26,7 @@ const BADGE_SIZE = 60;
 export function EmptyState({ title, message, icon, tone = 'accent', children }: EmptyStateProps) {
   const pane = usePane();
   const { height } = useWindowDimensions();
+  const hasSnackbar = useIsSnackbarVisible() && !pane.isListPane;
   const illustrationWidth = Math.min(icon ? 208 : 320, pane.width - 70, height * 0.36);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
@@ -49,7 +51,7 @@ export function EmptyState({ title, message, icon, tone = 'accent', children }: 
           {message}
         </Text>
       </View>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, hasSnackbar && styles.aboveSnackbar]}>{children}</View>
     </ScrollView>
   );
 }
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
   badge: { marginTop: -BADGE_SIZE * 0.6 },
   title: { marginTop: SPACING.xxl + SPACING.xs, maxWidth: '100%' },
   message: { marginTop: SPACING.sm, width: '100%', maxWidth: 330 },
+  aboveSnackbar: { marginBottom: SIZE.buttonHeight + SPACING.sm },
   actions: { gap: 10, width: '100%', maxWidth: 420, alignSelf: 'center' },
 });

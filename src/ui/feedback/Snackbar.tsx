@@ -24,6 +24,10 @@ export function useSnackbar(): (content: SnackbarContent) => void {
   return useContext(SetSnackbarContext);
 }
 
+export function useIsSnackbarVisible(): boolean {
+  return useContext(SnackbarContentContext) !== null;
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<SnackbarContent | null>(null);
   useEffect(() => {

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { formatAdjustmentName } from '../../../domain/analysis/analysisText';
 import type { GeneResult } from '../../../domain/analysis/geneResult';
+import type { CompletedTest } from '../../../domain/analysis/geneTest';
 import type { Column } from '../../../domain/charts/panel';
 import { formatCount, formatPValueRelation } from '../../../domain/formatNumber';
 import {
   getBaselineIndex,
-  getConditionLabel,
   getControlIndex,
   listComparisons,
 } from '../../../domain/results/resultDesign';
 import {
+  formatComparisonLabels,
   formatFoldChangeInterval,
   formatPrimaryPValue,
   formatTermStatistic,
@@ -29,9 +30,7 @@ import type { GeneSummaryProps } from './TwoGroupSummary';
 export const FULL_WIDTH_PLOT_HEIGHT = 190;
 const MAX_ROW_COUNT = 5;
 
-function TestSummary({ gene }: { gene: GeneResult }) {
-  const { test } = gene;
-  if (test.status === 'skipped') return <DescriptiveOnlyBadge />;
+function TestDetails({ test }: { test: CompletedTest }) {
   const term = test.anova?.terms.find(({ isPrimary }) => isPrimary);
   const details = [
     term && test.anova && formatTermStatistic(term, test.anova.residual),
@@ -39,20 +38,29 @@ function TestSummary({ gene }: { gene: GeneResult }) {
       `BH p ${formatPValueRelation(test.benjaminiHochbergPValue)}`,
   ];
   return (
-    <View style={styles.testSummary}>
-      <Text variant="subheadline" weight="600" align="right">
-        <RichSpans text={formatPrimaryPValue(gene)} />
-      </Text>
-      <View style={styles.testDetails}>
-        {details.map(
-          (detail) =>
-            detail && (
-              <Text key={detail} variant="footnote" color="textSecondary">
-                <RichSpans text={detail} />
-              </Text>
-            ),
+    <Text variant="footnote" color="textSecondary" align="right">
+      <RichSpans text={details.filter(Boolean).join(' · ')} />
+    </Text>
+  );
+}
+
+function GeneHeading({ gene }: { gene: GeneResult }) {
+  const { geneName, test } = gene;
+  return (
+    <View>
+      <Row>
+        <Text variant="title" weight="600" numberOfLines={2} style={styles.fill}>
+          <GeneSymbol>{geneName}</GeneSymbol>
+        </Text>
+        {test.status === 'skipped' ? (
+          <DescriptiveOnlyBadge />
+        ) : (
+          <Text variant="subheadline" weight="600" align="right" style={styles.pValue}>
+            <RichSpans text={formatPrimaryPValue(gene)} />
+          </Text>
         )}
-      </View>
+      </Row>
+      {test.status === 'completed' && <TestDetails test={test} />}
     </View>
   );
 }
@@ -67,6 +75,11 @@ function ConditionRow({ column }: { column: Column }) {
       baselineConditionIndex === getBaselineIndex(result, condition),
   );
   const baselineIndex = comparison?.baselineConditionIndex ?? getControlIndex(result);
+  const { label, baselineLabel } = formatComparisonLabels(
+    result,
+    summary.conditionIndex,
+    baselineIndex,
+  );
   const foldChange = comparison?.foldChange ?? summary.foldChange;
   const testText = comparison ? `p ${formatPValueRelation(comparison.pValue)}` : 'no test';
   return (
@@ -76,12 +89,9 @@ function ConditionRow({ column }: { column: Column }) {
         <SeriesMarker series={column.series} />
         <View style={styles.fill}>
           <Text variant="label" numberOfLines={2}>
-            {condition.label}
+            {label}
             {foldChange !== null && (
-              <Span
-                color="textSecondary"
-                weight="400"
-              >{` vs ${getConditionLabel(result, baselineIndex)}`}</Span>
+              <Span color="textSecondary" weight="400">{` vs ${baselineLabel}`}</Span>
             )}
           </Text>
           <Text variant="footnote" color="textSecondary">
@@ -111,18 +121,24 @@ function formatFootnote({ test }: GeneResult, hiddenRowCount: number): string {
   return notes.filter(Boolean).join(' · ');
 }
 
-/** A gene's test, its chart at full width and a row per condition. */
+/** True for the control, and for the baseline of the comparisons within a first factor's level. */
+function isBaseline({ gene, condition, summary }: Column): boolean {
+  const comparisons = listComparisons(gene);
+  const isCompared = comparisons.some(
+    ({ conditionIndex }) => conditionIndex === summary.conditionIndex,
+  );
+  return (
+    condition.isControl || (summary.status === 'tested' && comparisons.length > 0 && !isCompared)
+  );
+}
+
+/** A gene's test, its chart at full width and a row per condition that is not a baseline. */
 export function MultiGroupSummary({ gene, panel, width }: GeneSummaryProps) {
-  const columns = panel.columns.filter(({ condition }) => !condition.isControl);
+  const columns = panel.columns.filter((column) => !isBaseline(column));
   const footnote = formatFootnote(gene, columns.length - MAX_ROW_COUNT);
   return (
     <>
-      <Row align="flex-start">
-        <Text variant="title" weight="600" numberOfLines={2} style={styles.fill}>
-          <GeneSymbol>{gene.geneName}</GeneSymbol>
-        </Text>
-        <TestSummary gene={gene} />
-      </Row>
+      <GeneHeading gene={gene} />
       <PanelChart panel={panel} width={width} plotHeight={FULL_WIDTH_PLOT_HEIGHT} hasValueTitle />
       {columns.slice(0, MAX_ROW_COUNT).map((column) => (
         <ConditionRow key={column.summary.conditionIndex} column={column} />
@@ -138,12 +154,6 @@ export function MultiGroupSummary({ gene, panel, width }: GeneSummaryProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  testDetails: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-  },
-  testSummary: { maxWidth: '68%' },
+  pValue: { maxWidth: '68%' },
   values: { alignItems: 'flex-end', maxWidth: '50%', paddingLeft: SPACING.xs },
 });

@@ -81,6 +81,7 @@ function Statistics({ gene }: { gene: GeneResult }) {
 export function TwoGroupSummary({ gene, panel, width }: GeneSummaryProps) {
   const { result } = useOpenResult();
   const { test } = gene;
+  const summary = findLargestChange(result, gene);
   const chartWidth = Math.min(width * CHART_WIDTH_FRACTION, MAX_CHART_WIDTH);
   return (
     <Row align="stretch">
@@ -88,8 +89,17 @@ export function TwoGroupSummary({ gene, panel, width }: GeneSummaryProps) {
         <Text variant="title" weight="600" numberOfLines={2}>
           <GeneSymbol>{gene.geneName}</GeneSymbol>
         </Text>
-        <FoldChangeValue summary={findLargestChange(result, gene)} maxWidth={width - chartWidth} />
-        {test.status === 'skipped' && <DescriptiveOnlyBadge />}
+        <FoldChangeValue summary={summary} maxWidth={width - chartWidth} />
+        {test.status === 'skipped' && (
+          <>
+            <Text
+              variant="subheadline"
+              color="textSecondary"
+              numberOfLines={2}
+            >{`in ${getConditionLabel(result, summary.conditionIndex)}`}</Text>
+            <DescriptiveOnlyBadge />
+          </>
+        )}
         {test.status === 'completed' && test.comparisons[0] && (
           <Outcome test={test} comparison={test.comparisons[0]} />
         )}

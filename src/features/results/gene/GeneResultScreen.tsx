@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { useQuery } from '../../../data/hooks';
+import { getResultStaleness } from '../../../data/queries/resultStaleness';
 import { getSavedResult, type SavedResult } from '../../../data/queries/savedResults';
 import { listPanels } from '../../../domain/charts/listPanels';
 import { getElement, groupBy, splitIntoChunks } from '../../../domain/collections';
@@ -15,7 +16,7 @@ import { GeneCard } from '../cards/GeneCard';
 import { ChartCaption } from '../ChartCaption';
 import { ElementList, ListBlock } from '../ElementList';
 import { ResultContext, useOpenResult, useResultContextValue } from '../resultContext';
-import { StaleBanner, useStaleMessage } from '../StaleBanner';
+import { StalenessBanner } from '../StalenessBanner';
 import { GeneStatistics } from '../tables/GeneStatistics';
 import { SampleTableCard } from './SampleTableCard';
 import { SampleWellsSheet } from './SampleWellsSheet';
@@ -27,7 +28,7 @@ const MAX_SAMPLES_PER_CARD = 24;
 const GeneBody = memo(function GeneBody({ geneIndex, onPressSample }: GeneBodyProps) {
   const openResult = useOpenResult();
   const { item, result } = openResult;
-  const staleMessage = useStaleMessage(item.id);
+  const staleness = useQuery(getResultStaleness, item.id);
   const gene = getElement(result.genes, geneIndex);
   const rowsByCondition = groupBy(
     listSampleRows({ ...result, genes: [gene] }),
@@ -47,7 +48,7 @@ const GeneBody = memo(function GeneBody({ geneIndex, onPressSample }: GeneBodyPr
     <ElementList
       header={
         <>
-          {staleMessage !== null && <StaleBanner message={staleMessage} />}
+          <StalenessBanner staleness={staleness} />
           <ChartCaption />
         </>
       }

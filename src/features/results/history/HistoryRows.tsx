@@ -4,6 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useQuery } from '../../../data/hooks';
+import { getResultStaleness } from '../../../data/queries/resultStaleness';
 import type { AnalysisPlan, AnalysisResult } from '../../../data/records/analysisRecords';
 import { formatQuestionName } from '../../../domain/analysis/analysisText';
 import { formatDateTime } from '../../../domain/dates';
@@ -17,7 +19,7 @@ import { ManagedRow } from '../../common/managedList/ManagedRow';
 import { SelectableRow } from '../../common/managedList/SelectableRow';
 import type { Destination } from '../../common/routes';
 import { useDeleteItems } from '../../common/useDeleteItems';
-import { useStaleMessage } from '../StaleBanner';
+import { isResultStale, type Staleness } from '../StalenessBanner';
 
 type RowPosition = { isFirst: boolean; isLast: boolean };
 type HistoryRowProps = RowPosition & {
@@ -63,11 +65,17 @@ function HistoryRow({
   );
 }
 
+function listStalenessBadges(staleness: Staleness) {
+  const badge = { tone: 'warning', icon: History } as const;
+  if (staleness.status === 'error') return [{ ...badge, label: 'May be out of date' }];
+  return isResultStale(staleness) ? [{ ...badge, label: 'Out of date' }] : undefined;
+}
+
 export function ResultRow({ result, ...position }: RowPosition & { result: AnalysisResult }) {
   const { clock } = useServices();
   const { openDetail } = useListNavigation();
   const { deleteItems } = useDeleteItems('analysisResult');
-  const isStale = useStaleMessage(result.id) !== null;
+  const staleness = useQuery(getResultStaleness, result.id);
   const { experimentId, planId } = result;
   const actions = [
     {
@@ -93,7 +101,7 @@ export function ResultRow({ result, ...position }: RowPosition & { result: Analy
       <ManagedRow
         title={result.name}
         subtitle={`${formatDateTime(result.createdAt, clock.getTimeMs())} · ${formatCount(result.geneCount, 'gene')}`}
-        badges={isStale ? [{ label: 'Out of date', tone: 'warning', icon: History }] : undefined}
+        badges={listStalenessBadges(staleness)}
       />
     </HistoryRow>
   );

@@ -30,6 +30,8 @@ function createFoldChangeCell(gene: GeneResult, conditionIndex: number): TableCe
     const detail = gene.hasFoldChanges ? formatMissingStatus(summary) : 'No control value';
     return { text, detail, emphasis: 'muted' };
   }
+  if (summary.status === 'descriptiveOnly')
+    return { text, detail: 'Not tested', emphasis: 'large' };
   const comparison = gene.conditions.length === 2 ? listComparisons(gene)[0] : undefined;
   const detail = comparison && formatFoldChangeInterval(comparison.foldChangeInterval);
   return { text, detail, emphasis: 'large' };
