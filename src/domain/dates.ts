@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
@@ -10,7 +11,7 @@ export const MS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `timeMs` in the device's time zone. */
 export function getCalendarDate(timeMs: number): CalendarDate {
-  return format(timeMs, 'yyyy-MM-dd');
+  return formatISO(timeMs, { representation: 'date' });
 }
 
 /** Returns the start of `date` in the device's time zone. */

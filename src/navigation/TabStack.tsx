@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, createElement, useState } from 'react';
+import { type ComponentType, createElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { StackParams } from '../features/common/routes';
 import { EmptyState } from '../ui/feedback/EmptyState';
@@ -35,7 +35,7 @@ export function TabStack(props: BottomTabScreenProps<TabParams>) {
   const tabBar = (
     <BottomTabBar selectedTabName={tabName} onSelect={(name) => props.navigation.navigate(name)} />
   );
-  const list = createElement(tab.getList());
+  const list = useMemo(() => createElement(tab.getList()), [tab]);
   const placeholder = (
     <Screen>
       <EmptyState {...tab.placeholder} />

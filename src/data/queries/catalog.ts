@@ -1,3 +1,5 @@
+import { groupBy } from '../../domain/collections';
+import { getOrCreate } from '../../domain/memoize';
 import type { AnalysisPlan, AnalysisResult } from '../records/analysisRecords';
 import type { ResultImport } from '../records/importRecords';
 import type { ItemType } from '../records/listRecords';
@@ -24,6 +26,8 @@ const ANCESTOR_FIELDS = [
   { field: 'plateId', type: 'plate' },
   { field: 'planId', type: 'analysisPlan' },
 ] as const;
+
+const experimentIndexesByTable = new WeakMap<readonly Item[], Map<string, Item[]>>();
 
 export function isTrashed(reader: RecordReader, itemId: string): boolean {
   return reader.getRecord('trashEntry', itemId) !== null;
@@ -66,9 +70,12 @@ function listExperimentItems<Type extends ExperimentItemType>(
   type: Type,
   experimentId: string,
 ): RecordOf<Type>[] {
-  return reader
-    .listRecords(type)
-    .filter((item) => item.experimentId === experimentId && isItemVisible(reader, item))
+  const records = reader.listRecords(type);
+  const itemsByExperimentId = getOrCreate(experimentIndexesByTable, records, () =>
+    groupBy(records, (item) => item.experimentId),
+  ) as Map<string, RecordOf<Type>[]>;
+  return (itemsByExperimentId.get(experimentId) ?? [])
+    .filter((item) => isItemVisible(reader, item))
     .sort((first, second) => first.createdAt - second.createdAt);
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from '../../domain/memoize';
 import type { RecordOf, RecordType } from '../records/recordSchemas';
 import {
   CATALOG_SCOPE_ID,
@@ -40,6 +41,9 @@ export class ScopesNotLoadedError extends Error {
   }
 }
 
+/** A list reads thousands of catalog records, and a new id string would be hashed on each read. */
+const getCatalogTableId = memoize((type: RecordType) => getTableId(type, CATALOG_SCOPE_ID));
+
 export function createRecordReader(
   source: Pick<RecordStore, 'getTable' | 'isScopeLoaded'>,
 ): RecordReader {
@@ -49,6 +53,7 @@ export function createRecordReader(
   }
 
   function getTable(type: RecordType, scopeId: string): RecordTable {
+    if (scopeId === CATALOG_SCOPE_ID) return source.getTable(getCatalogTableId(type));
     if (!source.isScopeLoaded(scopeId)) throw new ScopesNotLoadedError([scopeId]);
     return source.getTable(getTableId(type, scopeId));
   }

@@ -68,7 +68,7 @@ export function createTransaction(store: RecordStore, timeMs: number, createUuid
       return id;
     },
     putRecord(type, record) {
-      RECORD_SCHEMAS[type].parse(record);
+      RECORD_SCHEMAS[type]().parse(record);
       writeEntry(type, getScopeId(type, record), record.id, record);
     },
     removeRecord(type, record) {

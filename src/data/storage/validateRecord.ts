@@ -20,6 +20,6 @@ export function isValidRecord(
   { type, id, scopeId }: Pick<RecordRow, 'type' | 'id' | 'scopeId'>,
   record: unknown,
 ): boolean {
-  const result = RECORD_SCHEMAS[type].safeParse(record);
+  const result = RECORD_SCHEMAS[type]().safeParse(record);
   return result.success && result.data.id === id && getScopeId(type, result.data) === scopeId;
 }

@@ -5,6 +5,7 @@ import { Button } from '../../ui/controls/Button';
 import { TextButton } from '../../ui/controls/TextButton';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { TextField } from '../../ui/fields/TextField';
+import { DeferredContent } from '../../ui/layout/DeferredContent';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
@@ -55,15 +56,17 @@ function PlanEditor({ data }: { data: PlanEditorData }) {
           <PlanNotices />
           <DesignSections />
           <GenesSection />
-          <EfficiencySection />
-          <IncludedDataSection />
-          <RunsSection />
-          <TextField
-            control={planForm.form.control}
-            name="name"
-            label="Plan name"
-            placeholder={planForm.automaticName}
-          />
+          <DeferredContent>
+            <EfficiencySection />
+            <IncludedDataSection />
+            <RunsSection />
+            <TextField
+              control={planForm.form.control}
+              name="name"
+              label="Plan name"
+              placeholder={planForm.automaticName}
+            />
+          </DeferredContent>
         </ScrollContent>
         {discardSheet}
       </Screen>

@@ -17,6 +17,7 @@ import { StatusBadge } from '../../ui/content/StatusBadge';
 import { Text } from '../../ui/content/Text';
 import { Button } from '../../ui/controls/Button';
 import { BottomActionBar } from '../../ui/layout/BottomActionBar';
+import { DeferredContent } from '../../ui/layout/DeferredContent';
 import { usePane } from '../../ui/layout/pane';
 import { Row } from '../../ui/layout/Row';
 import { Screen } from '../../ui/layout/Screen';
@@ -133,8 +134,10 @@ function ExperimentHomeContent(home: ExperimentHome) {
       <ScrollContent>
         <ExperimentTitle {...home} />
         <WorkflowTimeline stages={stages} />
-        <ExperimentLinks {...home} />
-        <NextStepList title="Also open" steps={laterSteps} />
+        <DeferredContent>
+          <ExperimentLinks {...home} />
+          <NextStepList title="Also open" steps={laterSteps} />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

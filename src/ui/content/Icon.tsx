@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { type ColorName, RADIUS, SIZE } from '../theme/tokens';
@@ -7,7 +8,7 @@ import { type Tone, TONE_COLORS } from '../theme/tones';
 type IconProps = { icon: LucideIcon; color?: ColorName; size?: number; strokeWidth?: number };
 
 /** Decorative: the surrounding control or text carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'textPrimary',
   size = SIZE.icon,
@@ -19,7 +20,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted circle. */
 export function IconBadge({

@@ -1,9 +1,11 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+import { getOrCreate } from '../../domain/memoize';
 import { type FontWeight, getFontFamily } from '../theme/fonts';
 import { useTheme } from '../theme/theme';
 import { type ColorName, TEXT_STYLES } from '../theme/tokens';
@@ -40,6 +42,22 @@ export function getTextStyle(variant: TextVariant, weight?: FontWeight) {
   return { ...metrics, fontFamily: getFontFamily(weight ?? fontWeight) };
 }
 
+const baseStylesByKey = new Map<string, TextStyle>();
+
+/** Returns the same object for equal arguments, so that the renderer need not compare it again. */
+function getBaseStyle(
+  variant: TextVariant,
+  weight: FontWeight,
+  color: string,
+  textAlign: TextProps['align'],
+): TextStyle {
+  return getOrCreate(
+    baseStylesByKey,
+    `${variant} ${weight} ${color} ${textAlign}`,
+    () => StyleSheet.create({ text: { ...getTextStyle(variant, weight), color, textAlign } }).text,
+  );
+}
+
 export function getMaxFontScale(variant: TextVariant): number {
   return TEXT_STYLES[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
 }
@@ -47,17 +65,17 @@ export function getMaxFontScale(variant: TextVariant): number {
 export function Text({
   variant = 'body',
   color = 'textPrimary',
-  weight,
+  weight = TEXT_STYLES[variant].fontWeight,
   align,
   style,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
   return (
-    <FontWeightContext value={weight ?? TEXT_STYLES[variant].fontWeight}>
+    <FontWeightContext value={weight}>
       <NativeText
         maxFontSizeMultiplier={getMaxFontScale(variant)}
-        style={[getTextStyle(variant, weight), { color: colors[color], textAlign: align }, style]}
+        style={[getBaseStyle(variant, weight, colors[color], align), style]}
         {...textProps}
       />
     </FontWeightContext>

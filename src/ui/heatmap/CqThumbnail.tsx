@@ -10,6 +10,9 @@ type CqThumbnailProps = {
   width?: number;
 };
 
+/** Each distinct fill is a native view, and a list shows ten thumbnails. */
+const CYCLES_PER_FILL = 2;
+
 /** A small heatmap. A multiplex well shows its first detected value. */
 export const CqThumbnail = memo(function CqThumbnail({
   rows,
@@ -18,7 +21,8 @@ export const CqThumbnail = memo(function CqThumbnail({
   const appearances = new Map<string, WellAppearance>();
   for (const { position, cq } of rows) {
     if (cq === null || appearances.has(position)) continue;
-    appearances.set(position, { shape: 'cell', fill: getCqColors(cq).fill });
+    const { fill } = getCqColors(Math.round(cq / CYCLES_PER_FILL) * CYCLES_PER_FILL);
+    appearances.set(position, { shape: 'cell', fill });
   }
   return <PlateThumbnail {...thumbnailProps} appearances={appearances} />;
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import type { GeneRowSpan } from '../../domain/plates/geneRowSpans';
@@ -65,7 +66,7 @@ function GeneLabel({
 }
 
 /** Gene symbols beside the rows that they fill. */
-export function GeneLabels({
+export const GeneLabels = memo(function GeneLabels({
   spans,
   ...columnProps
 }: ColumnProps & { spans: readonly GeneRowSpan[] }) {
@@ -76,7 +77,7 @@ export function GeneLabels({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   span: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { GeneRowSpan } from '../../domain/plates/geneRowSpans';
@@ -53,6 +53,7 @@ type PlateGridProps = WellLayersProps &
 
 const SIDE_MARGIN = SPACING.xs;
 const VERTICAL_TOOLBAR_WIDTH = SIZE.minTouchTarget + 2 * SPACING.md;
+const NO_SPANS: GeneRowSpan[] = [];
 const FRAME_ORIGIN = { x: 0, y: 0 };
 
 function getDragAction({ onSelectWells, isPanMode }: PlateGridProps, zoom: number): DragAction {
@@ -62,10 +63,13 @@ function getDragAction({ onSelectWells, isPanMode }: PlateGridProps, zoom: numbe
 
 function ZoomablePlate(props: PlateGridProps) {
   const { format, appearances, selectedPositions, onPressWell, onSelectWells } = props;
-  const { width, maxHeight = Infinity, geneRowSpans = [], hasToolbar = true } = props;
+  const { width, maxHeight = Infinity, geneRowSpans = NO_SPANS, hasToolbar = true } = props;
   const { isToolbarVertical = false, boldPositions = selectedPositions, onResizeSelection } = props;
   const plateWidth = width - 2 * SIDE_MARGIN - (isToolbarVertical ? VERTICAL_TOOLBAR_WIDTH : 0);
-  const { frame, geneColumn } = fitPlateFrame(format, plateWidth, maxHeight, geneRowSpans);
+  const { frame, geneColumn } = useMemo(
+    () => fitPlateFrame(format, plateWidth, maxHeight, geneRowSpans),
+    [format, plateWidth, maxHeight, geneRowSpans],
+  );
   const ownViewport = usePlateViewport();
   const { plateViewport = ownViewport } = props;
   const { viewport, liveViewport, setViewport } = plateViewport;

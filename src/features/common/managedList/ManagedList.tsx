@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ListItemType } from '../../../data/commands/listItemFields';
 import type { ListEntry } from '../../../data/queries/listEntries';
@@ -45,6 +45,14 @@ type ListBodyProps<Type extends ListItemType> = ManagedListProps<Type> & {
 
 const ESTIMATED_ROW_HEIGHT = 96;
 
+/** Keeps a change of the selection or the search from re-rendering every row's content. */
+function MemoizedRowContent<Type extends ListItemType>({
+  RowContent,
+  entry,
+}: Pick<ManagedListProps<Type>, 'RowContent'> & { entry: ListEntry<RecordOf<Type>> }) {
+  return useMemo(() => <RowContent entry={entry} />, [RowContent, entry]);
+}
+
 function ListRows<Type extends ListItemType>({
   list,
   RowContent,
@@ -76,7 +84,7 @@ function ListRows<Type extends ListItemType>({
             }
             onLongPress={() => list.toggleSelection(entry.id)}
           >
-            <RowContent entry={entry} />
+            <MemoizedRowContent RowContent={RowContent} entry={entry} />
           </SelectableRow>
         )}
       />

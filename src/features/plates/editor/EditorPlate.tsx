@@ -1,6 +1,6 @@
 import Move from 'lucide-react-native/icons/move';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type { PlateDetail } from '../../../data/queries/plates';
 import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
 import { createLayoutAppearances } from '../../../domain/plates/layoutAppearances';
@@ -14,14 +14,15 @@ import { RoleLegend, WellLegend } from '../../../ui/plate/RoleLegend';
 import { useTheme } from '../../../ui/theme/theme';
 import { CdnaDemandLink } from '../../common/CdnaDemandRow';
 import type { WellColoring } from './useWellColoring';
-import type { WellSelection } from './useWellSelection';
 
 type EditorPlateProps = {
   detail: PlateDetail;
-  selection: WellSelection;
+  positions: ReadonlySet<string>;
   coloring: WellColoring;
   width: number;
   maxHeight: number;
+  onSelectWells: (positions: string[]) => void;
+  onResizeSelection: (positions: string[]) => void;
 };
 
 const DRAG_MODE_OPTIONS = [
@@ -42,11 +43,10 @@ function EditorLegend({ detail, coloring }: EditorPlateProps) {
   return <WellLegend items={items} />;
 }
 
-export function EditorPlate(props: EditorPlateProps) {
-  const { detail, selection, coloring, width, maxHeight } = props;
+export const EditorPlate = memo(function EditorPlate(props: EditorPlateProps) {
+  const { detail, positions, coloring, width, maxHeight } = props;
   const { format, wells } = detail.layout;
   const { samplesById } = detail.choices;
-  const { positions } = selection;
   const { scheme } = useTheme();
   const { isWide, isTablet } = usePane();
   const [isPanMode, setIsPanMode] = useState(false);
@@ -99,8 +99,8 @@ export function EditorPlate(props: EditorPlateProps) {
       legend={legend}
       toolbarContent={dragModeControl}
       isToolbarVertical={isWide}
-      onSelectWells={selection.toggleWells}
-      onResizeSelection={selection.replaceSelection}
+      onSelectWells={props.onSelectWells}
+      onResizeSelection={props.onResizeSelection}
     />
   );
-}
+});

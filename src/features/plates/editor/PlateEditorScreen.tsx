@@ -4,6 +4,7 @@ import { useQuery } from '../../../data/hooks';
 import { getPlateDetail, type PlateDetail } from '../../../data/queries/plates';
 import { Button } from '../../../ui/controls/Button';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
+import { DeferredContent } from '../../../ui/layout/DeferredContent';
 import { usePane } from '../../../ui/layout/pane';
 import { Row } from '../../../ui/layout/Row';
 import { Screen } from '../../../ui/layout/Screen';
@@ -87,13 +88,15 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
   const hasDetails = isTablet || !hasSelection;
   const assignProps = { selection, choices };
   const details = hasDetails && (
-    <PlateDetails
-      detail={detail}
-      coloring={coloring}
-      width={hasSidePanel ? SIDE_PANEL_WIDTH : width}
-      hasDemandRow={placement !== 'wideBottom'}
-      onChangeColorMode={setColorMode}
-    />
+    <DeferredContent>
+      <PlateDetails
+        detail={detail}
+        coloring={coloring}
+        width={hasSidePanel ? SIDE_PANEL_WIDTH : width}
+        hasDemandRow={placement !== 'wideBottom'}
+        onChangeColorMode={setColorMode}
+      />
+    </DeferredContent>
   );
   return (
     <Screen
@@ -106,10 +109,12 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
           <ScrollContent isFullWidth>
             <EditorPlate
               detail={detail}
-              selection={selection}
+              positions={selection.positions}
               coloring={coloring}
               width={hasSidePanel ? width - SIDE_PANEL_WIDTH : width}
               maxHeight={Math.max(safeHeight - RESERVED_HEIGHTS[placement], MIN_PLATE_HEIGHT)}
+              onSelectWells={selection.toggleWells}
+              onResizeSelection={selection.replaceSelection}
             />
             {!hasSidePanel && details}
           </ScrollContent>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { StorageError } from '../../../data/storage/storageError';
 import {
   clearWells,
@@ -48,19 +48,27 @@ export function useWellSelection({ format, wells }: Layout, { applyChange }: Lay
   const [saveError, setSaveError] = useState<StorageError | null>(null);
   const assignedWells = createAssignedWells(wells, positions, draft);
 
-  function resetSelection(): void {
+  const resetSelection = useCallback(() => {
     setPositions(NO_POSITIONS);
     setDraft({});
     setOpenSheet(null);
     setSaveError(null);
-  }
+  }, []);
 
-  function toggleWells(toggledPositions: string[]): void {
-    device.playSelectionHaptic();
-    const nextPositions = togglePositions(positions, toggledPositions);
-    if (nextPositions.size === 0) resetSelection();
-    else setPositions(nextPositions);
-  }
+  const replaceSelection = useCallback(
+    (nextPositions: string[]) => setPositions(new Set(nextPositions)),
+    [],
+  );
+
+  const toggleWells = useCallback(
+    (toggledPositions: string[]) => {
+      device.playSelectionHaptic();
+      const nextPositions = togglePositions(positions, toggledPositions);
+      if (nextPositions.size === 0) resetSelection();
+      else setPositions(nextPositions);
+    },
+    [device, positions, resetSelection],
+  );
 
   /** Reports overwritten wells, because a selection can include wells that are out of view. */
   function saveWells(nextWells: Well[], overwriteVerb = 'Replaced'): Promise<void> {
@@ -90,7 +98,7 @@ export function useWellSelection({ format, wells }: Layout, { applyChange }: Lay
     setOpenSheet,
     resetSelection,
     toggleWells,
-    replaceSelection: (nextPositions: string[]) => setPositions(new Set(nextPositions)),
+    replaceSelection,
     updateDraft: (changes: AssignmentDraft) => setDraft({ ...draft, ...changes }),
     saveAssignment: () => saveWells(replaceWells(wells, assignedWells)),
     clearSelectedWells: () => saveWells(clearWells(wells, positions), 'Cleared'),

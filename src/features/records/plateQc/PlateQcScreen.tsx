@@ -6,6 +6,7 @@ import type { ResultImport } from '../../../data/records/importRecords';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
+import { DeferredContent } from '../../../ui/layout/DeferredContent';
 import { usePane } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { usePlateViewport } from '../../../ui/plate/usePlateViewport';
@@ -97,7 +98,11 @@ function PlateQc({ details }: { details: ImportDetails }) {
       />
     </>
   );
-  const summary = <CheckSummary details={details} />;
+  const summary = (
+    <DeferredContent>
+      <CheckSummary details={details} />
+    </DeferredContent>
+  );
   return (
     <Screen
       surface="surface"

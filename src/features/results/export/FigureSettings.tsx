@@ -5,6 +5,7 @@ import { DrawingView } from '../../../ui/charts/DrawingView';
 import { ListSection } from '../../../ui/content/ListSection';
 import { StepperRow } from '../../../ui/controls/StepperRow';
 import { SwitchRow } from '../../../ui/controls/SwitchRow';
+import { DeferredContent } from '../../../ui/layout/DeferredContent';
 import { useSheetContentWidth } from '../../../ui/sheets/Sheet';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { COLORS, RADIUS, SPACING } from '../../../ui/theme/tokens';
@@ -20,6 +21,7 @@ export function FigurePreview({ page }: { page: FigurePage }) {
     maxWidth / page.width,
     (MAX_PREVIEW_ASPECT_RATIO * maxWidth) / page.height,
   );
+  const size = { width: page.width * scale, height: page.height * scale };
   return (
     <View
       accessible
@@ -27,7 +29,11 @@ export function FigurePreview({ page }: { page: FigurePage }) {
       aria-label={`Preview of the figure with ${formatCount(page.panelCount, 'facet')}`}
       style={styles.preview}
     >
-      <DrawingView drawing={page} width={page.width * scale} height={page.height * scale} />
+      <View style={size}>
+        <DeferredContent>
+          <DrawingView drawing={page} {...size} />
+        </DeferredContent>
+      </View>
     </View>
   );
 }
