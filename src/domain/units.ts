@@ -20,11 +20,15 @@ export function convertFromUnit(value: number, unit: MassUnit | ConcentrationUni
   return Big(value).times(STORED_UNITS_PER_UNIT[unit]).toNumber();
 }
 
-/** Formats the number only: `10,000` in ng, `10` in µg. Masses below 100 ng keep their decimals. */
+/** Formats the number only, to 0.01 ng: `112.5` in ng, `0.1125` in µg. */
 export function formatMass(massNg: number | null, unit: MassUnit): string {
-  if (massNg === null) return formatTrimmed(null);
-  const ngDecimalCount = massNg < 100 ? 2 : 0;
-  return formatTrimmed(convertToUnit(massNg, unit), ngDecimalCount + (unit === 'µg' ? 3 : 0));
+  const value = massNg === null ? null : convertToUnit(massNg, unit);
+  return formatTrimmed(value, unit === 'µg' ? 5 : 2);
+}
+
+/** Like `formatMass`, but from 100 ng in whole ng: `10,000` in ng, `10` in µg. */
+export function formatYield(yieldNg: number | null, unit: MassUnit): string {
+  return formatMass(yieldNg !== null && yieldNg >= 100 ? Math.round(yieldNg) : yieldNg, unit);
 }
 
 /** Formats the number only: `250.0` in ng/µL, `0.2500` in µg/µL. */

@@ -20,6 +20,11 @@ export function multiplyDecimals(first: number, second: number): number {
   return Big(first).times(second).toNumber();
 }
 
+/** Rounds to the precision at which a pipetted volume is displayed. */
+export function roundPipettedVolumeUl(volumeUl: number): number {
+  return Big(volumeUl).round(PIPETTED_DECIMAL_COUNT).toNumber();
+}
+
 /** Returns `volumePerReactionUl` × `reactionCount` × (1 + `lossFactor`). */
 export function calculateMixVolumeUl(
   volumePerReactionUl: number,
@@ -39,9 +44,7 @@ export function getMarkState(addedVolumeUl: number | null, volumeUl: number): Ma
   if (addedVolumeUl === null) return 'unmarked';
   const isEqual =
     addedVolumeUl === volumeUl ||
-    Big(addedVolumeUl)
-      .round(PIPETTED_DECIMAL_COUNT)
-      .eq(Big(volumeUl).round(PIPETTED_DECIMAL_COUNT));
+    roundPipettedVolumeUl(addedVolumeUl) === roundPipettedVolumeUl(volumeUl);
   return isEqual ? 'added' : 'changed';
 }
 

@@ -1,9 +1,10 @@
 import {
   CommonActions,
-  type NavigationAction,
-  type NavigationState,
+  StackActions,
   useIsFocused,
   useNavigationState,
+  type NavigationAction,
+  type NavigationState,
 } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
@@ -95,6 +96,10 @@ type ListPaneProviderProps = {
   children: ReactNode;
 };
 
+function listItemIds(route: { params?: object }): string[] {
+  return Object.values(route.params ?? {}).filter((value) => typeof value === 'string');
+}
+
 /** Provides the contexts of a tablet's list pane, which controls the stack beside it. */
 export function ListPaneProvider({ stackState, dispatchToStack, children }: ListPaneProviderProps) {
   const listNavigation = useMemo<ListNavigation>(
@@ -107,9 +112,14 @@ export function ListPaneProvider({ stackState, dispatchToStack, children }: List
           }),
         ),
       isListPane: true,
-      openItemIds: stackState.routes.flatMap((route) =>
-        Object.values(route.params ?? {}).filter((value) => typeof value === 'string'),
-      ),
+      openItemIds: stackState.routes.flatMap(listItemIds),
+      closeItems(itemIds) {
+        const { routes } = stackState;
+        const index = routes.findIndex((route) =>
+          listItemIds(route).some((id) => itemIds.includes(id)),
+        );
+        if (index > 0) dispatchToStack(StackActions.pop(routes.length - index));
+      },
       // The rail stays visible.
       setTabBarHidden: () => {},
     }),

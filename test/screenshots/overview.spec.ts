@@ -98,3 +98,18 @@ test('list tools and trash', async ({ page }) => {
   await expect(getVisibleText(page, 'The trash is empty')).toBeVisible();
   await saveScreenshot(page, 'trash-empty');
 });
+
+test('deleting the item that is open beside the list', async ({ page }) => {
+  test.skip(!test.info().project.name.includes('tablet'), 'Only a tablet has a detail pane');
+  await loadRecords(page, await openExampleStorage());
+  await tapControl(page, 'tab', 'RNA');
+  await tapButton(page, /^BMDM, 4 h/);
+  await tapButton(page, 'Select');
+  await tapButton(page, 'All');
+
+  await tapButton(page, 'Delete');
+
+  await expect(getVisibleText(page, 'BMDM, 4 h moved to the trash')).toBeVisible();
+  await expect(getVisibleText(page, 'This was deleted')).toBeHidden();
+  await saveScreenshot(page, 'list-deleted');
+});

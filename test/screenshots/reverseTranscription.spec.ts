@@ -11,7 +11,7 @@ import {
   tapControl,
   test,
 } from '../support/browser';
-import { addRun, seedBatch, seedRun } from '../support/rtRecords';
+import { addRun, seedBatch, seedOverdrawnRun, seedRun } from '../support/rtRecords';
 
 const CONCENTRATIONS_NG_PER_UL = {
   'Fed 1': 250,
@@ -132,4 +132,26 @@ test('RT draft with long names', async ({ page }) => {
   await tapButton(page, 'More');
   await tapButton(page, 'Edit protocol');
   await saveScreenshot(page, 'rt-protocol');
+});
+
+test('runs of an experiment after a merge, in µg', async ({ page }) => {
+  const fixture = await seedOverdrawnRun();
+  await addRun(fixture, { name: 'Repeat', rnaInputNg: 112.5 });
+  await loadRecords(page, fixture);
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^Units/);
+  await tapControl(page, 'radio', 'µg');
+  await tapControl(page, 'radio', 'µg/µL');
+  await expect(page.getByText('µg, µg/µL, Cq')).toBeAttached();
+  await page.reload();
+
+  await tapButton(page, /^Fasted liver/);
+  await tapButton(page, /^RT:/);
+  await expect(getVisibleText(page, '1 sample to fix')).toBeVisible();
+  await saveScreenshot(page, 'rt-experiment-runs');
+  await tapButton(page, /^RT run 1/);
+  await expect(getVisibleText(page, 'More RNA used than there was')).toBeVisible();
+  await saveScreenshot(page, 'rt-overdrawn');
+  await tapButton(page, /^Parameters: Target 1 µg/);
+  await expect(page.getByRole('textbox', { name: 'Target RNA' })).toHaveValue('1');
 });

@@ -2,11 +2,13 @@ import {
   expect,
   fillField,
   getVisibleText,
+  loadRecords,
   saveScreenshot,
   setFault,
   tapButton,
   test,
 } from '../support/browser';
+import { seedRun } from '../support/rtRecords';
 
 test('first run', async ({ page }) => {
   await expect(getVisibleText(page, 'From RNA to figure')).toBeVisible();
@@ -32,4 +34,25 @@ test('database error', async ({ page }) => {
   await page.reload();
   await expect(getVisibleText(page, 'Couldn’t open your data')).toBeVisible();
   await saveScreenshot(page, 'startup-error');
+});
+
+test('slow storage', async ({ page }) => {
+  await loadRecords(page, await seedRun());
+  await setFault(page, 'slowStorage');
+  await page.reload();
+  await page.getByRole('heading', { name: 'Overview' }).waitFor({ timeout: 60_000 });
+  await expect(page.getByLabel('Loading').first()).toBeVisible();
+  await saveScreenshot(page, 'overview-loading');
+});
+
+test('rendering error', async ({ page }) => {
+  const storage = await seedRun();
+  await storage.database.execAsync(
+    "UPDATE records SET json = json_remove(json, '$.protocol') WHERE type = 'rtRun'",
+  );
+  // React logs the error that its boundary catches.
+  page.removeAllListeners('console');
+  await loadRecords(page, storage);
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  await saveScreenshot(page, 'screen-error');
 });

@@ -30,6 +30,9 @@ test('template library', async ({ page }) => {
   await tapButton(page, /^Templates/);
   await expect(getVisibleText(page, 'Reference genes')).toBeVisible();
   await saveScreenshot(page, 'templates-primers');
+  await tapButton(page, 'Search');
+  await fillField(page, 'Search primers', 'gap');
+  await saveScreenshot(page, 'templates-search');
 
   await tapButton(page, /^Gapdh/);
   await fillField(page, 'Efficiency', '1.95');

@@ -3,6 +3,7 @@ import { insertBatch, insertSamples } from '../../src/data/commands/insertSample
 import { insertPlate } from '../../src/data/commands/plates';
 import { insertRtConfirmation } from '../../src/data/commands/rtConfirmations';
 import { insertRtRun } from '../../src/data/commands/rtRuns';
+import { getRunConfirmation } from '../../src/data/queries/runCalculation';
 import { getPositionAtIndex } from '../../src/domain/plates/positions';
 import { createWell } from '../../src/domain/plates/well';
 import { openTestRepository, seedRecords, unwrapResult } from './testRepository';
@@ -53,6 +54,16 @@ export async function seedBatch(sampleFields = [{}]) {
 export async function seedRun({ samples = [{}], ...runOptions } = {}) {
   const fixture = await seedBatch(samples);
   return { ...fixture, run: await addRun(fixture, runOptions) };
+}
+
+/** Simulates a merge of two confirmations that each take 28 µL of one sample's 40 µL. */
+export async function seedOverdrawnRun() {
+  const fixture = await seedRun({ portions: 7, isConfirmed: true });
+  await seedRecords(fixture.repository, (transaction) => {
+    const confirmation = getRunConfirmation(transaction, fixture.run);
+    transaction.putRecord('rtConfirmation', { ...confirmation, id: 'peer-run' });
+  });
+  return fixture;
 }
 
 /** Fills `wellFields` row-major. Wells default to a target well of Tnf without a sample. */

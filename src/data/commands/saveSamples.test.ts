@@ -73,3 +73,11 @@ test('accepts a usable volume equal to the consumed volume', async () => {
 
   expect(result.ok).toBe(true);
 });
+
+test('isCaseSensitive accepts a name that differs only by case', async () => {
+  const { repository, batch, readSamples } = await openBatchRepository([{ name: 'A' }]);
+
+  await saveSamples(repository, batch, { newSamples: [{ name: 'a' }], isCaseSensitive: true });
+
+  expect((await readSamples()).map((sample) => sample.name)).toEqual(['A', 'a']);
+});

@@ -1,9 +1,8 @@
 import {
-  collectNameKeys,
-  type DuplicateNameError,
   getNameKey,
+  validateName,
+  type DuplicateNameError,
   type NameError,
-  validateUniqueName,
 } from '../../domain/names';
 import { listMeasurementErrors, type MeasurementError } from '../../domain/rna/measurements';
 import { getConsumedRnaVolumesUl } from '../queries/rnaStock';
@@ -19,22 +18,28 @@ export type SampleError = NameError | DuplicateNameError | MeasurementError;
 type SampleUpdate = { sampleId: string; changes: Partial<SampleFields> };
 
 /** Names must be trimmed. */
-export type SampleEdits = { newSamples?: readonly NewSample[]; updates?: readonly SampleUpdate[] };
+export type SampleEdits = {
+  newSamples?: readonly NewSample[];
+  updates?: readonly SampleUpdate[];
+  /** Accepts `a` beside `A`. Only an imported table may name samples like that. */
+  isCaseSensitive?: boolean;
+};
 
 function findNameError(
   reader: RecordReader,
   experimentId: string,
-  { newSamples = [], updates = [] }: SampleEdits,
+  { newSamples = [], updates = [], isCaseSensitive }: SampleEdits,
 ): SampleError | null {
+  const getKey = (name: string) => (isCaseSensitive ? name : getNameKey(name));
   const renames = updates.filter(({ changes }) => changes.name !== undefined);
   const renamedIds = new Set(renames.map(({ sampleId }) => sampleId));
-  const usedKeys = collectNameKeys(
-    listSamples(reader, experimentId).filter((sample) => !renamedIds.has(sample.id)),
-  );
+  const otherSamples = listSamples(reader, experimentId).filter(({ id }) => !renamedIds.has(id));
+  const usedKeys = new Set(otherSamples.map((sample) => getKey(sample.name)));
   for (const { name = '' } of [...renames.map(({ changes }) => changes), ...newSamples]) {
-    const result = validateUniqueName(name, usedKeys);
+    const result = validateName(name);
     if (!result.ok) return result.error;
-    usedKeys.add(getNameKey(name));
+    if (usedKeys.has(getKey(name))) return { code: 'duplicateName', name: result.value };
+    usedKeys.add(getKey(name));
   }
   return null;
 }

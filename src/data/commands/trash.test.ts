@@ -1,14 +1,16 @@
 import { openExampleStorage } from '../../../test/support/exampleStorage';
-import { readQuery, seedRecords } from '../../../test/support/testRepository';
+import { openTestRepository, readQuery, seedRecords } from '../../../test/support/testRepository';
 import { MS_PER_DAY } from '../../domain/dates';
-import { listImports, listPlates } from '../queries/catalog';
+import { getVisibleItem, listImports, listPlates } from '../queries/catalog';
 import { getCdnaDemand } from '../queries/cdnaDemand';
 import { getRemainingRnaVolumeUl } from '../queries/rnaStock';
 import { listSamples } from '../queries/samples';
 import { listTrashEntries } from '../queries/trash';
+import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
 import { insertSamples } from './insertSamples';
 import { renameItem } from './listItems';
-import { purgeExpiredItems, purgeItems, restoreItems, trashItems } from './trash';
+import { saveTemplate } from './templates';
+import { purgeExpiredItems, purgeItems, restoreItems, trashItems, undoDeletion } from './trash';
 
 async function trashAndPurge(repository, itemType, items) {
   await trashItems(repository, itemType, items);
@@ -59,6 +61,18 @@ describe('trashing and restoring', () => {
 
     const [restoredSample] = await readQuery(repository, listSamples, experiment.id);
     expect(restoredSample.name).toBe('Control 1 restored');
+  });
+
+  test('a restored protocol is renamed if its name was reused', async () => {
+    const { repository } = await openTestRepository();
+    const { id, ...fields } = DEFAULT_RT_TEMPLATE;
+    await trashItems(repository, 'rtTemplate', [{ id }]);
+    await saveTemplate(repository, 'rtTemplate', fields);
+
+    await restoreItems(repository, [id]);
+
+    const template = await readQuery(repository, getVisibleItem, 'rtTemplate', id);
+    expect(template.name).toBe('gDNA + RT (2)');
   });
 });
 
@@ -129,6 +143,15 @@ describe('consumed stock', () => {
     await trashItems(repository, 'rtRun', [run], { shouldReleaseStock: true });
 
     expect(await readQuery(repository, getRemainingRnaVolumeUl, samples[0])).toBe(40);
+  });
+
+  test('RNA is consumed again when a deletion that released it is undone', async () => {
+    const { repository, run, samples } = await openExampleStorage();
+    const deletion = await trashItems(repository, 'rtRun', [run], { shouldReleaseStock: true });
+
+    await undoDeletion(repository, deletion.value);
+
+    expect(await readQuery(repository, getRemainingRnaVolumeUl, samples[0])).toBe(36);
   });
 
   test('cDNA stays consumed after its plates are purged', async () => {

@@ -1,6 +1,8 @@
+import { openExampleStorage } from '../../../test/support/exampleStorage';
 import { openTestRepository, readQuery, unwrapResult } from '../../../test/support/testRepository';
 import { listResults } from '../queries/catalog';
 import { listOpenFlags } from '../queries/dataChecks';
+import { findDefaultExperimentId } from '../queries/experiments';
 import { getResultStaleness } from '../queries/resultStaleness';
 import { createExampleExperiment } from './createExampleExperiment';
 
@@ -33,4 +35,10 @@ test('labels its result as simulated', async () => {
   );
 
   expect(content.isSimulated).toBe(true);
+});
+
+test('the example is not preselected for new items', async () => {
+  const { repository } = await openExampleStorage();
+
+  expect(await readQuery(repository, findDefaultExperimentId)).toBeNull();
 });

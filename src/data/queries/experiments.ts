@@ -13,6 +13,11 @@ export function listActiveExperiments(reader: RecordReader): Experiment[] {
     .sort((first, second) => second.createdAt - first.createdAt);
 }
 
+/** Preselects the newest experiment for a new item. Real data must not default to the example. */
+export function findDefaultExperimentId(reader: RecordReader): string | null {
+  return listActiveExperiments(reader).find((experiment) => !experiment.isSimulated)?.id ?? null;
+}
+
 const ACTIVITY_TYPES = ['rnaBatch', 'rtRun', 'plate', 'resultImport', 'analysisResult'] as const;
 
 /** Returns the active experiments, starting with the one that most recently gained an item. */

@@ -4,14 +4,6 @@ import { subtractDecimals, sumDecimals } from '../../domain/volumes';
 import type { RnaSample } from '../records/rnaRecords';
 import type { RtConfirmation } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
-import { listSamples } from './samples';
-
-export type OverdrawnSample = {
-  sample: RnaSample;
-  consumedVolumeUl: number;
-  /** The confirmed runs that use the sample. Some may be trashed or purged. */
-  runIds: string[];
-};
 
 const consumedVolumesByTable = new WeakMap<readonly RtConfirmation[], Map<string, number>>();
 
@@ -45,22 +37,4 @@ export function getRemainingRnaVolumeUl(reader: RecordReader, sample: RnaSample)
   if (sample.usableVolumeUl === null || consumedVolumeUl === undefined)
     return sample.usableVolumeUl;
   return subtractDecimals(sample.usableVolumeUl, consumedVolumeUl);
-}
-
-/** Returns the samples that gave more RNA than they had. Only a sync or a restore causes this. */
-export function listOverdrawnSamples(
-  reader: RecordReader,
-  experimentId: string,
-): OverdrawnSample[] {
-  const consumedVolumesUl = getConsumedRnaVolumesUl(reader, experimentId);
-  if (consumedVolumesUl.size === 0) return [];
-  return listSamples(reader, experimentId).flatMap((sample) => {
-    const consumedVolumeUl = consumedVolumesUl.get(sample.id) ?? 0;
-    if (consumedVolumeUl <= (sample.usableVolumeUl ?? 0)) return [];
-    const runIds = reader
-      .listScopedRecords('rtConfirmation', experimentId)
-      .filter(({ rows }) => rows.some((row) => row.sampleId === sample.id))
-      .map((confirmation) => confirmation.id);
-    return { sample, consumedVolumeUl, runIds };
-  });
 }

@@ -4,7 +4,7 @@ import type { RnaSample } from '../records/rnaRecords';
 import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
 import type { RecordReader } from '../storage/recordReader';
 import { listRuns, listVisibleItems } from './catalog';
-import { listActiveExperiments } from './experiments';
+import { findDefaultExperimentId } from './experiments';
 import { getConsumedRnaVolumesUl, getRemainingRnaVolumeUl } from './rnaStock';
 import { listSamples } from './samples';
 
@@ -44,7 +44,7 @@ export function listRunCandidates(
   }));
 }
 
-/** Prefills a run from the experiment's previous run. The experiment defaults to the newest. */
+/** Prefills a run from the experiment's previous run. */
 export function getNewRunDefaults(
   reader: RecordReader,
   origin: { experimentId?: string; batchId?: string },
@@ -52,8 +52,7 @@ export function getNewRunDefaults(
   const experimentId =
     origin.experimentId ??
     reader.getRecord('rnaBatch', origin.batchId ?? '')?.experimentId ??
-    listActiveExperiments(reader)[0]?.id ??
-    null;
+    findDefaultExperimentId(reader);
   const runs = listRuns(reader, experimentId ?? '');
   const previousRun = runs.at(-1);
   const templateName = (previousRun?.protocol ?? DEFAULT_RT_TEMPLATE).name;
@@ -66,6 +65,9 @@ export function getNewRunDefaults(
     ),
     rnaInputNg: previousRun?.rnaInputNg ?? DEFAULT_RNA_INPUT_NG,
     protocol:
-      templates.find(({ name }) => name === templateName) ?? templates[0] ?? DEFAULT_RT_TEMPLATE,
+      templates.find(({ name }) => name === templateName) ??
+      previousRun?.protocol ??
+      templates[0] ??
+      DEFAULT_RT_TEMPLATE,
   };
 }

@@ -1,6 +1,10 @@
 import { listRunAdditions } from '../../domain/reverseTranscription/mixTable';
 import type { RunChange } from '../../domain/reverseTranscription/runChanges';
-import { isValidRow, listBatchNames } from '../../domain/reverseTranscription/runRow';
+import {
+  isOverdrawnRow,
+  isValidRow,
+  listBatchNames,
+} from '../../domain/reverseTranscription/runRow';
 import { multiplyDecimals, sumDecimals } from '../../domain/volumes';
 import type { RtConfirmation, RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
@@ -16,6 +20,7 @@ export type RunSummary = {
   sampleIds: string[];
   /** Rows that are left out because of an error. 0 in a draft. */
   errorRowCount: number;
+  isOverdrawn: boolean;
   /** Pipetting progress. Both counts are 0 unless `status` is `calculated`. */
   addedCellCount: number;
   cellCount: number;
@@ -41,6 +46,7 @@ export function getRunSummary(reader: RecordReader, runId: string): RunSummary |
     batchNames: listBatchNames(rows),
     sampleIds: rows.filter((row) => row.rowType === 'rt').map((row) => row.sampleId),
     errorRowCount: status === 'draft' ? 0 : rows.filter((row) => !isValidRow(row)).length,
+    isOverdrawn: rows.some(isOverdrawnRow),
     addedCellCount: states.filter((state) => state === 'added').length,
     cellCount: additions.length,
     cdnaVolumeUl: confirmation && sumConfirmedCdnaUl(confirmation),

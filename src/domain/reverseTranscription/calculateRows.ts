@@ -1,9 +1,10 @@
 import Big from 'big.js';
-import { getOrCreate } from '../memoize';
+import { getOrCreate, memoize } from '../memoize';
 import type { Result } from '../result';
-import { multiplyDecimals, subtractDecimals, sumDecimals } from '../volumes';
-import { calculateAutomaticPortions, validatePortions } from './portions';
+import { multiplyDecimals, roundPipettedVolumeUl, subtractDecimals, sumDecimals } from '../volumes';
+import { calculateAutomaticPortions, scaleVolumeUl, validatePortions } from './portions';
 import { calculateMaxRnaInputNg, MIN_PRE_DILUTION_STOCK_VOLUME_UL } from './remedies';
+import type { RtProtocol } from './rtProtocol';
 import type { CalculatedRow, RowError, RowInput, RowVolumes, RunSettings } from './runRow';
 import { calculateSlotVolumeUl } from './validateRtProtocol';
 
@@ -12,32 +13,47 @@ const CONSUMED_VOLUME_DECIMAL_COUNT = 9;
 
 type RowResult = Result<RowVolumes, RowError>;
 
-type Reaction = {
+type TubeVolumes = { totalVolumeUl: number; rnaAndWaterVolumeUl: number };
+
+type SharedVolumes = {
+  slotVolumeUl: number;
+  getTubeVolumes: (portions: number) => TubeVolumes;
+};
+
+type Reaction = SharedVolumes & {
   rnaInputNg: number;
   concentrationNgPerUl: number;
   preDilutionFactor: number;
-  slotVolumeUl: number;
-  reactionVolumeUl: number;
 };
 
-/** `waterVolumeUl` is negative if the RNA does not fit into the slot. */
+/** Subtracts the components as they are displayed, so that a row adds up to `totalVolumeUl`. */
+function calculateTubeVolumes(protocol: RtProtocol, portions: number): TubeVolumes {
+  const totalVolumeUl = scaleVolumeUl(protocol.reactionVolumeUl, portions);
+  const componentVolumeUl = sumDecimals(
+    protocol.components.map((component) => scaleVolumeUl(component.volumePerReactionUl, portions)),
+  );
+  return { totalVolumeUl, rnaAndWaterVolumeUl: subtractDecimals(totalVolumeUl, componentVolumeUl) };
+}
+
 function calculateVolumes(reaction: Reaction, portions: number): RowVolumes {
   const { concentrationNgPerUl, preDilutionFactor } = reaction;
   const rnaMassNg = Big(reaction.rnaInputNg).times(portions);
   const rnaVolumeUl = rnaMassNg.times(preDilutionFactor).div(concentrationNgPerUl);
   const isPreDiluted = preDilutionFactor > 1;
   const stockVolumeUl = isPreDiluted ? rnaMassNg.div(concentrationNgPerUl) : rnaVolumeUl;
+  const { totalVolumeUl, rnaAndWaterVolumeUl } = reaction.getTubeVolumes(portions);
+  const pipettedRnaVolumeUl = roundPipettedVolumeUl(rnaVolumeUl.toNumber());
   return {
     portions,
     concentrationNgPerUl,
     rnaMassNg: rnaMassNg.toNumber(),
     rnaVolumeUl: rnaVolumeUl.toNumber(),
-    waterVolumeUl: Big(reaction.slotVolumeUl).times(portions).minus(rnaVolumeUl).toNumber(),
+    waterVolumeUl: Math.max(subtractDecimals(rnaAndWaterVolumeUl, pipettedRnaVolumeUl), 0),
     consumedRnaVolumeUl: Math.max(
       stockVolumeUl.round(CONSUMED_VOLUME_DECIMAL_COUNT, Big.roundDown).toNumber(),
       isPreDiluted ? MIN_PRE_DILUTION_STOCK_VOLUME_UL : 0,
     ),
-    totalVolumeUl: multiplyDecimals(reaction.reactionVolumeUl, portions),
+    totalVolumeUl,
   };
 }
 
@@ -89,7 +105,7 @@ function allocateRna(reaction: Reaction, row: RowInput, availableVolumeUl: numbe
 }
 
 function calculateRow(
-  { rnaInputNg, protocol, slotVolumeUl }: RunSettings & { slotVolumeUl: number },
+  { rnaInputNg, protocol, slotVolumeUl, getTubeVolumes }: RunSettings & SharedVolumes,
   row: RowInput,
   availableVolumeUl: number,
 ): RowResult {
@@ -101,13 +117,12 @@ function calculateRow(
   if (row.rowType === 'noRt' && !protocol.components.some((component) => component.isEnzyme)) {
     return { ok: false, error: { code: 'missingEnzyme' } };
   }
-  const { reactionVolumeUl } = protocol;
   const reaction = {
     rnaInputNg,
     concentrationNgPerUl,
     preDilutionFactor,
     slotVolumeUl,
-    reactionVolumeUl,
+    getTubeVolumes,
   };
   const slotError = findSlotError(reaction);
   if (slotError) return { ok: false, error: slotError };
@@ -121,7 +136,13 @@ function calculateRow(
  * portions are served first, and an automatic row takes the remainder.
  */
 export function calculateRows(settings: RunSettings, rows: readonly RowInput[]): CalculatedRow[] {
-  const context = { ...settings, slotVolumeUl: calculateSlotVolumeUl(settings.protocol) };
+  const context = {
+    ...settings,
+    slotVolumeUl: calculateSlotVolumeUl(settings.protocol),
+    getTubeVolumes: memoize((portions: number) =>
+      calculateTubeVolumes(settings.protocol, portions),
+    ),
+  };
   const remainingVolumesUl = new Map(rows.map((row) => [row.sampleId, row.remainingVolumeUl]));
 
   function allocateRow(row: RowInput): RowResult {

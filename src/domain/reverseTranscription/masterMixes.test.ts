@@ -27,6 +27,14 @@ test('no-RT rows share a step without enzyme and have their own mix with water f
   ]);
 });
 
+test('the total of a mix is the sum of its displayed components: 2.42 + 0.61 + 0.61', () => {
+  const rows = calculateTestRows([{ portions: 0.55 }]);
+
+  const mixes = calculateMasterMixes({ protocol: DEFAULT_RT_TEMPLATE, lossFactor: 0.1 }, rows);
+
+  expect(mixes[1].totalVolumeUl).toBe(3.64);
+});
+
 describe('a row with an error', () => {
   const rowFields = [{ portions: 2 }, { concentrationNgPerUl: 10 }];
 

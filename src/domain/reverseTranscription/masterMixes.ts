@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { calculateMixVolumeUl, sumDecimals } from '../volumes';
+import { calculateMixVolumeUl, roundPipettedVolumeUl, sumDecimals } from '../volumes';
 import type { ReagentComponent, RtProtocol } from './rtProtocol';
 import { type CalculatedRow, isValidRow, type RowType } from './runRow';
 import { sumComponentVolumesUl } from './validateRtProtocol';
@@ -44,19 +44,21 @@ export function calculateMasterMixes(
       .filter(isValidRow)
       .filter((row) => rowType === null || row.rowType === rowType);
     const portions = sumDecimals(mixRows.map((row) => row.result.value.portions));
-    const volumePerPortionUl = sumComponentVolumesUl(step.components);
+    const components = step.components.map((component) => ({
+      ...component,
+      name: rowType === 'noRt' && component.isEnzyme ? 'Water' : component.name,
+      totalVolumeUl: roundPipettedVolumeUl(
+        calculateMixVolumeUl(component.volumePerReactionUl, portions, lossFactor),
+      ),
+    }));
     return {
       stepNumber: step.stepNumber,
       stepName: step.name,
       rowType,
       portions,
-      components: step.components.map((component) => ({
-        ...component,
-        name: rowType === 'noRt' && component.isEnzyme ? 'Water' : component.name,
-        totalVolumeUl: calculateMixVolumeUl(component.volumePerReactionUl, portions, lossFactor),
-      })),
-      volumePerPortionUl,
-      totalVolumeUl: calculateMixVolumeUl(volumePerPortionUl, portions, lossFactor),
+      components,
+      volumePerPortionUl: sumComponentVolumesUl(step.components),
+      totalVolumeUl: sumDecimals(components.map((component) => component.totalVolumeUl)),
     };
   }
 

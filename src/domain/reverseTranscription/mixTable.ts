@@ -1,5 +1,5 @@
-import { multiplyDecimals } from '../volumes';
 import { listProtocolSteps } from './masterMixes';
+import { scaleVolumeUl } from './portions';
 import type { ReagentComponent, RtProtocol } from './rtProtocol';
 import type { CalculatedRow } from './runRow';
 
@@ -55,7 +55,7 @@ export function listAdditions(row: CalculatedRow, column: MixColumn): Addition[]
     default:
       return column.components.map((component) => ({
         markId: getMarkId(row.id, getComponentColumnId(component)),
-        volumeUl: multiplyDecimals(component.volumePerReactionUl, portions),
+        volumeUl: scaleVolumeUl(component.volumePerReactionUl, portions),
       }));
   }
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { type Result, SUCCESS } from '../result';
+import { multiplyDecimals, roundPipettedVolumeUl } from '../volumes';
 
 const MAX_TYPED_DECIMAL_COUNT = 2;
 
@@ -8,8 +9,13 @@ export type PortionsError =
   | { code: 'portionsNotWhole' }
   | { code: 'portionsTooPrecise' };
 
-function getMinPortions(allowsFractionalPortions: boolean): number {
+export function getMinPortions(allowsFractionalPortions: boolean): number {
   return allowsFractionalPortions ? 0.5 : 1;
+}
+
+/** Returns the volume to pipette into a tube of `portions`. */
+export function scaleVolumeUl(volumePerReactionUl: number, portions: number): number {
+  return roundPipettedVolumeUl(multiplyDecimals(volumePerReactionUl, portions));
 }
 
 /** Validates typed `portions`. `null` means automatic and is always valid. */

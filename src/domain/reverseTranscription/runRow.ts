@@ -51,6 +51,7 @@ export type RowVolumes = {
   rnaMassNg: number;
   /** The volume to pipette, after any pre-dilution. */
   rnaVolumeUl: number;
+  /** Fills the tube to `totalVolumeUl` after every other volume is rounded for display. */
   waterVolumeUl: number;
   /** The undiluted volume taken from the sample. */
   consumedRnaVolumeUl: number;
@@ -81,6 +82,11 @@ export type ValidRow = RowInput & { result: { ok: true; value: RowVolumes } };
 
 export function isValidRow(row: CalculatedRow): row is ValidRow {
   return row.result.ok;
+}
+
+/** True if confirmed runs took more RNA than the sample had. Only a sync or a restore causes it. */
+export function isOverdrawnRow({ confirmedRow, remainingVolumeUl }: RowInput): boolean {
+  return confirmedRow !== null && (remainingVolumeUl ?? 0) < 0;
 }
 
 /** Identifies a sample's cDNA or its no-RT product. */

@@ -4,7 +4,7 @@ import type { ProgramStep } from './rtProtocol';
 const SECONDS_PER_MINUTE = 60;
 /** The share of the narrowest step that each half of a ramp takes. */
 const RAMP_FRACTION = 0.14;
-/** The longest step is this much wider than a step without a duration. */
+/** The longest step gets this much more spare width than a step without a duration. */
 const MAX_EXTRA_WEIGHT = 0.9;
 
 type ProfileFrame = { width: number; top: number; bottom: number };
@@ -29,27 +29,32 @@ export function sumDurationSeconds(program: readonly ProgramStep[]): number {
 
 /**
  * Lays out `program` between the `top` (hottest) and `bottom` (coldest) of `frame`. Longer steps
- * are wider, but not in proportion, so that a 5 s step keeps room for its labels.
+ * get more of the width that remains after every step has its `getMinWidth`.
  */
-export function layOutThermalProfile(program: readonly ProgramStep[], frame: ProfileFrame) {
+export function layOutThermalProfile(
+  program: readonly ProgramStep[],
+  frame: ProfileFrame,
+  getMinWidth: (step: ProgramStep) => number = () => 0,
+) {
   const temperaturesC = program.map((step) => step.temperatureC);
   const minC = Math.min(...temperaturesC);
   const rangeC = Math.max(...temperaturesC) - minC;
   const maxSeconds = Math.max(1, ...program.map((step) => step.durationSeconds ?? 0));
   const getWeight = (step: ProgramStep) =>
     1 + (MAX_EXTRA_WEIGHT * (step.durationSeconds ?? 0)) / maxSeconds;
-  const unitWidth = frame.width / program.reduce((sum, step) => sum + getWeight(step), 0);
+  const spareWidth = program.reduce((width, step) => width - getMinWidth(step), frame.width);
+  const unitWidth = spareWidth / program.reduce((sum, step) => sum + getWeight(step), 0);
 
   const segments: ProfileSegment[] = [];
   let left = 0;
   for (const step of program) {
     const level = rangeC === 0 ? 0.5 : (step.temperatureC - minC) / rangeC;
-    const width = getWeight(step) * unitWidth;
+    const width = getMinWidth(step) + getWeight(step) * unitWidth;
     segments.push({ step, left, width, y: frame.bottom - level * (frame.bottom - frame.top) });
     left += width;
   }
 
-  const rampWidth = unitWidth * RAMP_FRACTION;
+  const rampWidth = Math.min(...segments.map((segment) => segment.width)) * RAMP_FRACTION;
   const commands = segments.map((segment, index) => {
     const start = index === 0 ? 'M0' : `L${segment.left + rampWidth}`;
     const endX =

@@ -1,5 +1,5 @@
 import { groupBy, indexById } from '../collections';
-import { collectNameKeys, createUniqueName, getNameKey } from '../names';
+import { collectNameKeys, createUniqueName, getNameKey, validateName } from '../names';
 import type { RnaMeasurements } from './measurements';
 import {
   getReadingName,
@@ -71,6 +71,27 @@ function matchSamples(rows: readonly ResolvedReading[], samples: readonly Existi
   return samplesByRow;
 }
 
+/**
+ * Returns a function that gives a new sample an unused name. Names that differ only by case within
+ * the table keep their spelling, by which a result file later tells them apart.
+ */
+function createNameRegistry({ readings, experimentSamples, rules }: ImportInput) {
+  const usedNames = new Set(experimentSamples.map((sample) => sample.name));
+  const usedKeys = collectNameKeys(experimentSamples);
+  const spellingsByKey = groupBy(new Set(readings.map(getReadingName)), getNameKey);
+
+  return function reserveName(readingName: string): string {
+    const hasCaseVariant =
+      !rules.isCaseIgnored && spellingsByKey.get(getNameKey(readingName))?.length !== 1;
+    const canKeepSpelling =
+      hasCaseVariant && !usedNames.has(readingName) && validateName(readingName).ok;
+    const name = canKeepSpelling ? readingName : createUniqueName(readingName, usedKeys);
+    usedNames.add(name);
+    usedKeys.add(getNameKey(name));
+    return name;
+  };
+}
+
 /** Decides what each row does. No two rows write to one sample or create the same name. */
 export function planConcentrationImport(input: ImportInput): PlannedRow[] {
   const { batchId, experimentSamples, rules, choicesByRowNumber } = input;
@@ -78,15 +99,13 @@ export function planConcentrationImport(input: ImportInput): PlannedRow[] {
   const usableRows = rows.filter((row) => row.skipReason === null);
   const samplesByRow = matchSamples(usableRows, experimentSamples);
   const samplesById = indexById(experimentSamples);
-  const usedKeys = collectNameKeys(experimentSamples);
+  const reserveName = createNameRegistry(input);
   const chosenSampleIds = rows
     .map((row) => choicesByRowNumber.get(row.reading.rowNumber))
     .flatMap((choice) => (choice?.kind === 'update' ? choice.sampleId : []));
 
   function planCreation(reading: Reading): RowAction {
-    const name = createUniqueName(getReadingName(reading), usedKeys);
-    usedKeys.add(getNameKey(name));
-    return { kind: 'create', name };
+    return { kind: 'create', name: reserveName(getReadingName(reading)) };
   }
 
   function planChosenAction(reading: Reading, choice: RowChoice): RowAction {

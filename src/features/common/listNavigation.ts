@@ -8,6 +8,8 @@ export type ListNavigation = {
   isListPane: boolean;
   /** The ids in the parameters of the screens in the detail pane. Empty outside the list pane. */
   openItemIds: readonly string[];
+  /** Closes the detail pane's screens from the first that shows one of `itemIds`. List pane only. */
+  closeItems?: (itemIds: readonly string[]) => void;
   /** Hides the phone's tab bar while a selection toolbar replaces it. */
   setTabBarHidden: (isHidden: boolean) => void;
 };

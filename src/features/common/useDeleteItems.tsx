@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import {
   listConsumptionRecords,
-  restoreItems,
-  type TrashableItem,
   trashItems,
+  undoDeletion,
+  type Deletion,
+  type TrashableItem,
 } from '../../data/commands/trash';
 import { useRepository } from '../../data/hooks';
 import type { ItemType } from '../../data/records/listRecords';
@@ -66,11 +67,8 @@ export function useDeleteItems(itemType: ItemType, onDeleted?: () => void) {
   const showSaveFailure = useSaveFailureSnackbar();
   const [itemsToConfirm, setItemsToConfirm] = useState<readonly NamedItem[] | null>(null);
 
-  async function undoDeletion(items: readonly NamedItem[]): Promise<void> {
-    const result = await restoreItems(
-      repository,
-      items.map((item) => item.id),
-    );
+  async function restoreFromTrash(deletion: Deletion): Promise<void> {
+    const result = await undoDeletion(repository, deletion);
     if (!result.ok) showSaveFailure(result.error);
   }
 
@@ -83,7 +81,7 @@ export function useDeleteItems(itemType: ItemType, onDeleted?: () => void) {
     if (!result.ok) return showSaveFailure(result.error);
     showSnackbar({
       message: `${formatItems(itemType, items)} moved to the trash`,
-      action: { label: 'Undo', onPress: () => undoDeletion(items) },
+      action: { label: 'Undo', onPress: () => restoreFromTrash(result.value) },
     });
     onDeleted?.();
   }

@@ -1,3 +1,4 @@
+import ArchiveIcon from 'lucide-react-native/icons/archive';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import Droplets from 'lucide-react-native/icons/droplets';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -54,26 +55,34 @@ function formatGroups(groupNames: readonly string[]): string {
     : formatCount(groupNames.length, 'group');
 }
 
-function ExperimentTitle({ experiment, groupNames }: ExperimentHome) {
-  const { clock } = useServices();
-  const { isTablet } = usePane();
-  const startDateText = formatDate(getCalendarDate(experiment.createdAt), clock.getTimeMs());
+function formatSubtitle({ experiment, groupNames }: ExperimentHome, nowMs: number): string {
+  const startDateText = formatDate(getCalendarDate(experiment.createdAt), nowMs);
+  return `${formatGroups(groupNames)} · started ${startDateText}`;
+}
+
+function ExperimentBadges({ experiment }: { experiment: Experiment }) {
+  return (
+    <>
+      {experiment.isSimulated && (
+        <StatusBadge tone="neutral" icon={FlaskConical} label="Simulated data" />
+      )}
+      {experiment.isArchived && <StatusBadge tone="neutral" icon={ArchiveIcon} label="Archived" />}
+    </>
+  );
+}
+
+/** The title of a narrow pane, whose header has no room for it. */
+function ExperimentTitle({ experiment, subtitle }: { experiment: Experiment; subtitle: string }) {
   return (
     <View style={styles.titles}>
-      {!isTablet && (
-        <Text variant="largeTitle" role="heading" style={styles.name}>
-          {experiment.name}
-        </Text>
-      )}
+      <Text variant="largeTitle" role="heading" style={styles.name}>
+        {experiment.name}
+      </Text>
       <Row isWrapping>
-        <Text
-          variant="subheadline"
-          color="textSecondary"
-          style={styles.subtitle}
-        >{`${formatGroups(groupNames)} · started ${startDateText}`}</Text>
-        {experiment.isSimulated && (
-          <StatusBadge tone="neutral" icon={FlaskConical} label="Simulated data" />
-        )}
+        <Text variant="subheadline" color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <ExperimentBadges experiment={experiment} />
       </Row>
     </View>
   );
@@ -105,38 +114,54 @@ function ExperimentLinks({ experiment, groupNames }: ExperimentHome) {
   );
 }
 
+function findResultAction(stages: readonly Stage[]) {
+  const analysisStage = stages.at(-1);
+  if (!analysisStage || analysisStage.state === 'notStarted') return null;
+  return { title: 'Open the result', destination: analysisStage.destination };
+}
+
 function ExperimentHomeContent(home: ExperimentHome) {
   const { experiment, stages } = home;
-  const { isTablet } = usePane();
+  const { isWide } = usePane();
   const { openDetail } = useListNavigation();
+  const subtitle = formatSubtitle(home, useServices().clock.getTimeMs());
   const [firstStep, ...laterSteps] = stages.flatMap((stage) => stage.nextSteps);
-  const analysisStage = stages.at(-1);
-  const resultAction = analysisStage?.state === 'done' && {
-    title: 'Open the result',
-    destination: analysisStage.destination,
-  };
-  const primaryAction = firstStep ?? resultAction;
+  const primaryAction = firstStep ?? findResultAction(stages);
+
+  const header = (
+    <ScreenHeader
+      title={isWide && experiment.name}
+      subtitle={isWide && subtitle}
+      hasWideActions={isWide}
+      actions={
+        <>
+          {isWide && (
+            <Row>
+              <ExperimentBadges experiment={experiment} />
+            </Row>
+          )}
+          <ExperimentActions experiment={experiment} />
+        </>
+      }
+    />
+  );
   const footer = primaryAction && (
     <BottomActionBar>
-      <Button label={primaryAction.title} onPress={() => openDetail(primaryAction.destination)} />
+      <Button
+        label={primaryAction.title}
+        onPress={() => openDetail(primaryAction.destination)}
+        style={isWide && styles.wideButton}
+      />
     </BottomActionBar>
   );
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={isTablet && experiment.name}
-          actions={<ExperimentActions experiment={experiment} />}
-        />
-      }
-      footer={footer}
-    >
+    <Screen header={header} footer={footer}>
       <ScrollContent>
-        <ExperimentTitle {...home} />
+        {!isWide && <ExperimentTitle experiment={experiment} subtitle={subtitle} />}
         <WorkflowTimeline stages={stages} />
         <DeferredContent>
-          <ExperimentLinks {...home} />
           <NextStepList title="Also open" steps={laterSteps} />
+          <ExperimentLinks {...home} />
         </DeferredContent>
       </ScrollContent>
     </Screen>
@@ -155,4 +180,5 @@ const styles = StyleSheet.create({
   titles: { gap: SPACING.xxs, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
   name: { fontSize: 28, lineHeight: 34 },
   subtitle: { flexShrink: 1 },
+  wideButton: { alignSelf: 'flex-end', minWidth: 320, maxWidth: '100%' },
 });

@@ -4,22 +4,21 @@ import { useForm } from 'react-hook-form';
 import { updateExperimentNotes } from '../../data/commands/experiments';
 import { useRepository } from '../../data/hooks';
 import type { Experiment } from '../../data/records/experimentRecords';
-import type { StorageError } from '../../data/storage/storageError';
 import { ListRow } from '../../ui/content/ListRow';
 import { TextField } from '../../ui/fields/TextField';
 import { FormSheet } from '../common/FormSheet';
+import { useSheetSave } from '../common/useSheetSave';
 
 const NOTES_RULES = { maxLength: { value: 20_000, message: 'Use at most 20,000 characters.' } };
 
 function NotesSheet({ experiment, onClose }: { experiment: Experiment; onClose: () => void }) {
   const repository = useRepository();
   const form = useForm({ defaultValues: { notes: experiment.notes } });
-  const [saveError, setSaveError] = useState<StorageError | null>(null);
-  const submitForm = form.handleSubmit(async ({ notes }) => {
-    const result = await updateExperimentNotes(repository, experiment.id, notes);
-    if (result.ok) onClose();
-    else setSaveError(result.error);
-  });
+  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const submitForm = form.handleSubmit(({ notes }) =>
+    closeAfterSave(updateExperimentNotes(repository, experiment.id, notes)),
+  );
+
   return (
     <FormSheet
       title="Notes"

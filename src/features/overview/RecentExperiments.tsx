@@ -58,7 +58,7 @@ export function RecentExperiments() {
         <Banner
           tone="neutral"
           title="All experiments are archived"
-          message="You find them under See all."
+          message="Tap See all to find them."
         />
       )}
       <View style={isListPane && { marginHorizontal: -SPACING.sm }}>

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { suggestPreDilutions } from '../../domain/reverseTranscription/remedies';
 import { formatRunChanges } from '../../domain/reverseTranscription/runChanges';
+import { isOverdrawnRow } from '../../domain/reverseTranscription/runRow';
 import { MIN_PIPETTED_VOLUME_UL } from '../../domain/volumes';
 import { Banner } from '../../ui/feedback/Banner';
 import { SPACING } from '../../ui/theme/tokens';
@@ -15,7 +16,7 @@ export function RunBanners({
   style,
 }: RunPartProps & { style?: StyleProp<ViewStyle> }) {
   const { rows, changes } = calculation;
-  const overdrawnRows = rows.filter((row) => row.confirmedRow && (row.remainingVolumeUl ?? 0) < 0);
+  const overdrawnRows = rows.filter(isOverdrawnRow);
   const lowVolumeRows = suggestPreDilutions(
     rows.filter((row) => changes.length > 0 || !row.confirmedRow),
   ).map(({ row }) => row);

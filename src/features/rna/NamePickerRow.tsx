@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import type { RnaSample } from '../../data/records/rnaRecords';
 import { listDistinctNames } from '../../domain/names';
 import { ListRow } from '../../ui/content/ListRow';
+import { SelectField } from '../../ui/fields/SelectField';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
 import { SOURCE_HINT } from './designText';
 
@@ -13,10 +14,15 @@ const SHEET_TEXTS = {
 };
 
 type PickerField = keyof typeof SHEET_TEXTS;
-type NamePickerRowProps = { field: PickerField; samples: readonly RnaSample[] };
+type NamePickerRowProps = {
+  field: PickerField;
+  samples: readonly RnaSample[];
+  /** Renders a field that shares a `Row`, instead of a list row. */
+  flex?: number;
+};
 
 /** Sets `field` of the enclosing `FormProvider` to a name that `samples` use, or to a new one. */
-export function NamePickerRow({ field, samples }: NamePickerRowProps) {
+export function NamePickerRow({ field, samples, flex }: NamePickerRowProps) {
   const [isOpen, setIsOpen] = useState(false);
   const {
     value,
@@ -34,13 +40,15 @@ export function NamePickerRow({ field, samples }: NamePickerRowProps) {
     return ['', ...names].map((name) => ({ value: name, label: name || 'Not set' }));
   }
 
+  const { title } = SHEET_TEXTS[field];
+  const controlProps = { value: value || 'Not set', onPress: () => setIsOpen(true) };
   return (
     <>
-      <ListRow
-        title={SHEET_TEXTS[field].title}
-        value={value || 'Not set'}
-        onPress={() => setIsOpen(true)}
-      />
+      {flex === undefined ? (
+        <ListRow {...controlProps} title={title} />
+      ) : (
+        <SelectField {...controlProps} label={title} flex={flex} />
+      )}
       {isOpen && (
         <OptionSheet
           {...SHEET_TEXTS[field]}

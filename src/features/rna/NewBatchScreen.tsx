@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { createBatch } from '../../data/commands/batches';
 import { useCatalogQuery, useRepository } from '../../data/hooks';
 import { listBatches } from '../../data/queries/catalog';
-import { listActiveExperiments } from '../../data/queries/experiments';
+import { findDefaultExperimentId } from '../../data/queries/experiments';
 import type { StorageError } from '../../data/storage/storageError';
 import { getCalendarDate } from '../../domain/dates';
 import { createNumberedName } from '../../domain/names';
@@ -24,9 +24,9 @@ import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 export function NewBatchScreen({ route, navigation }: ScreenProps<'NewBatch'>) {
   const repository = useRepository();
   const { clock } = useServices();
-  const [newestExperiment] = useCatalogQuery(listActiveExperiments);
+  const defaultExperimentId = useCatalogQuery(findDefaultExperimentId);
   const [experimentId, setExperimentId] = useState(
-    route.params.experimentId ?? newestExperiment?.id ?? null,
+    route.params.experimentId ?? defaultExperimentId,
   );
   const [saveError, setSaveError] = useState<StorageError | null>(null);
   const batchNames = useCatalogQuery(listBatches, experimentId ?? '').map((batch) => batch.name);

@@ -37,7 +37,11 @@ function PrimerRow({ template, onPress }: RowProps<PrimerTemplate>) {
   return (
     <ListRow
       leading={<RoleSwatch wellRole={isReference ? 'reference' : 'target'} size={SWATCH_SIZE} />}
-      title={<GeneSymbol>{name}</GeneSymbol>}
+      title={
+        <GeneSymbol>
+          <HighlightedText text={name} isItalic />
+        </GeneSymbol>
+      }
       subtitle={formatPrimerDetails(template)}
       trailing={
         efficiencyPercent === null ? (

@@ -79,6 +79,11 @@ export function TrashRow({ entry, isSelected, onToggle, onRestore }: TrashRowPro
       <Text variant="subheadline" color="textSecondary" numberOfLines={2}>
         {row?.description}
       </Text>
+      {row?.experimentName !== undefined && (
+        <Text variant="subheadline" color="textSecondary" numberOfLines={1}>
+          {row.experimentName}
+        </Text>
+      )}
       {row && <RemainingDays purgeTimeMs={row.purgeTimeMs} />}
     </View>
   );

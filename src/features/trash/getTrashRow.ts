@@ -2,6 +2,7 @@ import { getTrashedItem, getPurgeTimeMs, listContainedRecords } from '../../data
 import type { ItemType, TrashEntry } from '../../data/records/listRecords';
 import type { RecordReader } from '../../data/storage/recordReader';
 import { formatCount } from '../../domain/formatNumber';
+import { countWells } from '../../domain/plates/wellText';
 import { ITEM_NOUNS } from '../common/itemNouns';
 
 const TYPE_LABELS: Record<ItemType, string> = {
@@ -32,21 +33,31 @@ function formatContainedCounts(
   return countTexts.join(', ') || 'empty';
 }
 
-function formatDetail(reader: RecordReader, entry: TrashEntry): string {
-  if (entry.itemType === 'experiment')
-    return formatContainedCounts(reader, entry, ['rnaBatch', 'plate']);
-  if (entry.itemType === 'rnaBatch') return formatContainedCounts(reader, entry, ['rnaSample']);
-  if (entry.itemType === 'plate') {
-    const wells = reader.getScopedRecord('plateLayout', entry.id)?.wells ?? [];
-    return formatCount(new Set(wells.map((well) => well.position)).size, 'well');
+function formatContent(reader: RecordReader, entry: TrashEntry): string | null {
+  switch (entry.itemType) {
+    case 'experiment':
+      return formatContainedCounts(reader, entry, ['rnaBatch', 'plate']);
+    case 'rnaBatch':
+      return formatContainedCounts(reader, entry, ['rnaSample']);
+    case 'plate':
+      return formatCount(
+        countWells(reader.getScopedRecord('plateLayout', entry.id)?.wells ?? []),
+        'well',
+      );
+    default:
+      return null;
   }
-  return reader.getRecord('experiment', entry.experimentId ?? '')?.name ?? 'Templates';
 }
 
 export function getTrashRow(reader: RecordReader, entry: TrashEntry) {
+  const typeLabel = TYPE_LABELS[entry.itemType];
+  const contentText = formatContent(reader, entry);
+  const experiment = reader.getRecord('experiment', entry.experimentId ?? '');
   return {
-    name: getTrashedItem(reader, entry)?.name ?? TYPE_LABELS[entry.itemType],
-    description: `${TYPE_LABELS[entry.itemType]} · ${formatDetail(reader, entry)}`,
+    name: getTrashedItem(reader, entry)?.name ?? typeLabel,
+    description: contentText ? `${typeLabel} · ${contentText}` : typeLabel,
+    /** Tells apart items with a default name, such as `Plate 1`. */
+    experimentName: entry.itemType === 'experiment' ? undefined : experiment?.name,
     purgeTimeMs: getPurgeTimeMs(reader, entry),
   };
 }

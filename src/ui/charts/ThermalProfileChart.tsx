@@ -16,7 +16,8 @@ type ProfileShapeProps = { linePath: string; width: number; height: number; stro
 
 const PLOT_HEIGHT = 144;
 const PLOT_RANGE = { top: 32, bottom: PLOT_HEIGHT - 10 };
-const MIN_STEP_WIDTH = 56;
+const MIN_STEP_WIDTH = 48;
+const LABEL_CHARACTER_WIDTH = 6.6;
 const THUMBNAIL_PADDING = 2;
 
 function ProfileShape({ linePath, width, height, strokeWidth }: ProfileShapeProps) {
@@ -53,14 +54,26 @@ function describeStep({ label, temperatureC, durationSeconds }: ProgramStep): st
   return `${label} ${formatTemperature(temperatureC)}, ${formatDuration(durationSeconds)}`.trim();
 }
 
+/** Leaves room for the longest word of the label, which would otherwise break mid-word. */
+function estimateStepWidth({ label }: ProgramStep): number {
+  const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
+  return Math.max(MIN_STEP_WIDTH, ...wordWidths);
+}
+
 /** Fills its parent's width, and scrolls sideways if `program` has more steps than fit. */
 export function ThermalProfileChart({ program }: ProgramProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(0);
   if (program.length === 0) return null;
-  const width = Math.max(viewportWidth, program.length * MIN_STEP_WIDTH * fontScale);
-  const { segments, linePath } = layOutThermalProfile(program, { ...PLOT_RANGE, width });
+  const getMinWidth = (step: ProgramStep) => estimateStepWidth(step) * fontScale;
+  const minWidth = program.reduce((sum, step) => sum + getMinWidth(step), 0);
+  const width = Math.max(viewportWidth, minWidth);
+  const { segments, linePath } = layOutThermalProfile(
+    program,
+    { ...PLOT_RANGE, width },
+    getMinWidth,
+  );
   return (
     <ScrollView
       horizontal

@@ -129,13 +129,17 @@ function ListBody<Type extends ListItemType>(props: ListBodyProps<Type>) {
 /** A whole list screen with search, sorting, an archive and bulk actions. */
 export function ManagedList<Type extends ListItemType>(props: ManagedListProps<Type>) {
   const list = useManagedList(props);
+  const { closeItems } = useListNavigation();
   const selectedItems = list.selectedEntries.map(({ item, isArchived }) => ({
     ...item,
     isArchived,
   }));
   const { itemActions, itemSheets } = useItemActions(props.itemType, selectedItems, {
     onChanged: list.finishEditing,
-    onDeleted: list.finishEditing,
+    onDeleted() {
+      closeItems?.(selectedItems.map((item) => item.id));
+      list.finishEditing();
+    },
   });
   const canCreate = list.mode === 'browse' && !list.isEmpty && !list.isArchiveOpen;
   return (

@@ -1,16 +1,13 @@
-import Grip from 'lucide-react-native/icons/grip';
 import Pipette from 'lucide-react-native/icons/pipette';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { listPlates } from '../../../data/queries/catalog';
 import { getCdnaDemand } from '../../../data/queries/cdnaDemand';
 import { getPlating } from '../../../data/queries/plateMixes';
-import { listSamples } from '../../../data/queries/samples';
 import type { Plate } from '../../../data/records/plateRecords';
 import type { RecordReader } from '../../../data/storage/recordReader';
 import { formatCount } from '../../../domain/formatNumber';
 import { countWells } from '../../../domain/plates/wellText';
-import type { Destination } from '../routes';
-import type { NextStep, Stage } from './stage';
+import { listOpenBatches } from './listOpenBatches';
+import { getStageState, type NextStep, type Stage } from './stage';
 
 function countPlateWells(reader: RecordReader, plate: Plate): number {
   return countWells(reader.getScopedRecord('plateLayout', plate.id)?.wells ?? []);
@@ -21,13 +18,17 @@ function listPlateSteps(reader: RecordReader, plate: Plate): NextStep[] {
   if (plate.isArchived) return [];
   if (countPlateWells(reader, plate) === 0)
     return [
-      { title: `Lay out ${plate.name}`, icon: Grip, destination: { name: 'PlateEditor', params } },
+      {
+        title: `Lay out ${plate.name}`,
+        kind: 'layout',
+        destination: { name: 'PlateEditor', params },
+      },
     ];
   if (getPlating(reader, plate)) return [];
   return [
     {
       title: `Pipette ${plate.name}`,
-      icon: Pipette,
+      kind: 'pipetting',
       destination: { name: 'PipettingGuide', params },
     },
   ];
@@ -42,11 +43,30 @@ function listShortageSteps(reader: RecordReader, experimentId: string): NextStep
     {
       title: 'Check the cDNA stock',
       detail: `${formatCount(shortCount, 'sample')} short of cDNA`,
-      icon: TriangleAlert,
+      kind: 'shortage',
       isWarning: true,
       destination: { name: 'CdnaDemand', params: { experimentId } },
     },
   ];
+}
+
+function createLayoutStep(experimentId: string): NextStep {
+  return {
+    title: 'Lay out a plate',
+    kind: 'layout',
+    destination: { name: 'NewPlate', params: { experimentId } },
+  };
+}
+
+function listNextSteps(
+  reader: RecordReader,
+  experimentId: string,
+  plates: readonly Plate[],
+): NextStep[] {
+  const plateSteps = plates.flatMap((plate) => listPlateSteps(reader, plate));
+  if (plateSteps.length > 0) return [...listShortageSteps(reader, experimentId), ...plateSteps];
+  const hasUnusedCdna = listOpenBatches(reader, experimentId).some((batch) => batch.isTranscribed);
+  return hasUnusedCdna ? [createLayoutStep(experimentId)] : [];
 }
 
 function formatPlatedCount(platedCount: number, plateCount: number): string {
@@ -59,29 +79,30 @@ export function getPlatesStage(reader: RecordReader, experimentId: string): Stag
   const plates = listPlates(reader, experimentId);
   const [firstPlate] = plates;
   if (!firstPlate) {
-    const destination: Destination = { name: 'NewPlate', params: { experimentId } };
-    const hasSamples = listSamples(reader, experimentId).length > 0;
+    const step = createLayoutStep(experimentId);
+    const hasSamples = listOpenBatches(reader, experimentId).some(
+      ({ samples }) => samples.length > 0,
+    );
     return {
       label: 'Plates',
       state: 'notStarted',
       headline: 'No plates yet',
       detail: 'Layout, mixes and pipetting',
-      destination,
-      nextSteps: hasSamples ? [{ title: 'Lay out a plate', icon: Grip, destination }] : [],
+      destination: step.destination,
+      nextSteps: hasSamples ? [step] : [],
     };
   }
 
   const platedCount = plates.filter((plate) => getPlating(reader, plate)).length;
   const wellCount = plates.reduce((count, plate) => count + countPlateWells(reader, plate), 0);
-  const shortageSteps = platedCount < plates.length ? listShortageSteps(reader, experimentId) : [];
-  const nextSteps = [...shortageSteps, ...plates.flatMap((plate) => listPlateSteps(reader, plate))];
+  const nextSteps = listNextSteps(reader, experimentId, plates);
   const layout = reader.getScopedRecord('plateLayout', firstPlate.id);
   return {
     label: 'Plates',
-    state: nextSteps.length > 0 ? 'inProgress' : 'done',
+    state: getStageState(nextSteps, platedCount > 0),
     headline: formatCount(plates.length, 'plate'),
     detail: `${formatCount(wellCount, 'well')}, ${formatPlatedCount(platedCount, plates.length)}`,
-    warning: shortageSteps[0]?.detail,
+    warning: nextSteps.find((step) => step.isWarning)?.detail,
     picture: layout && { kind: 'layout', layout },
     destination:
       plates.length > 1

@@ -1,5 +1,3 @@
-import FileInput from 'lucide-react-native/icons/file-input';
-import Flag from 'lucide-react-native/icons/flag';
 import { listPlates } from '../../../data/queries/catalog';
 import { getImportChecks } from '../../../data/queries/dataChecks';
 import { listActiveImports } from '../../../data/queries/importMeasurements';
@@ -16,12 +14,15 @@ export function listImportSteps(reader: RecordReader, experimentId: string): Nex
     .filter((plate) => imports.every(({ plateId }) => plateId !== plate.id))
     .map((plate) => ({
       title: `Import results for ${plate.name}`,
-      icon: FileInput,
+      kind: 'import',
       destination: { name: 'ResultImport', params: { experimentId, plateId: plate.id } },
     }));
 }
 
+/** The flags of an archived record or plate need no review. */
 function countFlaggedWells(reader: RecordReader, resultImport: ResultImport): number {
+  if (resultImport.isArchived || reader.getRecord('plate', resultImport.plateId)?.isArchived)
+    return 0;
   const { openFlags } = getImportChecks(reader, resultImport);
   return new Set(openFlags.map(({ measurement }) => measurement.well.position)).size;
 }
@@ -50,7 +51,7 @@ export function getResultsStage(reader: RecordReader, experimentId: string): Sta
   if (flaggedCount > 0) {
     nextSteps.push({
       title: `Review ${formatCount(flaggedCount, 'flagged well')}`,
-      icon: Flag,
+      kind: 'review',
       isWarning: true,
       destination: checksDestination,
     });
@@ -59,7 +60,7 @@ export function getResultsStage(reader: RecordReader, experimentId: string): Sta
     label: 'Results',
     state: nextSteps.length > 0 ? 'inProgress' : 'done',
     headline: `${imports.length} imported`,
-    detail: 'No flagged wells',
+    detail: 'No flags to review',
     warning: flaggedCount > 0 ? `${formatCount(flaggedCount, 'well')} flagged` : null,
     picture: { kind: 'heatmap', resultImport: shownImport },
     destination:

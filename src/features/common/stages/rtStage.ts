@@ -1,42 +1,56 @@
-import History from 'lucide-react-native/icons/history';
-import Pipette from 'lucide-react-native/icons/pipette';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { listBatches, listImports, listRuns } from '../../../data/queries/catalog';
-import { listOverdrawnSamples } from '../../../data/queries/rnaStock';
-import { listRunCandidates } from '../../../data/queries/runCandidates';
+import { listRuns } from '../../../data/queries/catalog';
+import { canEnterRun } from '../../../data/queries/runCandidates';
 import { getRunSummary, type RunSummary } from '../../../data/queries/runSummary';
-import { listSamples } from '../../../data/queries/samples';
 import type { RecordReader } from '../../../data/storage/recordReader';
-import { groupBy } from '../../../domain/collections';
 import { formatCount, formatTrimmed } from '../../../domain/formatNumber';
-import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { sumDecimals } from '../../../domain/volumes';
 import type { Destination } from '../routes';
-import type { NextStep, Stage, StageState } from './stage';
+import { listOpenBatches } from './listOpenBatches';
+import { getStageState, type NextStep, type Stage } from './stage';
 
-function listRunSteps({ run, status, addedCellCount, cellCount }: RunSummary): NextStep[] {
-  const destination: Destination = { name: 'RtRun', params: { runId: run.id } };
-  if (run.isArchived || status === 'confirmed') return [];
-  if (status === 'stale')
-    return [
-      {
-        title: 'Reconfirm the cDNA stock',
-        detail: run.name,
-        icon: History,
-        isWarning: true,
-        destination,
-      },
-    ];
-  if (status === 'draft')
-    return [{ title: 'Set up the RT run', detail: run.name, icon: Pipette, destination }];
-  return [
-    {
-      title: 'Finish the RT mix',
-      detail: `${addedCellCount} of ${cellCount} added`,
-      icon: Pipette,
-      destination,
-    },
-  ];
+type StepContent = Omit<NextStep, 'destination'>;
+
+function getPipettingStep({ run, addedCellCount, cellCount }: RunSummary): StepContent {
+  if (cellCount === 0) {
+    return { title: 'Fix the RT mix', detail: `No sample fits ${run.name}`, kind: 'pipetting' };
+  }
+  const title = addedCellCount < cellCount ? 'Finish the RT mix' : 'Confirm the cDNA product';
+  return { title, detail: `${addedCellCount} of ${cellCount} added`, kind: 'pipetting' };
+}
+
+function findRunStep(summary: RunSummary): StepContent | null {
+  const detail = summary.run.name;
+  if (summary.isOverdrawn) {
+    return { title: 'Check the overdrawn RNA', detail, kind: 'shortage', isWarning: true };
+  }
+  switch (summary.status) {
+    case 'draft':
+      return { title: 'Set up the RT run', detail, kind: 'pipetting' };
+    case 'calculated':
+      return getPipettingStep(summary);
+    case 'stale':
+      return { title: 'Reconfirm the cDNA stock', detail, kind: 'reconfirmation', isWarning: true };
+    case 'confirmed':
+      return null;
+  }
+}
+
+function listRunSteps(summary: RunSummary): NextStep[] {
+  const step = summary.run.isArchived ? null : findRunStep(summary);
+  return step
+    ? [{ ...step, destination: { name: 'RtRun', params: { runId: summary.run.id } } }]
+    : [];
+}
+
+/** One step per measured batch of which no sample is in a run. */
+function listBatchSteps(reader: RecordReader, experimentId: string): NextStep[] {
+  return listOpenBatches(reader, experimentId)
+    .filter(({ samples, isInRun }) => !isInRun && samples.some(canEnterRun))
+    .map(({ batch }) => ({
+      title: `Start an RT run for ${batch.name}`,
+      kind: 'pipetting',
+      destination: { name: 'NewRtRun', params: { experimentId, batchId: batch.id } },
+    }));
 }
 
 function getStageWithoutRuns(reader: RecordReader, experimentId: string): Stage {
@@ -49,31 +63,11 @@ function getStageWithoutRuns(reader: RecordReader, experimentId: string): Stage 
     destination,
     nextSteps: [],
   };
-  if (listImports(reader, experimentId).length > 0)
-    return { ...stage, state: 'skipped', headline: 'Not recorded' };
-  if (listSamples(reader, experimentId).every((sample) => calculateYieldNg(sample) === null))
-    return stage;
-  return { ...stage, nextSteps: [{ title: 'Start an RT run', icon: Pipette, destination }] };
-}
-
-/** One step per measured batch of which no sample has cDNA. */
-function listBatchSteps(reader: RecordReader, experimentId: string): NextStep[] {
-  if (listImports(reader, experimentId).length > 0) return [];
-  const candidates = listRunCandidates(reader, experimentId).filter((sample) => sample.canEnterRun);
-  const samplesByBatchId = groupBy(candidates, (sample) => sample.batchId);
-  return listBatches(reader, experimentId)
-    .filter((batch) => !batch.isArchived)
-    .filter((batch) => samplesByBatchId.get(batch.id)?.every((sample) => !sample.isTranscribed))
-    .map((batch) => ({
-      title: `Start an RT run for ${batch.name}`,
-      icon: Pipette,
-      destination: { name: 'NewRtRun', params: { experimentId, batchId: batch.id } },
-    }));
-}
-
-function getState(nextSteps: readonly NextStep[]): StageState {
-  if (nextSteps.some((step) => step.isWarning)) return 'stale';
-  return nextSteps.length > 0 ? 'inProgress' : 'done';
+  if (listBatchSteps(reader, experimentId).length > 0) {
+    return { ...stage, nextSteps: [{ title: 'Start an RT run', kind: 'pipetting', destination }] };
+  }
+  const hasPlatedPlate = reader.listScopedRecords('plating', experimentId).length > 0;
+  return hasPlatedPlate ? { ...stage, state: 'skipped', headline: 'Not recorded' } : stage;
 }
 
 export function getRtStage(reader: RecordReader, experimentId: string): Stage {
@@ -87,22 +81,13 @@ export function getRtStage(reader: RecordReader, experimentId: string): Stage {
     summaries.length > 1
       ? { name: 'ExperimentRuns', params: { experimentId } }
       : { name: 'RtRun', params: { runId: newestRun.id } };
-  const runSteps = summaries.flatMap(listRunSteps);
-  const nextSteps = runSteps.length > 0 ? runSteps : listBatchSteps(reader, experimentId);
-  const overdrawnCount = listOverdrawnSamples(reader, experimentId).length;
-  if (overdrawnCount > 0) {
-    nextSteps.unshift({
-      title: `Check ${formatCount(overdrawnCount, 'overdrawn sample')}`,
-      icon: TriangleAlert,
-      isWarning: true,
-      destination,
-    });
-  }
+  const nextSteps = [...summaries.flatMap(listRunSteps), ...listBatchSteps(reader, experimentId)];
+  const warning = nextSteps.find((step) => step.isWarning)?.title;
   const confirmedRuns = summaries.filter(({ status }) => status === 'confirmed');
   const cdnaVolumeUl = sumDecimals(confirmedRuns.map((summary) => summary.cdnaVolumeUl ?? 0));
   return {
     label: 'RT',
-    state: getState(nextSteps),
+    state: warning ? 'stale' : getStageState(nextSteps, confirmedRuns.length > 0),
     headline:
       confirmedRuns.length > 0
         ? `${formatTrimmed(cdnaVolumeUl)} µL cDNA`
@@ -111,7 +96,7 @@ export function getRtStage(reader: RecordReader, experimentId: string): Stage {
       confirmedRuns.length > 0
         ? `${formatCount(confirmedRuns.length, 'run')} confirmed`
         : 'Not confirmed yet',
-    warning: nextSteps.find((step) => step.isWarning)?.title,
+    warning,
     picture: { kind: 'program', program: newestRun.protocol.program },
     destination,
     nextSteps,

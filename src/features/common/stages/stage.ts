@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ResultImport } from '../../../data/records/importRecords';
 import type { PlateLayout } from '../../../data/records/plateRecords';
 import type { ProgramStep } from '../../../domain/reverseTranscription/rtProtocol';
@@ -12,7 +11,16 @@ export type StageState = 'notStarted' | 'inProgress' | 'done' | 'stale' | 'skipp
 export type NextStep = {
   title: string;
   detail?: string;
-  icon: LucideIcon;
+  kind:
+    | 'rna'
+    | 'pipetting'
+    | 'reconfirmation'
+    | 'shortage'
+    | 'layout'
+    | 'import'
+    | 'review'
+    | 'analysis'
+    | 'rerun';
   /** A step that reviews or repeats work, instead of advancing it. */
   isWarning?: boolean;
   destination: Destination;
@@ -36,3 +44,9 @@ export type Stage = {
   destination: Destination;
   nextSteps: NextStep[];
 };
+
+/** `hasOutput` means measured samples, confirmed cDNA or a plated plate. */
+export function getStageState(nextSteps: readonly NextStep[], hasOutput: boolean): StageState {
+  if (nextSteps.length > 0) return 'inProgress';
+  return hasOutput ? 'done' : 'skipped';
+}

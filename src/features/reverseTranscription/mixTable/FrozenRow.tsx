@@ -41,20 +41,20 @@ function ErrorCell({ runId, row, columns, error, openSheet }: TableRowProps & { 
 /** The part of a row that does not scroll sideways: its sample, and its error if it has one. */
 export const FrozenRow = memo(function FrozenRow(props: TableRowProps) {
   const styles = useStyles();
-  const { row, top, layout, openSheet } = props;
+  const { row, top, height, layout, openSheet } = props;
   const { result } = row;
   const error = !result.ok && result.error.code !== 'missingRnaInput' ? result.error : null;
   const caption = formatRowCaption(row);
   const isControl = row.rowType === 'noRt';
   return (
-    <View style={[styles.row, error && styles.fullWidth, { top, height: layout.rowHeight }]}>
+    <View style={[styles.row, error && styles.fullWidth, { top, height }]}>
       <Touchable
         aria-label={`${row.sampleName}, ${caption}`}
         accessibilityHint="Edits the portions"
         onPress={() => openSheet({ name: 'row', rowId: row.id })}
         style={[styles.sampleCell, { width: layout.frozenWidth }]}
       >
-        <TableText variant="label" ellipsizeMode="middle">
+        <TableText variant="label" numberOfLines={0}>
           {row.sampleName}
         </TableText>
         <TableText

@@ -3,18 +3,16 @@ import { View } from 'react-native';
 import { useLocalValue } from '../../../data/hooks';
 import { MISSING_VALUE } from '../../../domain/formatNumber';
 import type { MixColumn } from '../../../domain/reverseTranscription/mixTable';
-import { type CalculatedRow, formatProductName } from '../../../domain/reverseTranscription/runRow';
+import { formatProductName } from '../../../domain/reverseTranscription/runRow';
 import { formatMass } from '../../../domain/units';
 import { createStylesHook } from '../../../ui/theme/theme';
 import type { OpenSheet } from '../runSheet';
 import { MixCell } from './MixCell';
-import type { TableLayout } from './tableLayout';
+import type { PositionedRow, TableLayout } from './tableLayout';
 import { TableText } from './TableText';
 
-export type TableRowProps = {
+export type TableRowProps = PositionedRow & {
   runId: string;
-  row: CalculatedRow;
-  top: number;
   columns: readonly MixColumn[];
   layout: TableLayout;
   openSheet: OpenSheet;
@@ -48,6 +46,7 @@ export const MixRow = memo(function MixRow({
   runId,
   row,
   top,
+  height,
   columns,
   layout,
   openSheet,
@@ -60,7 +59,7 @@ export const MixRow = memo(function MixRow({
   if (!result.ok && result.error.code !== 'missingRnaInput') return null;
   const massText = formatMass(result.ok ? result.value.rnaMassNg : null, massUnit);
   return (
-    <View style={[styles.row, { top, height: layout.rowHeight }]}>
+    <View style={[styles.row, { top, height }]}>
       {columns.map((column) =>
         result.ok ? (
           <MixCell

@@ -28,12 +28,12 @@ export function MixTable({
     () => calculateTableLayout({ rows, columnCount: columns.length + 1, width, fontScale }),
     [rows, columns, width, fontScale],
   );
-  const { windowRows, handleScroll } = useRowWindow(rows, layout.rowHeight);
+  const { windowRows, handleScroll } = useRowWindow(layout.positionedRows);
   const scrollX = useSharedValue(0);
   const handleHorizontalScroll = useAnimatedScrollHandler((event) =>
     scrollX.set(event.contentOffset.x),
   );
-  const height = rows.length * layout.rowHeight;
+  const height = layout.bodyHeight;
   const sharedProps = { columns, layout, openSheet };
   return (
     <>
@@ -52,14 +52,14 @@ export function MixTable({
             style={{ marginLeft: layout.frozenWidth }}
           >
             <View style={{ width: layout.bodyWidth, height }}>
-              {windowRows.map(({ row, top }) => (
-                <MixRow key={row.id} {...sharedProps} runId={run.id} row={row} top={top} />
+              {windowRows.map(({ row, ...frame }) => (
+                <MixRow key={row.id} {...sharedProps} runId={run.id} row={row} {...frame} />
               ))}
               <StepSeparators columns={columns} columnWidth={layout.columnWidth} />
             </View>
           </Animated.ScrollView>
-          {windowRows.map(({ row, top }) => (
-            <FrozenRow key={row.id} {...sharedProps} runId={run.id} row={row} top={top} />
+          {windowRows.map(({ row, ...frame }) => (
+            <FrozenRow key={row.id} {...sharedProps} runId={run.id} row={row} {...frame} />
           ))}
         </View>
       </ScrollView>

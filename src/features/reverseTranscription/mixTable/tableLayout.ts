@@ -1,6 +1,6 @@
 import { formatPipettedVolume } from '../../../domain/formatNumber';
 import { type CalculatedRow, isValidRow } from '../../../domain/reverseTranscription/runRow';
-import { SIZE, SPACING } from '../../../ui/theme/tokens';
+import { SIZE, SPACING, TEXT_STYLES } from '../../../ui/theme/tokens';
 import { formatRowCaption } from '../rowText';
 
 /** Rows have a fixed height, so text in the table grows only up to this factor. */
@@ -12,9 +12,14 @@ const MAX_FROZEN_SHARE = 0.42;
 const DIGIT_WIDTH = 12;
 const NAME_CHARACTER_WIDTH = 8.5;
 const CAPTION_CHARACTER_WIDTH = 6.5;
+/** Wrapping at word boundaries fills about this share of a line. */
+const WRAPPED_LINE_FILL = 0.85;
+
+export type PositionedRow = { row: CalculatedRow; top: number; height: number };
 
 export type TableLayout = {
-  rowHeight: number;
+  positionedRows: PositionedRow[];
+  bodyHeight: number;
   frozenWidth: number;
   columnWidth: number;
   bodyWidth: number;
@@ -30,6 +35,23 @@ type LayoutInput = {
 function estimateSampleCellWidth(row: CalculatedRow): number {
   const nameWidth = row.sampleName.length * NAME_CHARACTER_WIDTH;
   return Math.max(nameWidth, formatRowCaption(row).length * CAPTION_CHARACTER_WIDTH) + SPACING.xxl;
+}
+
+/** A name wraps and is never truncated, because the omitted part could tell two tubes apart. */
+function positionRows(rows: readonly CalculatedRow[], frozenWidth: number, scale: number) {
+  const lineLength = (frozenWidth - SPACING.xl) / (NAME_CHARACTER_WIDTH * scale);
+  const positionedRows: PositionedRow[] = [];
+  let top = 0;
+  for (const row of rows) {
+    const { length } = row.sampleName;
+    const lineCount =
+      length <= lineLength ? 1 : Math.ceil(length / (lineLength * WRAPPED_LINE_FILL));
+    const extraHeight = (lineCount - 1) * TEXT_STYLES.label.lineHeight;
+    const height = Math.round((SIZE.mixTableRowHeight + extraHeight) * scale);
+    positionedRows.push({ row, top, height });
+    top += height;
+  }
+  return { positionedRows, bodyHeight: top };
 }
 
 /** Sizes the columns so that the widest volume fits and a whole number of columns fills `width`. */
@@ -59,9 +81,10 @@ export function calculateTableLayout({
     columnCount,
   );
   const columnWidth = Math.floor(viewportWidth / visibleColumnCount);
+  const frozenWidth = width - columnWidth * visibleColumnCount;
   return {
-    rowHeight: Math.round(SIZE.mixTableRowHeight * scale),
-    frozenWidth: width - columnWidth * visibleColumnCount,
+    ...positionRows(rows, frozenWidth, scale),
+    frozenWidth,
     columnWidth,
     bodyWidth: columnWidth * columnCount,
   };

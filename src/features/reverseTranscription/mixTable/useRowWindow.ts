@@ -4,30 +4,33 @@ import {
   type NativeSyntheticEvent,
   useWindowDimensions,
 } from 'react-native';
+import { SIZE } from '../../../ui/theme/tokens';
+import type { PositionedRow } from './tableLayout';
 
-const OVERSCAN_ROW_COUNT = 8;
-/** The window moves in steps of this many rows, so that most scroll events render nothing. */
-const STEP_ROW_COUNT = 4;
+const OVERSCAN_HEIGHT = 8 * SIZE.mixTableRowHeight;
+/** The window moves in steps of this height, so that most scroll events render nothing. */
+const STEP_HEIGHT = 4 * SIZE.mixTableRowHeight;
 
 /**
  * Selects the rows near the viewport. A `VirtualList` cannot do this here, because each row spans
  * the frozen column and the one horizontal scroll view that all rows share.
  */
-export function useRowWindow<Row>(rows: readonly Row[], rowHeight: number) {
-  const { height } = useWindowDimensions();
+export function useRowWindow(rows: readonly PositionedRow[]) {
+  const windowHeight = useWindowDimensions().height;
   const [scrollStep, setScrollStep] = useState(0);
-  const visibleRowCount = Math.ceil(height / rowHeight);
-  const topIndex = Math.max(
-    Math.min(scrollStep * STEP_ROW_COUNT, rows.length - visibleRowCount),
-    0,
+  // Removing rows can leave `scrollStep` beyond the last row.
+  const scrollTop = Math.min(
+    scrollStep * STEP_HEIGHT,
+    Math.max((rows.at(-1)?.top ?? 0) - windowHeight, 0),
   );
-  const startIndex = Math.max(topIndex - OVERSCAN_ROW_COUNT, 0);
-  const windowRows = rows
-    .slice(startIndex, topIndex + visibleRowCount + OVERSCAN_ROW_COUNT)
-    .map((row, offset) => ({ row, top: (startIndex + offset) * rowHeight }));
+  const windowRows = rows.filter(
+    ({ top, height }) =>
+      top + height > scrollTop - OVERSCAN_HEIGHT &&
+      top < scrollTop + windowHeight + OVERSCAN_HEIGHT,
+  );
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setScrollStep(Math.floor(event.nativeEvent.contentOffset.y / (rowHeight * STEP_ROW_COUNT)));
+    setScrollStep(Math.floor(event.nativeEvent.contentOffset.y / STEP_HEIGHT));
   }
 
   return { windowRows, handleScroll };

@@ -15,6 +15,12 @@ import { TemplateRow } from '../fields/TemplateRow';
 import { SampleSelection } from './SampleSelection';
 import { useNewRunForm } from './useNewRunForm';
 
+function formatSelection(experimentId: string | null, sampleCount: number): string {
+  if (experimentId === null) return 'Choose an experiment first';
+  if (sampleCount === 0) return 'Choose at least one measured sample';
+  return `${formatCount(sampleCount, 'sample')}, 1 portion each`;
+}
+
 export function NewRtRunScreen({ route, navigation }: ScreenProps<'NewRtRun'>) {
   const newRun = useNewRunForm(route.params);
   const { experimentId, samples, massUnit } = newRun;
@@ -22,9 +28,7 @@ export function NewRtRunScreen({ route, navigation }: ScreenProps<'NewRtRun'>) {
   const footer = (
     <BottomActionBar>
       <Text variant="subheadline" color="textSecondary" align="center">
-        {samples.length === 0
-          ? 'Choose at least one measured sample'
-          : `${formatCount(samples.length, 'sample')}, 1 portion each`}
+        {formatSelection(experimentId, samples.length)}
       </Text>
       <SaveButton
         label="Create run"
@@ -49,14 +53,14 @@ export function NewRtRunScreen({ route, navigation }: ScreenProps<'NewRtRun'>) {
           <ExperimentPickerRow experimentId={experimentId} onChange={newRun.changeExperiment} />
           <TemplateRow protocol={newRun.protocol} onChange={newRun.setProtocol} />
         </ListSection>
-        <SampleSelection
-          candidates={newRun.candidates}
-          sampleIds={samples.map((sample) => sample.id)}
-          onChange={newRun.setSampleIds}
-          onCreateBatch={() =>
-            navigation.replace('NewBatch', { experimentId: experimentId ?? undefined })
-          }
-        />
+        {experimentId !== null && (
+          <SampleSelection
+            candidates={newRun.candidates}
+            sampleIds={samples.map((sample) => sample.id)}
+            onChange={newRun.setSampleIds}
+            onCreateBatch={() => navigation.replace('NewBatch', { experimentId })}
+          />
+        )}
       </ScrollContent>
       {newRun.discardSheet}
     </Screen>

@@ -9,6 +9,7 @@ import {
   formatProductName,
   type RowError,
 } from '../../../domain/reverseTranscription/runRow';
+import { MIN_PIPETTED_VOLUME_UL } from '../../../domain/volumes';
 import { ListRow } from '../../../ui/content/ListRow';
 import { ListSection } from '../../../ui/content/ListSection';
 import { Banner } from '../../../ui/feedback/Banner';
@@ -39,7 +40,10 @@ function useRemedies({
   const navigation = useStackNavigation();
   const { massUnit } = useLocalValue('units');
   const { saveError, closeAfterSave } = useSheetSave(onClose);
-  const rnaInputNg = findCommonRnaInputNg(rows);
+  const rnaInputNg = findCommonRnaInputNg(rows, run.rnaInputNg ?? 0);
+  const isTargetTooHigh =
+    error.code === 'rnaVolumeExceedsSlot' ||
+    (error.code === 'insufficientRna' && error.availableVolumeUl >= MIN_PIPETTED_VOLUME_UL);
   const remedies: Remedy[] = [];
 
   function openBatch(): void {
@@ -54,13 +58,6 @@ function useRemedies({
         closeAfterSave(updateRtRow(repository, run.id, row.id, { preDilutionFactor: 1 })),
     });
   }
-  if (error.code === 'rnaVolumeExceedsSlot' && rnaInputNg !== null) {
-    remedies.push({
-      title: `Lower the target to ${formatMassWithUnit(rnaInputNg, massUnit)}`,
-      subtitle: 'The highest target that every sample reaches',
-      onPress: () => closeAfterSave(updateRunParameters(repository, run.id, { rnaInputNg })),
-    });
-  }
   if (
     error.code === 'insufficientRna' &&
     error.automaticPortions !== null &&
@@ -70,6 +67,13 @@ function useRemedies({
       title: 'Use all available RNA',
       subtitle: `Enough for ${formatPortionCount(error.automaticPortions)}`,
       onPress: () => closeAfterSave(updateRtRow(repository, run.id, row.id, { portions: null })),
+    });
+  }
+  if (isTargetTooHigh && rnaInputNg !== null) {
+    remedies.push({
+      title: `Lower the target to ${formatMassWithUnit(rnaInputNg, massUnit)}`,
+      subtitle: 'The highest target that every sample reaches',
+      onPress: () => closeAfterSave(updateRunParameters(repository, run.id, { rnaInputNg })),
     });
   }
   remedies.push(

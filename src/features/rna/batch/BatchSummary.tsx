@@ -4,7 +4,7 @@ import { useLocalValue } from '../../../data/hooks';
 import type { BatchDetail } from '../../../data/queries/batches';
 import { formatCount } from '../../../domain/formatNumber';
 import type { SampleSummary } from '../../../domain/rna/quality';
-import { formatMass } from '../../../domain/units';
+import { formatYield } from '../../../domain/units';
 import { MetricValue } from '../../../ui/content/MetricValue';
 import { Banner } from '../../../ui/feedback/Banner';
 import { Row } from '../../../ui/layout/Row';
@@ -22,7 +22,7 @@ export function BatchSummary({ detail, summary }: { detail: BatchDetail; summary
         <MetricValue label="Samples" value={String(summary.sampleCount)} />
         <MetricValue
           label="Total yield"
-          value={formatMass(summary.totalYieldNg, massUnit)}
+          value={formatYield(summary.totalYieldNg, massUnit)}
           unit={massUnit}
         />
         <MetricValue

@@ -5,7 +5,7 @@ import type { RnaSample } from '../../../data/records/rnaRecords';
 import { formatFixed, formatTrimmed } from '../../../domain/formatNumber';
 import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { assessQuality } from '../../../domain/rna/quality';
-import { formatConcentration, formatMass } from '../../../domain/units';
+import { formatConcentration, formatYield } from '../../../domain/units';
 import { Text } from '../../../ui/content/Text';
 import { VirtualList } from '../../../ui/content/VirtualList';
 import { Touchable } from '../../../ui/controls/Touchable';
@@ -53,7 +53,7 @@ function useTableLayout() {
     {
       title: `Yield, ${massUnit}`,
       isEmphasised: true,
-      formatValue: (sample) => formatMass(calculateYieldNg(sample), massUnit),
+      formatValue: (sample) => formatYield(calculateYieldNg(sample), massUnit),
     },
   ];
   return { columns, ...(width < MIN_REGULAR_WIDTH ? NARROW_METRICS : REGULAR_METRICS) };

@@ -1,63 +1,46 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { addFactor } from '../../../data/commands/design';
-import { useRepository } from '../../../data/hooks';
 import type { DesignTable } from '../../../data/queries/designTable';
 import { groupBy } from '../../../domain/collections';
 import { getNameKey } from '../../../domain/names';
 import type { DesignColumn } from '../../../domain/rna/designColumns';
 import { Text } from '../../../ui/content/Text';
 import { Chip } from '../../../ui/controls/Chip';
-import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
-import { NameSheet } from '../../common/NameSheet';
 import type { SampleSelection } from './useSampleSelection';
 
 type ColumnChipsProps = {
-  experimentId: string;
   columns: readonly DesignColumn[];
   activeColumn: DesignColumn;
   onSelectColumn: (name: string) => void;
 };
 
-/** Chooses the column to edit, or adds a factor as a new column. */
-export function ColumnChips({
-  experimentId,
-  columns,
-  activeColumn,
-  onSelectColumn,
-}: ColumnChipsProps) {
-  const repository = useRepository();
-  const [isAddingFactor, setIsAddingFactor] = useState(false);
+/** Chooses the column to edit. A new factor is the last column, and scrolls into view. */
+export function ColumnChips({ columns, activeColumn, onSelectColumn }: ColumnChipsProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
   return (
-    <Row isWrapping style={styles.chips}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+      onContentSizeChange={() => {
+        if (activeColumn === columns.at(-1)) scrollViewRef.current?.scrollToEnd();
+      }}
+    >
+      <Text variant="subheadline" color="textSecondary" style={styles.label}>
+        Edit
+      </Text>
       {columns.map((column) => (
         <Chip
           key={column.name}
+          isPill
           label={column.name}
           isSelected={column === activeColumn}
           onPress={() => onSelectColumn(column.name)}
         />
       ))}
-      <Chip
-        role="button"
-        icon={Plus}
-        label="Factor"
-        accessibilityLabel="New factor"
-        onPress={() => setIsAddingFactor(true)}
-      />
-      {isAddingFactor && (
-        <NameSheet
-          title="New factor"
-          placeholder="For example: Genotype"
-          submitLabel="Add factor"
-          saveName={(name) => addFactor(repository, experimentId, name)}
-          onSaved={onSelectColumn}
-          onClose={() => setIsAddingFactor(false)}
-        />
-      )}
-    </Row>
+    </ScrollView>
   );
 }
 
@@ -79,7 +62,7 @@ export function GroupChips({
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      <Text variant="subheadline" color="textSecondary">
+      <Text variant="subheadline" color="textSecondary" style={styles.label}>
         {table.groupNames.length > 0 ? 'Select' : 'Tap to select. Hold to select a range.'}
       </Text>
       {table.groupNames.map((name) => {
@@ -105,7 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
   },
+  label: { minWidth: 44 },
 });

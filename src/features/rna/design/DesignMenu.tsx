@@ -1,22 +1,25 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { removeFactor, renameFactor } from '../../../data/commands/design';
+import { addFactor, removeFactor, renameFactor } from '../../../data/commands/design';
 import { useRepository } from '../../../data/hooks';
 import type { DesignTable } from '../../../data/queries/designTable';
+import { IconButton } from '../../../ui/controls/IconButton';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { type MenuAction, MenuButton } from '../../../ui/sheets/MenuSheet';
 import { NameSheet } from '../../common/NameSheet';
 import { useStackNavigation } from '../../common/routes';
 import { useSaveFailureSnackbar } from '../../common/useSaveFailureSnackbar';
 
-type DesignMenuProps = { table: DesignTable; onFactorRenamed: (name: string) => void };
+type DesignMenuProps = { table: DesignTable; onFactorSaved: (name: string) => void };
 
-export function DesignMenu({ table, onFactorRenamed }: DesignMenuProps) {
+export function DesignMenu({ table, onFactorSaved }: DesignMenuProps) {
   const repository = useRepository();
   const navigation = useStackNavigation();
   const showSaveFailure = useSaveFailureSnackbar();
+  const [isAddingFactor, setIsAddingFactor] = useState(false);
   const [factorToRename, setFactorToRename] = useState<string | null>(null);
   const [factorToRemove, setFactorToRemove] = useState<string | null>(null);
   const experimentId = table.experiment.id;
@@ -46,14 +49,29 @@ export function DesignMenu({ table, onFactorRenamed }: DesignMenuProps) {
   ]);
   return (
     <>
+      <IconButton
+        icon={Plus}
+        accessibilityLabel="New factor"
+        onPress={() => setIsAddingFactor(true)}
+      />
       <MenuButton title="Design" actions={[orderAction, ...factorActions]} />
+      {isAddingFactor && (
+        <NameSheet
+          title="New factor"
+          placeholder="For example: Genotype"
+          submitLabel="Add factor"
+          saveName={(name) => addFactor(repository, experimentId, name)}
+          onSaved={onFactorSaved}
+          onClose={() => setIsAddingFactor(false)}
+        />
+      )}
       {factorToRename !== null && (
         <NameSheet
           title="Rename factor"
           submitLabel="Save"
           initialName={factorToRename}
           saveName={(name) => renameFactor(repository, experimentId, factorToRename, name)}
-          onSaved={onFactorRenamed}
+          onSaved={onFactorSaved}
           onClose={() => setFactorToRename(null)}
         />
       )}

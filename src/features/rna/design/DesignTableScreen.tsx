@@ -42,7 +42,7 @@ function DesignContent({ table }: { table: DesignTable }) {
   const [activeColumnName, setActiveColumnName] = useState(GROUP_VARIABLE.name);
   const columns = listDesignColumns(table.factorNames);
   const activeColumn = columns.find(({ name }) => name === activeColumnName) ?? GROUP_VARIABLE;
-  const menu = <DesignMenu table={table} onFactorRenamed={setActiveColumnName} />;
+  const menu = <DesignMenu table={table} onFactorSaved={setActiveColumnName} />;
   return (
     <Screen
       surface="surface"
@@ -57,7 +57,6 @@ function DesignContent({ table }: { table: DesignTable }) {
         header={
           <>
             <ColumnChips
-              experimentId={experiment.id}
               columns={columns}
               activeColumn={activeColumn}
               onSelectColumn={setActiveColumnName}

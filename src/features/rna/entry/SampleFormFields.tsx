@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useLocalValue } from '../../../data/hooks';
 import type { SampleEntry } from '../../../data/queries/batches';
@@ -6,11 +6,13 @@ import { formatTrimmed } from '../../../domain/formatNumber';
 import { collectNameKeys, validateUniqueName } from '../../../domain/names';
 import { calculateYieldNg, type RnaMeasurements } from '../../../domain/rna/measurements';
 import { assessQuality } from '../../../domain/rna/quality';
-import { type ConcentrationUnit, formatMass } from '../../../domain/units';
+import { type ConcentrationUnit, formatYield } from '../../../domain/units';
 import { ListSection } from '../../../ui/content/ListSection';
 import { MetricValue } from '../../../ui/content/MetricValue';
 import { Text } from '../../../ui/content/Text';
+import { FieldError } from '../../../ui/fields/FieldError';
 import { TextField } from '../../../ui/fields/TextField';
+import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
 import { MeasurementFields, VOLUME_FIELDS } from '../MeasurementFields';
 import {
@@ -35,7 +37,7 @@ function LiveYield(props: LiveValueProps) {
   return (
     <View style={styles.cell}>
       <View style={styles.cellContent}>
-        <MetricValue label="Yield" value={formatMass(yieldNg, massUnit)} unit={massUnit} />
+        <MetricValue label="Yield" value={formatYield(yieldNg, massUnit)} unit={massUnit} />
       </View>
     </View>
   );
@@ -70,6 +72,7 @@ function validateSampleName(
 export function SampleFormFields({ entry, controller }: SampleFormFieldsProps) {
   const { form, concentrationUnit, setActiveField, toolbarActions } = controller;
   const { consumedVolumeUl, experimentSamples } = entry;
+  const { errors } = useFormState({ control: form.control, name: 'name' });
   const fieldProps = {
     concentrationUnit,
     consumedVolumeUl,
@@ -78,27 +81,28 @@ export function SampleFormFields({ entry, controller }: SampleFormFieldsProps) {
   };
   return (
     <>
-      <TextField
-        control={form.control}
-        name="name"
-        label="Sample name"
-        rules={{
-          validate: (text) => validateSampleName(text, entry),
-          onChange: controller.updateInheritedGroup,
-        }}
-        autoFocus={!entry.sample}
-        selectTextOnFocus
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onFocus={() => setActiveField('name')}
-        onSubmitEditing={toolbarActions.onNext}
-      />
-      <ListSection>
-        <NamePickerRow field="tissueSource" samples={experimentSamples} />
-        <NamePickerRow field="biologicalSourceId" samples={experimentSamples} />
-        <NamePickerRow field="groupName" samples={experimentSamples} />
-      </ListSection>
-      <View style={styles.measurements}>
+      <View style={styles.fields}>
+        <Row align="stretch">
+          <TextField
+            flex={3}
+            isErrorTextHidden
+            control={form.control}
+            name="name"
+            label="Sample name"
+            rules={{
+              validate: (text) => validateSampleName(text, entry),
+              onChange: controller.updateInheritedGroup,
+            }}
+            autoFocus={!entry.sample}
+            selectTextOnFocus
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onFocus={() => setActiveField('name')}
+            onSubmitEditing={toolbarActions.onNext}
+          />
+          <NamePickerRow field="groupName" samples={experimentSamples} flex={2} />
+        </Row>
+        <FieldError message={errors.name?.message} />
         <MeasurementFields {...fieldProps} fields={VOLUME_FIELDS} />
         <MeasurementFields {...fieldProps} fields={['concentrationNgPerUl']}>
           <LiveYield concentrationUnit={concentrationUnit} />
@@ -113,12 +117,16 @@ export function SampleFormFields({ entry, controller }: SampleFormFieldsProps) {
           Confirmed RT runs have used {formatTrimmed(consumedVolumeUl)} µL of the usable volume.
         </Text>
       )}
+      <ListSection>
+        <NamePickerRow field="tissueSource" samples={experimentSamples} />
+        <NamePickerRow field="biologicalSourceId" samples={experimentSamples} />
+      </ListSection>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  measurements: { gap: SPACING.sm },
+  fields: { gap: SPACING.sm },
   cell: { flex: 1, justifyContent: 'center' },
   cellContent: {
     alignItems: 'flex-start',

@@ -32,7 +32,7 @@ function createSampleEdits(
       updates.push({ sampleId: action.sample.id, changes: values });
     }
   }
-  return { newSamples, updates };
+  return { newSamples, updates, isCaseSensitive: true };
 }
 
 /** The volumes and the tissue that the imported samples share, and the action that saves them all. */
