@@ -7,7 +7,7 @@ import {
   formatTemperature,
   layOutThermalProfile,
 } from '../../domain/reverseTranscription/thermalProfile';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 
@@ -96,7 +96,7 @@ export function ThermalProfileChart({ program }: ProgramProps) {
               weight="600"
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {formatTemperature(step.temperatureC)}
             </Text>

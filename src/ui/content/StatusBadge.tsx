@@ -4,7 +4,7 @@ import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { type Tone, TONE_COLORS } from '../theme/tones';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from './Text';
 
 export type StatusBadgeProps = {
   label: string;
@@ -22,7 +22,13 @@ export function StatusBadge({ label, tone, icon, isPlain = false }: StatusBadgeP
       style={[styles.badge, !isPlain && [styles.filled, { backgroundColor: colors[background] }]]}
     >
       <Icon icon={icon} color={foreground} size={13} strokeWidth={2.5} />
-      <Text variant="footnote" weight="600" color={foreground} style={styles.label}>
+      <Text
+        variant="footnote"
+        weight="600"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -31,6 +31,8 @@ type SpanProps = {
 const MAX_FONT_SCALE = 2;
 const MAX_LARGE_FONT_SCALE = 1.4;
 const LARGE_FONT_SIZE = 20;
+/** For text in controls, headers and footers, which share a row or do not scroll. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 
 /** Inter's stylistic set 4 distinguishes the `I` and the `l` of `Il6`. */
 const GENE_SYMBOL_STYLE: TextStyle = { fontVariant: ['stylistic-four'] };

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { useTheme } from '../theme/theme';
 import { type ColorName, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { TONE_COLORS } from '../theme/tones';
@@ -72,6 +72,7 @@ export function Button({
           color={foreground}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { Touchable } from './Touchable';
@@ -53,7 +53,7 @@ export function SegmentedControl<Value>({
                 weight={isSelected ? '600' : '500'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

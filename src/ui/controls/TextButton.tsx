@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { type ColorName, SIZE, SPACING } from '../theme/tokens';
 import { Touchable } from './Touchable';
 import { usePendingAction } from './usePendingAction';
@@ -27,7 +27,11 @@ export function TextButton({
       onPress={runAction}
       style={styles.button}
     >
-      <Text weight="500" color={isDisabled ? 'textDisabled' : color} maxFontSizeMultiplier={1.4}>
+      <Text
+        weight="500"
+        color={isDisabled ? 'textDisabled' : color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import { createContext, type ReactNode, useContext, useEffect, useState } from '
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { useIsPaneFocused, usePane } from '../layout/pane';
 import { createStylesHook } from '../theme/theme';
@@ -66,6 +66,7 @@ export function Snackbar() {
         weight="500"
         color="background"
         numberOfLines={3}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.message}
       >
         {message}

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { SPACING } from '../theme/tokens';
 
@@ -18,7 +18,13 @@ export function ValidationSummaryBar({
   if (items.length === 0) return null;
   return (
     <View style={styles.bar}>
-      <Text variant="subheadline" weight="600" aria-live="polite" style={styles.title}>
+      <Text
+        variant="subheadline"
+        weight="600"
+        aria-live="polite"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <ScrollView

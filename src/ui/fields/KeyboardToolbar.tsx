@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { TextButton } from '../controls/TextButton';
 import { Touchable } from '../controls/Touchable';
@@ -39,7 +39,7 @@ function StepButton({ label, icon, onPress }: StepButtonProps) {
         weight="500"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon';
+import { MAX_CONTROL_FONT_SCALE } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
@@ -35,6 +36,7 @@ export function SearchField({
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -2,7 +2,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { useFieldFill } from '../theme/surface';
 import { type ColorName, RADIUS, SPACING } from '../theme/tokens';
@@ -21,10 +21,20 @@ export function SelectField({ label, value, valueColor, onPress, flex }: SelectF
   return (
     <Touchable onPress={onPress} style={[styles.field, { backgroundColor, flex }]}>
       <View style={styles.texts}>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {label}
         </Text>
-        <Text variant="headline" color={valueColor} numberOfLines={1}>
+        <Text
+          variant="headline"
+          color={valueColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {value}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
 import { SIZE, SPACING } from '../theme/tokens';
@@ -60,7 +60,7 @@ export function ScreenHeader({
             role="heading"
             align={align}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {title}
           </Text>
@@ -71,7 +71,7 @@ export function ScreenHeader({
             color="textSecondary"
             align={align}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {subtitle}
           </Text>
