@@ -37,3 +37,8 @@ export function checkPartSize(
   if (sizeBytes <= maxSizeBytes) return;
   throw new FileReadException({ code: 'inflatedPartTooLarge', maxSizeBytes });
 }
+
+export function checkRowCount(rowCount: number): void {
+  if (rowCount <= MAX_TABLE_ROW_COUNT) return;
+  throw new FileReadException({ code: 'tooManyRows', maxRowCount: MAX_TABLE_ROW_COUNT });
+}

@@ -1,7 +1,7 @@
 import { getNameKey } from '../names';
 
 const CONTROL_WORD_PATTERN =
-  /^((si|sh|sg)?(control|ctrl|ctl|nc|scr|scrambled?)|vehicle|veh|dmso|pbs|saline|placebo|wt|wildtype|mock|sham|untreated|unstimulated|uninfected|baseline|naive|healthy|normal)$/;
+  /^((si|sh|sg)?(control|cont?|cn?trl?|ctl|nc|scr|scrambled?)|vehicle|veh|dmso|pbs|saline|placebo|wt|wildtype|mock|sham|untreated|unstimulated|uninfected|baseline|naive|healthy|normal)$/;
 /** A dose or time of zero, with or without a unit: `0`, `0 h`, `0 ng/mL`. */
 const ZERO_LEVEL_PATTERN = /^0\s*[^\d\s.,]*$/;
 

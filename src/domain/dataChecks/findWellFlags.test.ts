@@ -35,6 +35,10 @@ describe('replicates', () => {
     ]);
   });
 
+  test('does not compare wells that have no gene yet', () => {
+    expect(listFlagTexts(createReplicates([18, 24, 30], { gene: '' }))).toEqual([]);
+  });
+
   test('flags wells on both sides of the median', () => {
     expect(listFlagTexts(createReplicates([24, 25, 25.6]))).toEqual([
       'A01 Replicate outlier: 1.00 from the median',

@@ -20,7 +20,9 @@ export function isNegativeControl(role: Well['role']): role is 'ntc' | 'noRt' {
 }
 
 /** Wells of one gene with equal keys are technical replicates. `null` means no replicate set. */
-export function getReplicateKey({ role, sampleId, quantity }: Well): string | null {
+export function getReplicateKey({ role, sampleId, geneName, quantity }: Well): string | null {
+  // Wells without a gene name may measure different genes.
+  if (geneName === '') return null;
   if (role === 'standard') return quantity === null ? null : `${role}:${quantity}`;
   return isNegativeControl(role) ? `${role}:${sampleId}` : sampleId;
 }

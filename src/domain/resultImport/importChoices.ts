@@ -1,5 +1,6 @@
 export type Confirmation = 'wellOnly' | 'partialImport' | 'replacement';
 
+/** A blank `oldName` stands for the rows without a gene. */
 export type NameCorrection = { field: 'sampleName' | 'geneName'; oldName: string; newName: string };
 
 /** What the user has decided in the preview. Maps hold only explicit decisions. */

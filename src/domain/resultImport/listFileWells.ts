@@ -1,7 +1,5 @@
-import { groupBy } from '../collections';
 import { getOrCreate } from '../memoize';
 import { getNameKey } from '../names';
-import { parsePosition } from '../plates/positions';
 import type { Well } from '../plates/well';
 import { isMeasurementRole } from '../plates/wellRoles';
 import { getGivenGeneName } from './matchRows';
@@ -16,22 +14,9 @@ export type FileWell = {
   controlRole: Exclude<Well['role'], 'target' | 'reference'> | null;
 };
 
-/** Unless the user names the wells, LightCycler numbers them and SDS repeats their position. */
-function findDefaultSampleNames(rows: readonly IndexedResultRow[]): Set<string | null> {
-  const names = [...groupBy(rows, (row) => row.sampleName ?? '')]
-    .filter(([name, sampleRows]) => {
-      const isNumbered = sampleRows.length === 1 && /^Sample \d+$/.test(name);
-      return sampleRows.every(
-        (row) => (isNumbered && row.geneName === null) || parsePosition(name) === row.position,
-      );
-    })
-    .map(([name]) => name);
-  return new Set(names);
-}
-
-function getSampleFields(row: IndexedResultRow, sampleName: string | null) {
+function getSampleFields({ role, sampleName }: IndexedResultRow) {
   const controlRole =
-    row.role === null || isMeasurementRole(row.role) ? findControlRole(sampleName ?? '') : row.role;
+    role === null || isMeasurementRole(role) ? findControlRole(sampleName ?? '') : role;
   if (controlRole === 'noRt')
     return { controlRole, sampleName: removeNoRtSuffix(sampleName ?? '') || null };
   return { controlRole, sampleName: controlRole === null ? sampleName : null };
@@ -39,7 +24,6 @@ function getSampleFields(row: IndexedResultRow, sampleName: string | null) {
 
 /** Returns the wells that the file shows to be in use, each gene in its first spelling. */
 export function listFileWells(rows: readonly IndexedResultRow[]): FileWell[] {
-  const defaultSampleNames = findDefaultSampleNames(rows);
   const hasSeveralDyes = new Set(rows.flatMap((row) => row.dyeName ?? [])).size > 1;
   const geneNamesByKey = new Map<string, string>();
   const wells = rows.map((row) => {
@@ -47,16 +31,14 @@ export function listFileWells(rows: readonly IndexedResultRow[]): FileWell[] {
     return {
       row,
       geneName: getOrCreate(geneNamesByKey, getNameKey(geneName), () => geneName),
-      ...getSampleFields(row, defaultSampleNames.has(row.sampleName) ? null : row.sampleName),
+      ...getSampleFields(row),
     };
   });
-  const usedPositions = new Set(
-    wells
-      .filter(
-        ({ row, sampleName, controlRole }) =>
-          (sampleName ?? controlRole ?? getGivenGeneName(row) ?? row.cq) !== null,
-      )
-      .map(({ row }) => row.position),
-  );
+  const hasGeneNames = rows.some((row) => getGivenGeneName(row) !== null);
+  // Unused wells often keep a control role from a plate template.
+  const isUsed = ({ row, sampleName, controlRole }: FileWell) =>
+    (sampleName ?? getGivenGeneName(row) ?? row.cq) !== null ||
+    (controlRole !== null && !hasGeneNames);
+  const usedPositions = new Set(wells.filter(isUsed).map(({ row }) => row.position));
   return wells.filter(({ row }) => usedPositions.has(row.position));
 }

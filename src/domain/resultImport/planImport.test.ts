@@ -72,6 +72,22 @@ describe('a plate with a layout', () => {
     expect(createPlan({ wells: [WELL], rows: [{ ...ROW, cq: null }] }).missingWells).toEqual([]);
   });
 
+  test('counts a well that is listed without a gene, a dye or a Cq as missing', () => {
+    const plan = createPlan({
+      wells: [WELL, { ...WELL, position: 'A02' }],
+      rows: [ROW, { position: 'A02', sampleName: 'Ctrl 1', cq: null }],
+    });
+
+    expect(plan.missingWells).toMatchObject([{ position: 'A02' }]);
+  });
+
+  test('does not count a default sample name as a conflict', () => {
+    const plan = createPlan({ wells: [WELL], rows: [{ sampleName: 'Sample 1' }] });
+
+    expect(countConflicts(plan)).toBe(0);
+    expect(plan.openDecisions).toEqual(['wellOnly']);
+  });
+
   test('ignores wells with a skip note, whatever the file has for them', () => {
     const wells = [
       WELL,
@@ -274,6 +290,38 @@ describe('a plate built from the file', () => {
     expect(layout.unnamedWellCount).toBe(1);
   });
 
+  test('ignores an undetected control without a gene', () => {
+    const layout = createLayout([ROW, { role: 'ntc', geneName: null, dyeName: 'SYBR', cq: null }]);
+
+    expect(listWells(layout)).toMatchObject([{ position: 'A01' }]);
+  });
+
+  test.each([
+    [
+      ['Green (ACTB)', 'Green (18S)'],
+      ['ACTB', '18S'],
+    ],
+    [
+      ['Green (Set A)', 'Red (Set A)'],
+      ['Green (Set A)', 'Red (Set A)'],
+    ],
+    [['FAM (465-510)'], []],
+  ])('names the genes of channels %j as %j', (dyeNames, expectedNames) => {
+    const layout = createLayout(dyeNames.map((dyeName) => ({ dyeName, geneName: null })));
+
+    expect(layout.genes.map((gene) => gene.name)).toEqual(expectedNames);
+  });
+
+  test('gives a typed gene name to every row that has none', () => {
+    const nameCorrections = [{ field: 'geneName', oldName: '', newName: 'TNF' }];
+
+    const layout = createLayout([{ geneName: null, dyeName: 'SYBR' }, ROW], {
+      choices: { nameCorrections },
+    });
+
+    expect(listWells(layout).map((well) => well.geneName)).toEqual(['TNF', 'IL6']);
+  });
+
   test('has 384 wells if a position needs them', () => {
     expect(createPlan({ rows: [{ position: 'I01' }] }).format).toBe(384);
   });
@@ -283,4 +331,12 @@ test('selectSource converts well number 25 again for a 384-well plate', () => {
   const file = { rows: [createResultRow({ position: 'C01' })], numericPositionFormat: 96 };
 
   expect(selectSource(file, null, 384).rows).toMatchObject([{ position: 'B01' }]);
+});
+
+test('selectSource reads well number 25 as B01 if its sample is named B1', () => {
+  const rows = [createResultRow({ position: 'C01', sampleName: 'B1' })];
+
+  const source = selectSource({ rows, numericPositionFormat: 96 }, null, null);
+
+  expect(source).toMatchObject({ rows: [{ position: 'B01' }], numericPositionFormat: 384 });
 });

@@ -3,6 +3,7 @@ import { isPositionInFormat, type PlateFormat } from '../plates/positions';
 import { draftLayout, type LayoutDraft } from './draftLayout';
 import type { Confirmation, ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
+import { applyPageNames } from './instrumentNames';
 import {
   getGivenGeneName,
   matchRows,
@@ -11,6 +12,7 @@ import {
   type RowMatch,
 } from './matchRows';
 import {
+  listAnalysedRows,
   prepareRows,
   resolveDuplicates,
   type Duplicate,
@@ -77,6 +79,17 @@ function listRequiredConfirmations(match: RowMatch, target: ImportTarget): Confi
   return confirmations;
 }
 
+function listOpenQuestions(
+  duplicates: Duplicate[],
+  { channelQuestions }: RowMatch,
+): OpenDecision[] {
+  const decisions: OpenDecision[] = [];
+  if (duplicates.some(({ chosenRowIndex }) => chosenRowIndex === null))
+    decisions.push('duplicates');
+  if (channelQuestions.some(({ answer }) => answer === undefined)) decisions.push('channels');
+  return decisions;
+}
+
 function listUnchangedExclusions(assignments: Assignment[], target: ImportTarget): RowExclusion[] {
   const getKey = (
     { position, geneName }: Pick<NamedWell, 'position' | 'geneName'>,
@@ -99,11 +112,13 @@ export function planImport(
   target: ImportTarget,
   choices: ImportChoices,
 ): ImportPlan {
-  const rows = prepareRows(source.rows, choices);
+  const hasLayout = target.wells.length > 0;
+  const rows = prepareRows(hasLayout ? source.rows : applyPageNames(source.rows), choices);
   const { keptRows, duplicates: allDuplicates } = resolveDuplicates(rows, choices);
   const skippedPositions = findSkippedPositions(target);
   const duplicates = allDuplicates.filter(({ position }) => !skippedPositions.has(position));
-  const newLayout = target.wells.length === 0 ? draftLayout(keptRows, target, choices) : null;
+  const analysedRows = listAnalysedRows(keptRows);
+  const newLayout = hasLayout ? null : draftLayout(analysedRows, target, choices);
   const match: RowMatch = newLayout
     ? {
         assignments: newLayout.assignments,
@@ -111,17 +126,8 @@ export function planImport(
         surplusRows: [],
         channelQuestions: [],
       }
-    : matchRows(listNamedWells(target), keptRows, choices);
+    : matchRows(listNamedWells(target), analysedRows, choices);
   const requiredConfirmations = listRequiredConfirmations(match, target);
-
-  const openDecisions: OpenDecision[] = [];
-  if (duplicates.some(({ chosenRowIndex }) => chosenRowIndex === null))
-    openDecisions.push('duplicates');
-  if (match.channelQuestions.some(({ answer }) => answer === undefined))
-    openDecisions.push('channels');
-  openDecisions.push(
-    ...requiredConfirmations.filter((name) => !choices.confirmations.includes(name)),
-  );
   return {
     ...match,
     rows,
@@ -131,6 +137,9 @@ export function planImport(
     newLayout,
     unchangedExclusions: listUnchangedExclusions(match.assignments, target),
     requiredConfirmations,
-    openDecisions,
+    openDecisions: [
+      ...listOpenQuestions(duplicates, match),
+      ...requiredConfirmations.filter((name) => !choices.confirmations.includes(name)),
+    ],
   };
 }

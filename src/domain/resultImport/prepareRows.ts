@@ -1,6 +1,7 @@
 import { getElement, groupBy } from '../collections';
 import { areNamesEqual, getNameKey } from '../names';
 import type { ImportChoices, NameCorrection } from './importChoices';
+import { removeDefaultSampleNames } from './instrumentNames';
 import type { ResultRow } from './resultRow';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -29,7 +30,7 @@ function applyNameCorrection(
   const isAffected =
     field === 'sampleName'
       ? row.sampleName === oldName
-      : areNamesEqual(getChannelName(row), oldName);
+      : [row.geneName ?? '', getChannelName(row)].some((name) => areNamesEqual(name, oldName));
   return isAffected ? { ...row, [field]: newName } : row;
 }
 
@@ -37,10 +38,19 @@ export function prepareRows(
   rows: readonly ResultRow[],
   choices: ImportChoices,
 ): IndexedResultRow[] {
-  return rows.map((row, rowIndex) => ({
+  return removeDefaultSampleNames(rows).map((row, rowIndex) => ({
     ...choices.nameCorrections.reduce(applyNameCorrection, row),
     rowIndex,
   }));
+}
+
+/**
+ * qTOWER and StepOne also list wells that were not analysed, without a gene, a dye or a Cq. Such a
+ * well is absent from the file, which differs from not detected.
+ */
+export function listAnalysedRows(rows: IndexedResultRow[]): IndexedResultRow[] {
+  if (rows.every((row) => row.geneName === null)) return rows;
+  return rows.filter((row) => (row.geneName ?? row.dyeName ?? row.cq ?? row.oddValueText) !== null);
 }
 
 /** Returns the names of `row` in which a character could not be decoded. */

@@ -21,6 +21,8 @@ test.each([
 test.each([
   [['Sample 1', 'Sample 2']],
   [['101', '102']],
+  [['Day 3', 'Day 7']],
+  [['LPS 0', 'LPS 6', 'LPS 24']],
   [['HEK293', 'HeLa']],
   [['Dose 0.1', 'Dose 0.5']],
   [['Pool 1:10', 'Pool 1:100']],
@@ -32,4 +34,8 @@ test('keeps groups apart whose samples differ only by case', () => {
   const groupNames = suggestGroupNames(['AA 1', 'AA 2', 'aa 1', 'aa 2']);
 
   expect([...groupNames.values()]).toEqual(['AA', 'AA', 'aa (2)', 'aa (2)']);
+});
+
+test('gives each sample its own group if the names are conditions', () => {
+  expect([...suggestGroupNames(['DMSO', 'LPS']).values()]).toEqual(['DMSO', 'LPS']);
 });

@@ -41,7 +41,7 @@ export function formatFileError(error: FileReadError): string {
     case 'emptyFile':
       return 'The file or the copied text is empty. Export or copy the table again.';
     case 'fileTooLarge':
-      return `The limit is ${error.maxSizeBytes / BYTES_PER_MB} MB per file. Export it again without raw data and curves.`;
+      return `The limit is ${error.maxSizeBytes / BYTES_PER_MB} MB for this kind of file. Export it again without raw data and curves.`;
     case 'inflatedPartTooLarge':
       return `A part of the file is over ${error.maxSizeBytes / BYTES_PER_MB} MB when unpacked. Export it again without raw data and curves.`;
     case 'tooManyRows':

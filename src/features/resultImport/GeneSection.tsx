@@ -10,6 +10,7 @@ import { SELECTION_INDICATOR_SIZE } from '../../ui/controls/SelectionIndicator';
 import { MultiOptionSheet } from '../../ui/sheets/OptionSheet';
 import { PreviewSection } from './PreviewSection';
 import { RenamableRow } from './RenamableRow';
+import { UnnamedGeneSection } from './UnnamedGeneSection';
 import type { ImportDraft } from './useImportDraft';
 
 /** Of a larger panel, only the reference genes are listed; a sheet offers the others. */
@@ -18,8 +19,8 @@ const MAX_LISTED_GENE_COUNT = 16;
 /** Shows a new plate's genes with the suggested reference genes ticked. */
 export function GeneSection({ genes, draft }: { genes: DraftGene[]; draft: ImportDraft }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (genes.length === 0) return null;
-  const { isReferenceByGeneKey, nameCorrections } = draft.choices;
+  if (genes.length === 0) return <UnnamedGeneSection draft={draft} />;
+  const { isReferenceByGeneKey } = draft.choices;
   const referenceGenes = genes.filter((gene) => gene.isReference);
   const listedGenes =
     genes.length > MAX_LISTED_GENE_COUNT ? referenceGenes.slice(0, MAX_LISTED_GENE_COUNT) : genes;
@@ -39,9 +40,7 @@ export function GeneSection({ genes, draft }: { genes: DraftGene[]; draft: Impor
   }
 
   function renameGene({ name, isReference }: DraftGene, newName: string): void {
-    draft.updateChoices({
-      nameCorrections: [...nameCorrections, { field: 'geneName', oldName: name, newName }],
-    });
+    draft.correctName({ field: 'geneName', oldName: name, newName });
     if (isReference) setIsReference(newName, true);
   }
 

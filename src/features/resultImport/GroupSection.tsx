@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/collections';
 import { formatCount } from '../../domain/formatNumber';
 import { getNameKey, listDistinctNames } from '../../domain/names';
 import type { DraftSample } from '../../domain/resultImport/draftLayout';
+import { createSingleSampleGroups } from '../../domain/resultImport/suggestGroupNames';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { Span, Text } from '../../ui/content/Text';
@@ -60,6 +61,15 @@ export function GroupSection({ samples, draft }: { samples: DraftSample[]; draft
     draft.updateChoices({ groupNamesBySampleName });
   }
 
+  function groupByName(): void {
+    draft.updateChoices({
+      groupNamesBySampleName: new Map([
+        ...draft.choices.groupNamesBySampleName,
+        ...createSingleSampleGroups(ungroupedNames),
+      ]),
+    });
+  }
+
   return (
     <PreviewSection
       title="Groups"
@@ -84,6 +94,9 @@ export function GroupSection({ samples, draft }: { samples: DraftSample[]; draft
             subtitle={formatShortList(ungroupedNames)}
             onPress={() => setIsAddingGroup(true)}
           />
+        )}
+        {ungroupedNames.length > 1 && (
+          <ListRow title="Make each its own group" titleColor="accent" onPress={groupByName} />
         )}
       </ListSection>
       {existingCount > 0 && (

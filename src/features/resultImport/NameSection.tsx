@@ -14,7 +14,7 @@ const MAX_SHOWN_NAME_COUNT = 8;
 /** Corrects names with undecodable characters, and merges names that differ only by case. */
 export function NameSection({ plan, draft }: SectionProps) {
   const [editedName, setEditedName] = useState<DamagedName | null>(null);
-  const { nameCorrections, isMergingCaseVariants } = draft.choices;
+  const { isMergingCaseVariants } = draft.choices;
   const damagedNames = new Map(
     plan.rows.flatMap(listDamagedNames).map((name) => [`${name.field}:${name.oldName}`, name]),
   );
@@ -46,11 +46,7 @@ export function NameSection({ plan, draft }: SectionProps) {
         <DraftNameSheet
           title="Correct the name"
           initialName={editedName.oldName}
-          onSaved={(newName) =>
-            draft.updateChoices({
-              nameCorrections: [...nameCorrections, { ...editedName, newName }],
-            })
-          }
+          onSaved={(newName) => draft.correctName({ ...editedName, newName })}
           onClose={() => setEditedName(null)}
         />
       )}

@@ -11,7 +11,7 @@ export function RunSection({ file, draft, onChooseColumns }: RunSectionProps) {
   return (
     <PreviewSection
       title="Run"
-      detail={file.runDate === null ? 'No date found in the file' : undefined}
+      detail={file.runDate === null ? 'No clear date in the file' : undefined}
     >
       <ListSection>
         <DateRow title="Run date" date={draft.runDate} onChange={draft.setRunDate} />

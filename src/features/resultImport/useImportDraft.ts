@@ -6,6 +6,7 @@ import type { PlateFormat } from '../../domain/plates/positions';
 import {
   INITIAL_IMPORT_CHOICES,
   type ImportChoices,
+  type NameCorrection,
 } from '../../domain/resultImport/importChoices';
 import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
 import { planImport, type ImportPlan } from '../../domain/resultImport/planImport';
@@ -51,6 +52,10 @@ export function useImportDraft(file: ResultFile, requestedDestination: ImportDes
     setChoices((current) => ({ ...current, ...changes }));
   }
 
+  function correctName(correction: NameCorrection): void {
+    updateChoices({ nameCorrections: [...choices.nameCorrections, correction] });
+  }
+
   function updateSelection(changes: Partial<Selection>): void {
     setSelection((current) => ({ ...current, ...changes }));
     updateChoices({ confirmations: [], channelNamesByGeneKey: new Map() });
@@ -70,6 +75,7 @@ export function useImportDraft(file: ResultFile, requestedDestination: ImportDes
     hasEdits,
     updateSelection,
     updateChoices,
+    correctName,
     setRunDate,
     setTypedNames,
   };

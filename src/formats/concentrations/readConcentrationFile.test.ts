@@ -107,3 +107,17 @@ test.each([
 
   expect(await readField(lines, 'sampleName')).toEqual([expectedName]);
 });
+
+test('reads the unit from a later column', async () => {
+  expect(await readField(['Sample Name,Conc.,Factor,Units', 'S1,1.1,40,mg/mL'])).toEqual([1100]);
+});
+
+test.each(['Total,300', 'Mean,150'])('leaves out the summary row "%s"', async (line) => {
+  expect(await readField(['Sample,Conc.', 'S1,100', 'S2,200', line])).toEqual([100, 200]);
+});
+
+test('keeps a sample named Total', async () => {
+  expect(await readField(['Sample,Conc.', 'Nuclear,100', 'Cytosolic,200', 'Total,410'])).toEqual([
+    100, 200, 410,
+  ]);
+});

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Result } from '../../domain/result';
+import { calculateSum } from '../../domain/statistics/descriptive';
 import { openWorkbook } from '../containers/openContainer';
 import { FileReadException, type FileError } from '../fileError';
 import { runReader, type FileContent } from '../runReader';
@@ -46,6 +47,7 @@ const SCHEMA: TableSchema<Field> = {
   requiredFields: [['sample'], ['concentration']],
 };
 
+const UNIT_HEADER_PATTERN = /^(.*conc.*)?units?\b/i;
 const UNIT_PATTERN = /([pnum])g[\s/_.]*([um])l/;
 const EXPONENTS_BY_PREFIX = new Map([
   ['p', -12],
@@ -54,6 +56,7 @@ const EXPONENTS_BY_PREFIX = new Map([
   ['m', -3],
 ]);
 const NG_PER_UL_EXPONENT = -3;
+const SUM_TOLERANCE_NG_PER_UL = 0.05;
 
 /** Returns the power of ten that converts the unit in `text` to ng/µL. */
 function parseUnitExponent(text: string): number | null {
@@ -65,13 +68,27 @@ function parseUnitExponent(text: string): number | null {
   return massExponent - volumeExponent - NG_PER_UL_EXPONENT;
 }
 
-/** The unit is in the header or in the next column. A table without a unit is in ng/µL. */
-function getUnitExponent({ headerCells, columns }: Table<Field>, row: TableRow): number {
-  const unitColumn = (columns.concentration ?? 0) + 1;
+/** Returns the first `Units` column after the concentration, or else the next column. */
+function findUnitColumn({ headerCells, columns }: Table<Field>): number {
+  const nextColumn = (columns.concentration ?? 0) + 1;
+  const offset = headerCells
+    .slice(nextColumn)
+    .findIndex((header) => UNIT_HEADER_PATTERN.test(header));
+  return nextColumn + Math.max(offset, 0);
+}
+
+/** The unit is in the header or in its own column. A table without a unit is in ng/µL. */
+function getUnitExponent(table: Table<Field>, row: TableRow): number {
+  const { headerCells, columns } = table;
+  const unitColumn = findUnitColumn(table);
   const text = getCell(row.cells, unitColumn);
   const exponent =
     parseUnitExponent(getCell(headerCells, columns.concentration)) ?? parseUnitExponent(text);
-  if (exponent === null && text !== '' && /units?\b/i.test(getCell(headerCells, unitColumn))) {
+  if (
+    exponent === null &&
+    text !== '' &&
+    UNIT_HEADER_PATTERN.test(getCell(headerCells, unitColumn))
+  ) {
     throw new FileReadException({
       code: 'unknownConcentrationUnit',
       rowNumber: row.rowNumber,
@@ -114,6 +131,17 @@ function findNameColumn({ rows, columns, headerCells }: Table<Field>): number | 
   );
 }
 
+/** `Total` is also a name for unfractionated RNA, so that row must hold the sum of the others. */
+function isSummaryRow(row: ConcentrationRow, rows: ConcentrationRow[]): boolean {
+  const name = row.sampleName ?? '';
+  if (!/^(total|sum):?$/i.test(name)) return /^(mean|average):?$/i.test(name);
+  const values = rows
+    .filter(({ rowNumber }) => rowNumber < row.rowNumber)
+    .map(({ concentrationNgPerUl }) => concentrationNgPerUl ?? 0);
+  const differenceNgPerUl = calculateSum(values) - (row.concentrationNgPerUl ?? 0);
+  return values.length > 1 && Math.abs(differenceNgPerUl) < SUM_TOLERANCE_NG_PER_UL;
+}
+
 function parseTable(table: Table<Field>): ConcentrationFile | null {
   const { columns, headerCells, sheetName } = table;
   const nameColumn = findNameColumn(table);
@@ -131,7 +159,8 @@ function parseTable(table: Table<Field>): ConcentrationFile | null {
       a260A280Ratio: parseNumber(getCell(row.cells, columns.a260A280Ratio)),
       a260A230Ratio: parseNumber(getCell(row.cells, columns.a260A230Ratio)),
     }));
-  return rows.length > 0 ? { rows, sheetName } : null;
+  const sampleRows = rows.filter((row) => !isSummaryRow(row, rows));
+  return sampleRows.length > 0 ? { rows: sampleRows, sheetName } : null;
 }
 
 /** Reads a NanoDrop, DeNovix or Qubit export, including its blanks and repeated names. */

@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { checkPartSize, FileReadException, MAX_FILE_SIZE_BYTES } from '../fileError';
 import { reportProgress, type FileContent, type ReadOptions } from '../runReader';
-import { checkXlsRecords } from './checkXlsRecords';
 import { openSheetJsWorkbook } from './openSheetJsWorkbook';
 import { openTextWorkbook } from './openTextWorkbook';
+import { openXlsWorkbook } from './openXlsWorkbook';
 import { openXlsxWorkbook, WORKBOOK_PART_PATH } from './openXlsxWorkbook';
 import { openZipArchive, type ZipArchive } from './openZipArchive';
 import type { Workbook } from './workbook';
@@ -15,9 +15,8 @@ const ZIP_SIGNATURES = [
   [0x50, 0x4b, 0x30, 0x30],
 ];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const XLS_SIGNATURES = [
-  COMPOUND_FILE_SIGNATURE,
-  // Bare BIFF 2, 3, 4 and 5–8 streams, which older instrument software writes.
+/** BIFF 2, 3, 4 and 5–8. Older instrument software writes them without a compound file. */
+const BIFF_SIGNATURES = [
   [0x09, 0x00, 0x04, 0x00],
   [0x09, 0x02],
   [0x09, 0x04],
@@ -88,8 +87,10 @@ export async function openContainer(
       ? { type: 'workbook', workbook: openXlsxWorkbook(archive) }
       : { type: 'rdml', xml: findRdmlXml(archive) };
   }
-  if (hasSignature(content, [COMPOUND_FILE_SIGNATURE])) checkXlsRecords(content);
-  if (hasSignature(content, XLS_SIGNATURES)) {
+  if (hasSignature(content, [COMPOUND_FILE_SIGNATURE])) {
+    return { type: 'workbook', workbook: openXlsWorkbook(content) };
+  }
+  if (hasSignature(content, BIFF_SIGNATURES)) {
     return { type: 'workbook', workbook: openSheetJsWorkbook(content) };
   }
   return openText(legacyHookDecode(content), options);

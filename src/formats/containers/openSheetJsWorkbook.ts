@@ -50,7 +50,12 @@ function convertSheet(worksheet: WorkSheet | undefined): Sheet {
   };
 }
 
-/** Parses every sheet of an `.xls`, `.xlsx` or SpreadsheetML workbook. */
+/** Parses a workbook that holds the cells of one sheet. */
+export function parseOnlySheet(bytes: Uint8Array): Sheet {
+  return convertSheet(Object.values(parseWorkbook(bytes).Sheets)[0]);
+}
+
+/** Parses every sheet of a BIFF stream or a SpreadsheetML workbook. */
 export function openSheetJsWorkbook(content: FileContent): Workbook {
   const { SheetNames: sheetNames, Sheets: sheetsByName } = parseWorkbook(content);
   return {

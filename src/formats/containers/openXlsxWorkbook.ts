@@ -1,9 +1,15 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { strToU8, zipSync } from 'fflate';
-import { MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
-import { openSheetJsWorkbook } from './openSheetJsWorkbook';
+import { checkRowCount, MAX_TABLE_ROW_COUNT, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
+import { parseOnlySheet } from './openSheetJsWorkbook';
 import { normalizeZipPath, type ZipArchive } from './openZipArchive';
-import type { Workbook } from './workbook';
+import {
+  LEADING_LINE_COUNT,
+  MAX_SHEET_ROW_COUNT,
+  type Cells,
+  type Sheet,
+  type Workbook,
+} from './workbook';
 import { getAttribute, listElements, parseXml, type XmlElement } from './xmlElements';
 
 export const WORKBOOK_PART_PATH = 'xl/workbook.xml';
@@ -41,10 +47,9 @@ function readSharedParts(archive: ZipArchive, relationships: XmlElement[]): Part
 }
 
 /** SheetJS allocates a cell for every address in a hyperlink's range. */
-function removeHyperlinks(sheetBytes: Uint8Array): Uint8Array {
-  const xml = legacyHookDecode(sheetBytes);
-  if (!xml.includes('hyperlink')) return sheetBytes;
-  return strToU8(xml.replace(/<(\w+:)?hyperlink\b/g, '<ignored'));
+function removeHyperlinks(sheetXml: string): string {
+  if (!sheetXml.includes('hyperlink')) return sheetXml;
+  return sheetXml.replace(/<(\w+:)?hyperlink\b/g, '<ignored');
 }
 
 function packSingleSheetWorkbook(sheetBytes: Uint8Array, sharedParts: Part[]): Uint8Array {
@@ -60,6 +65,24 @@ function packSingleSheetWorkbook(sheetBytes: Uint8Array, sharedParts: Part[]): U
     ...Object.fromEntries(parts.map(({ name, bytes }) => [`xl/${name}.xml`, bytes])),
   };
   return zipSync(files, { level: 0 });
+}
+
+function parseSheet(sheetXml: string, sharedParts: Part[]): Sheet {
+  return parseOnlySheet(packSingleSheetWorkbook(strToU8(removeHyperlinks(sheetXml)), sharedParts));
+}
+
+/** Rejects a table over the row limit from its first rows; parsing all of it takes seconds. */
+function checkTableLength(
+  sheetXml: string,
+  sharedParts: Part[],
+  isHeader: (cells: Cells) => boolean,
+): void {
+  const rowXmls = sheetXml.split('</row>', MAX_SHEET_ROW_COUNT);
+  if (rowXmls.length <= MAX_TABLE_ROW_COUNT) return;
+  const leadingXml = `${rowXmls.slice(0, LEADING_LINE_COUNT).join('</row>')}</row></sheetData></worksheet>`;
+  const headerRowIndex = parseSheet(leadingXml, sharedParts).rows.findIndex(isHeader);
+  if (headerRowIndex === -1) return;
+  checkRowCount(rowXmls.slice(headerRowIndex + 1).filter((xml) => xml.includes('<v>')).length);
 }
 
 /**
@@ -79,8 +102,9 @@ export function openXlsxWorkbook(archive: ZipArchive): Workbook {
       const path = getTargetPath(
         relationships.find((relationship) => getAttribute(relationship, 'Id') === relationshipId),
       );
-      const bytes = packSingleSheetWorkbook(removeHyperlinks(readPart(archive, path)), sharedParts);
-      return openSheetJsWorkbook(bytes).readSheet(0, isHeader);
+      const sheetXml = legacyHookDecode(readPart(archive, path));
+      checkTableLength(sheetXml, sharedParts, isHeader);
+      return parseSheet(sheetXml, sharedParts);
     },
   };
 }

@@ -21,7 +21,9 @@ import {
 
 const aliasesByField = {
   position: COLUMN_ALIASES.position,
-  sample: [...COLUMN_ALIASES.sample, ...COLUMN_ALIASES.group],
+  plateRow: COLUMN_ALIASES.plateRow,
+  plateColumn: COLUMN_ALIASES.plateColumn,
+  sample: [...COLUMN_ALIASES.sample, 'group'],
   gene: COLUMN_ALIASES.gene,
   role: COLUMN_ALIASES.role,
   biologicalReplicate: COLUMN_ALIASES.biologicalReplicate,
@@ -35,7 +37,11 @@ export type LayoutField = keyof typeof aliasesByField;
 export const LAYOUT_TABLE_SCHEMA: TableSchema<LayoutField> = {
   kind: 'layout',
   aliasesByField,
-  requiredFields: [['position'], ['sample', 'gene']],
+  requiredFields: [
+    ['position', 'plateRow'],
+    ['position', 'plateColumn'],
+    ['sample', 'gene'],
+  ],
 };
 
 /** The cause of rejection if a field has text that cannot be parsed. */
@@ -74,8 +80,9 @@ function parseRow(
   const role = parseRole(getText('role'));
   if (role === 'empty' || (!sampleName && !geneName && !(isOwnExport && role))) return null;
 
-  const position = parsePosition(getText('position'));
-  if (position === null) return { rowNumber, cause: 'invalidPosition', text: getText('position') };
+  const positionText = getText('position') || getText('plateRow') + getText('plateColumn');
+  const position = parsePosition(positionText);
+  if (position === null) return { rowNumber, cause: 'invalidPosition', text: positionText };
   const row = {
     rowNumber,
     position,

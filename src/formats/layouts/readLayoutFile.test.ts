@@ -181,3 +181,20 @@ test('returns the entries of writeLayoutFile unchanged', async () => {
     { seed: 1, numRuns: 200 },
   );
 });
+
+test('joins separate row and column fields into a position', async () => {
+  const result = await readLayoutFile('Row,Column,*Target Name,*Sample Name\nB,7,IL6,S1');
+
+  expect(result.value.rows).toMatchObject([{ position: 'B07', sampleName: 'S1', geneName: 'IL6' }]);
+});
+
+test('selects the sample and gene grids of several by their titles', async () => {
+  const writeGrid = (title, name) =>
+    `${title},1,2,3,4,5,6,7,8,9,10,11,12\nA,${name}\nB\nC\nD\nE\nF\nG\nH\n\n`;
+
+  const result = await readLayoutFile(
+    writeGrid('Dose', '10') + writeGrid('Sample', 'S1') + writeGrid('Gene', 'IL6'),
+  );
+
+  expect(result.value.rows).toMatchObject([{ position: 'A01', sampleName: 'S1', geneName: 'IL6' }]);
+});

@@ -7,9 +7,8 @@ import {
   parseXml,
   type XmlElement,
 } from '../containers/xmlElements';
-import { FileReadException, MAX_TABLE_ROW_COUNT } from '../fileError';
+import { checkRowCount, FileReadException, MAX_TABLE_ROW_COUNT } from '../fileError';
 import { parseName, parseNumber } from '../tables/cellValues';
-import { checkRowCount } from '../tables/readTable';
 import { assignPlateNames } from './assignPlateNames';
 import { parseDate } from './findRunDate';
 import { parseCq } from './parseCq';

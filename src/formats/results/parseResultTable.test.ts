@@ -13,6 +13,8 @@ describe('headers', () => {
     'Cq',
     'CT',
     'Cт',
+    'C?',
+    'CÑ‚',
     'CRT',
     'Cp',
     'C(t)',
@@ -30,6 +32,8 @@ describe('headers', () => {
     '∆Ct',
     'ΔCт',
     '?Ct',
+    '?C?',
+    'C? Mean',
     'Delta Ct',
     'dCt',
     'Ct Mean',
@@ -143,6 +147,26 @@ describe('values', () => {
     const lines = ['Well\tSample Type\tTarget Type\tCq\t1\t2', 'A1\tunkn\tref\t20\t0.1\t0.2'];
 
     expect(await readField(lines, 'role')).toEqual(['reference']);
+  });
+
+  test.each(['Endogenous Control = Psmb2', 'Endogenous Control\tPSMB2'])(
+    'reads the reference gene from the footer "%s"',
+    async (footer) => {
+      const lines = [
+        'Well\tTarget\tTask\tCt',
+        'A1\tIL6\tUNKNOWN\t28',
+        'A2\tPSMB2\tUNKNOWN\t20',
+        footer,
+      ];
+
+      expect(await readField(lines, 'role')).toEqual(['target', 'reference']);
+    },
+  );
+
+  test('reads a LightCycler 480 well with a given concentration as a standard', async () => {
+    const { rows } = await readLines(['Pos\tCp\tStandard', 'A1\t20.1\t0.02', 'A2\t21\t0']);
+
+    expect(rows).toMatchObject([{ role: 'standard', quantity: 0.02 }, { role: null }]);
   });
 
   test('keeps the quantity of standards only', async () => {

@@ -1,5 +1,7 @@
 import { groupBy } from '../../domain/collections';
+import { getNameKey } from '../../domain/names';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
+import type { Cells } from '../containers/workbook';
 import {
   detectDecimalSeparator,
   getCell,
@@ -8,9 +10,10 @@ import {
   parseRole,
   type DecimalSeparator,
 } from '../tables/cellValues';
-import type { Columns } from '../tables/findColumns';
+import { getHeaderKey, type Columns } from '../tables/findColumns';
 import type { Table } from '../tables/readTable';
 import { assignPlateNames } from './assignPlateNames';
+import { findReferenceGeneKeys } from './findReferenceGeneKeys';
 import { findRunDate } from './findRunDate';
 import { findBlockChannelName, listChannels, type Channel } from './listChannels';
 import { listWellRows, type WellRow } from './listWellRows';
@@ -30,11 +33,25 @@ type RowContext = {
   channels: Channel[];
   decimalSeparator: DecimalSeparator | null;
   blockChannelName: string | null;
+  referenceGeneKeys: Set<string>;
+  /** LightCycler 480 has no sample type. Its `Standard` column is 0 except in standards. */
+  hasStandardColumn: boolean;
 };
+
+function parseChannelRole(cells: Cells, channel: Channel, context: RowContext) {
+  const getText = (field: ResultField) => getCell(cells, context.columns[field]);
+  const quantity = parseNumber(getText('quantity'), context.decimalSeparator);
+  const impliedType = context.hasStandardColumn && quantity ? 'standard' : '';
+  const isReferenceGene =
+    channel.isReference ||
+    parseRole(getText('geneType')) === 'reference' ||
+    context.referenceGeneKeys.has(getNameKey(getCell(cells, channel.geneColumn)));
+  return parseResultRole(getText('role') || impliedType, isReferenceGene, quantity);
+}
 
 /** Returns one row per channel that the well uses, and one row for a well that uses none. */
 function parseWellRow({ cells, position }: WellRow, context: RowContext): ResultRow[] {
-  const { columns, channels, decimalSeparator, blockChannelName } = context;
+  const { columns, channels, blockChannelName } = context;
   const getText = (field: ResultField) => getCell(cells, columns[field]);
   const usedChannels = channels.filter(({ cqColumn }) => getCell(cells, cqColumn) !== '');
   const namedChannels = channels.filter(({ geneColumn }) => getCell(cells, geneColumn) !== '');
@@ -50,11 +67,7 @@ function parseWellRow({ cells, position }: WellRow, context: RowContext): Result
     geneName: parseName(getCell(cells, channel.geneColumn)),
     dyeName: parseName(getText('dye')) ?? channel.dyeName ?? blockChannelName,
     ...parseCq(getCell(cells, channel.cqColumn), getText('status')),
-    ...parseResultRole(
-      getText('role'),
-      channel.isReference || parseRole(getText('geneType')) === 'reference',
-      parseNumber(getText('quantity'), decimalSeparator),
-    ),
+    ...parseChannelRole(cells, channel, context),
     groupName: parseName(getText('group')),
     isOmitted: TRUE_PATTERN.test(getText('omit')) || FALSE_PATTERN.test(getText('include')),
     plateName: parseName(getText('plate')),
@@ -76,16 +89,21 @@ export function parseResultTable(table: Table<ResultField>): ResultFile | null {
   const { sheet, sheetName, sheetIndex, headerRowIndex, columns } = table;
   const { wellRows, rejectedRows, numericPositionFormat } = listWellRows(table);
   if (wellRows.length === 0) return null;
-  const channels = listChannels(table);
-  const decimalSeparator = detectDecimalSeparator(
-    [columns.quantity, columns.cq].flatMap((column) =>
-      wellRows.map(({ cells }) => getCell(cells, column)),
+  const tableContext = {
+    columns,
+    channels: listChannels(table),
+    decimalSeparator: detectDecimalSeparator(
+      [columns.quantity, columns.cq].flatMap((column) =>
+        wellRows.map(({ cells }) => getCell(cells, column)),
+      ),
     ),
-  );
+    referenceGeneKeys: findReferenceGeneKeys(table.rows),
+    hasStandardColumn: getHeaderKey(getCell(table.headerCells, columns.quantity)) === 'standard',
+  };
   const blocks = groupBy(wellRows, (row) => row.headerRowNumber);
   const rows = [...blocks].flatMap(([headerRowNumber, blockRows]) => {
     const blockChannelName = findBlockChannelName(sheet, headerRowNumber);
-    const context = { columns, channels, decimalSeparator, blockChannelName };
+    const context = { ...tableContext, blockChannelName };
     return blockRows.flatMap((row) => {
       const resultRows = parseWellRow(row, context);
       return hasExtraCells(table, row) ? resultRows.map(markShiftedValue) : resultRows;

@@ -17,7 +17,8 @@ describe('table extent', () => {
   });
 
   test.each([
-    ['sheet', writeWorkbook],
+    ['xlsx sheet', writeWorkbook],
+    ['xls sheet', (sheets) => writeWorkbook(sheets, 'biff8')],
     ['section', writeSectionedText],
   ])('reads only the Results %s', async (_, writeFile) => {
     const createTable = (cq) => [

@@ -19,7 +19,7 @@ export function readResultFile(
       return parseRdml(container.xml);
     }
     return readTable(container.workbook, RESULT_TABLE_SCHEMA, options, {
-      parseTable: (table) => parseResultTable(table),
+      parseTable: parseResultTable,
     });
   });
 }

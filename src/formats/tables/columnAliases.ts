@@ -26,6 +26,8 @@ export const COLUMN_ALIASES = {
     'tube',
     'tubeno',
   ],
+  plateRow: ['row', 'wellrow'],
+  plateColumn: ['column', 'col', 'wellcol', 'wellcolumn'],
   cq: [
     'cq',
     'ct',
@@ -98,6 +100,8 @@ export const COLUMN_ALIASES = {
     'biogroup',
     'biologicalsetname',
     'conditionname',
+    'condition',
+    'treatment',
   ],
   biologicalReplicate: ['biorep', 'biologicalreplicate'],
   technicalReplicate: ['techrep', 'technicalreplicate'],

@@ -9,7 +9,7 @@ export type Columns<Field extends string> = Partial<Record<Field, number>>;
 /**
  * Removes case, spaces and punctuation. Both delta signs become `δ`, so `∆Ct` is not `Ct`. The
  * same holds for a delta that a legacy encoding turned into `?` or U+FFFD. The Cyrillic `т` that
- * Applied Biosystems uses as a subscript becomes `t`.
+ * Applied Biosystems uses as a subscript becomes `t`, also if such an encoding has replaced it.
  */
 export function getHeaderKey(header: string): string {
   if (header.length > MAX_HEADER_LENGTH) return '';
@@ -18,6 +18,7 @@ export function getHeaderKey(header: string): string {
     .toLowerCase()
     .replace(/[∆△]/g, 'δ')
     .replace(/т/g, 't')
+    .replace(/^c([?_\uFFFD]+|ñ.)$/, 'ct')
     .replace(/^[?\uFFFD]+\s*(?=c[tqp])/, 'δ')
     .replace(/[^a-z0-9δμ\u4e00-\u9fff]/g, '');
 }

@@ -1,9 +1,10 @@
 import { MAX_SHEET_ROW_COUNT, type Cells, type Sheet, type Workbook } from '../containers/workbook';
-import { FileReadException, MAX_TABLE_ROW_COUNT, type TableKind } from '../fileError';
+import { checkRowCount, FileReadException, type TableKind } from '../fileError';
 import { reportProgress, type ReadOptions } from '../runReader';
 import type { ColumnAliases } from './columnAliases';
 import { findColumn, findColumns, getHeaderKey, type Columns } from './findColumns';
 
+const MIN_HEADER_CELL_COUNT = 2;
 /** Sheets are tried in the order of the first pattern that their name matches. */
 const SHEET_NAME_PATTERNS = [
   /^results?$/i,
@@ -51,7 +52,7 @@ export function isHeaderRow<Field extends string>(
 ): boolean {
   // Skipping numbers keeps the search through curve data fast.
   const textCells = cells.filter((cell) => Number.isNaN(Number(cell)));
-  if (textCells.length < schema.requiredFields.length) return false;
+  if (textCells.length < MIN_HEADER_CELL_COUNT) return false;
   const headerKeys = textCells.map(getHeaderKey);
   return schema.requiredFields.every((fields) =>
     fields.some((field) => findColumn(headerKeys, schema.aliasesByField[field]) !== undefined),
@@ -60,11 +61,6 @@ export function isHeaderRow<Field extends string>(
 
 export function isRepeatedHeader(cells: Cells, headerCells: Cells): boolean {
   return headerCells.every((header, columnIndex) => header === (cells[columnIndex] ?? ''));
-}
-
-export function checkRowCount(rowCount: number): void {
-  if (rowCount <= MAX_TABLE_ROW_COUNT) return;
-  throw new FileReadException({ code: 'tooManyRows', maxRowCount: MAX_TABLE_ROW_COUNT });
 }
 
 /** Returns the indices of `sheetNames`, likeliest sheet first. */
