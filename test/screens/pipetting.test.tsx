@@ -187,6 +187,16 @@ describe('a plate', () => {
     expect(screen.getByText('No unplated plates')).toBeVisible();
   });
 
+  test('ticks one guide step for a double tap on Next', async () => {
+    await openPlateScreen('PipettingGuide');
+
+    await pressButton(/^Next/);
+    await pressButton(/^Next/);
+
+    expect(await screen.findByRole('heading', { name: 'Pipette Gapdh' })).toBeVisible();
+    expect(screen.getByText('1 of 4 steps done')).toBeVisible();
+  });
+
   test('stays on a guide step whose tick fails to save', async () => {
     const { database } = await openPlateScreen('PipettingGuide');
     database.failWrites();

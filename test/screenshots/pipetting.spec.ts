@@ -23,7 +23,7 @@ async function seedPlates() {
     productVolumesUl: new Map([[`${run.id}:${samples[2].id}:rt`, 30]]),
   });
   const wellFields = listTriplicateWellFields(samples, ['Il6', 'Tnf', 'Gapdh']);
-  await addPlate(fixture, { name: 'Plate 2', wellFields });
+  await addPlate(fixture, { name: 'Plate 2', format: 384, wellFields });
   await addPlate(fixture, {
     wellFields: [...wellFields, { role: 'noRt', sampleId: samples[0].id }],
   });
@@ -42,7 +42,11 @@ test('qPCR mixes and pipetting', async ({ page }) => {
   await tapButton(page, 'Save');
   await saveScreenshot(page, 'mixes-recipe-invalid');
   await fillField(page, 'cDNA per well', '2');
+  await fillField(page, 'Forward primer', '0.5');
   await tapButton(page, 'Save');
+  await tapButton(page, /^Use on all unplated plates/);
+  await saveScreenshot(page, 'mixes-copy-recipe');
+  await tapButton(page, 'Use recipe');
 
   await tapButton(page, /^cDNA demand/);
   await expect(getVisibleText(page, '6 µL short')).toBeVisible();
@@ -69,4 +73,12 @@ test('qPCR mixes and pipetting', async ({ page }) => {
   await tapButton(page, 'Finish');
   await expect(page.getByRole('button', { name: 'Mark as plated' })).toBeVisible();
   await saveScreenshot(page, 'guide-end');
+});
+
+test('pipetting a 384-well plate', async ({ page }) => {
+  await loadRecords(page, await seedPlates());
+  await tapControl(page, 'tab', 'Plates');
+  await tapButton(page, /^Plate 2/);
+  await tapButton(page, 'Pipette');
+  await saveScreenshot(page, 'guide-384');
 });

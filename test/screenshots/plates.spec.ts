@@ -67,7 +67,7 @@ test('plate list and editor', async ({ page }) => {
   await saveScreenshot(page, 'plates-list');
 
   await tapButton(page, /^Plate 1/);
-  await expect(getVisibleText(page, 'cDNA demand')).toBeVisible();
+  await expect(getVisibleText(page, /^cDNA demand/)).toBeVisible();
   await saveScreenshot(page, 'plate-editor');
   await dragOverWells(page, 'D04', 'D06');
   await expect(getVisibleText(page, 'D04–D06')).toBeVisible();
@@ -125,7 +125,7 @@ test('auto layout and layout import', async ({ page }) => {
   await saveScreenshot(page, 'auto-layout-split');
   await tapButton(page, 'Fill 3 plates');
 
-  await tapButton(page, 'OK');
+  await tapButton(page, /^Plate 3/);
   await tapButton(page, 'More');
   await page.getByRole('dialog').getByRole('button', { name: 'Auto layout' }).tap();
   await fillField(page, 'Biological replicates', '4');

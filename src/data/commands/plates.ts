@@ -2,6 +2,7 @@ import type { PlateFormat } from '../../domain/plates/positions';
 import { type QpcrRecipe, qpcrRecipeSchema } from '../../domain/plates/qpcrRecipe';
 import type { Well } from '../../domain/plates/well';
 import { listPlates } from '../queries/catalog';
+import { getPlateRecipe } from '../queries/plateMixes';
 import type { Plate } from '../records/plateRecords';
 import { DEFAULT_QPCR_TEMPLATE } from '../records/shippedTemplates';
 import type { Transaction } from '../storage/transaction';
@@ -9,11 +10,13 @@ import { createListItemFields } from './listItemFields';
 
 type NewPlate = { experimentId: string; name: string; format: PlateFormat; wells: readonly Well[] };
 
-function getInitialRecipe(transaction: Transaction, experimentId: string): QpcrRecipe {
-  const newestPlate = listPlates(transaction, experimentId).at(-1);
-  const plateRecipe = newestPlate && transaction.getScopedRecord('plateRecipe', newestPlate.id);
-  // Parsing strips the template's `id`.
-  return plateRecipe?.recipe ?? qpcrRecipeSchema.parse(DEFAULT_QPCR_TEMPLATE);
+export function putPlateRecipe(
+  transaction: Transaction,
+  plateId: string,
+  recipe: QpcrRecipe,
+): void {
+  // Parsing strips the `id` of a template.
+  transaction.putRecord('plateRecipe', { id: plateId, recipe: qpcrRecipeSchema.parse(recipe) });
 }
 
 /** Inserts a plate with its layout and the recipe of the newest plate. `name` must be valid. */
@@ -21,10 +24,11 @@ export function insertPlate(
   transaction: Transaction,
   { experimentId, name, format, wells }: NewPlate,
 ): Plate {
-  const recipe = getInitialRecipe(transaction, experimentId);
+  const newestPlate = listPlates(transaction, experimentId).at(-1);
+  const recipe = newestPlate ? getPlateRecipe(transaction, newestPlate.id) : DEFAULT_QPCR_TEMPLATE;
   const plate = { ...createListItemFields(transaction, 'plate', name), experimentId };
   transaction.putRecord('plate', plate);
   transaction.putRecord('plateLayout', { id: plate.id, format, wells: [...wells] });
-  transaction.putRecord('plateRecipe', { id: plate.id, recipe });
+  putPlateRecipe(transaction, plate.id, recipe);
   return plate;
 }

@@ -7,8 +7,7 @@ import { multiplyDecimals } from '../../domain/volumes';
 import type { Plate } from '../records/plateRecords';
 import type { RtConfirmation, RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
-import { listPlates } from './catalog';
-import { getPlateDemand, getPlating } from './plateMixes';
+import { getPlateDemand, listUnplatedPlates } from './plateMixes';
 import { calculateRun } from './runCalculation';
 import { listSamples } from './samples';
 
@@ -35,9 +34,7 @@ export function getCdnaDemand(reader: RecordReader, experimentId: string): CdnaD
   const confirmations = reader.listScopedRecords('rtConfirmation', experimentId);
   // Deleting a run does not empty its tubes, so its confirmation still counts as stock.
   const runs = confirmations.flatMap(({ id }) => reader.getRecord('rtRun', id) ?? []);
-  const unplatedPlates = listPlates(reader, experimentId).filter(
-    (plate) => !getPlating(reader, plate),
-  );
+  const unplatedPlates = listUnplatedPlates(reader, experimentId);
   reader.requireScopes([...runs, ...unplatedPlates].map(({ id }) => id));
   const staleRuns = runs.filter((run) => calculateRun(reader, run).status === 'stale');
   const staleRunIds = new Set(staleRuns.map(({ id }) => id));

@@ -3,11 +3,12 @@ import {
   calculatePlateDemand,
   type ProductVolume,
 } from '../../domain/pipetting/cdnaBalance';
-import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
+import { areRecipesEqual, type QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Well } from '../../domain/plates/well';
 import type { Plate, Plating } from '../records/plateRecords';
 import { DEFAULT_QPCR_TEMPLATE } from '../records/shippedTemplates';
 import type { RecordReader } from '../storage/recordReader';
+import { listPlates } from './catalog';
 
 function listPlateWells(reader: RecordReader, plateId: string): Well[] {
   return reader.getScopedRecord('plateLayout', plateId)?.wells ?? [];
@@ -23,6 +24,21 @@ export function getPlating(
   plate: Pick<Plate, 'id' | 'experimentId'>,
 ): Plating | null {
   return reader.getScopedRecord('plating', plate.experimentId, plate.id);
+}
+
+export function listUnplatedPlates(reader: RecordReader, experimentId: string): Plate[] {
+  return listPlates(reader, experimentId).filter((plate) => !getPlating(reader, plate));
+}
+
+/** Returns the experiment's unplated plates whose recipe differs from `recipe`. */
+export function listPlatesWithOtherRecipe(
+  reader: RecordReader,
+  experimentId: string,
+  recipe: QpcrRecipe,
+): Plate[] {
+  const plates = listUnplatedPlates(reader, experimentId);
+  reader.requireScopes(plates.map((plate) => plate.id));
+  return plates.filter((plate) => !areRecipesEqual(getPlateRecipe(reader, plate.id), recipe));
 }
 
 /** Returns the cDNA that the plate's current layout and recipe need. */

@@ -104,12 +104,12 @@ export function calculateCdnaBalances(
 
 /** Returns the balance whose demand takes the largest share of its stock, or `null` without demand. */
 export function findLimitingBalance(balances: readonly CdnaBalance[]): CdnaBalance | null {
-  const getShare = (balance: CdnaBalance) => balance.demandUl / balance.stockUl;
+  const getDemandRatio = (balance: CdnaBalance) => balance.demandUl / balance.stockUl;
   return balances
     .filter((balance) => balance.demandUl > 0)
     .reduce<CdnaBalance | null>(
       (limiting, balance) =>
-        limiting && getShare(limiting) >= getShare(balance) ? limiting : balance,
+        limiting && getDemandRatio(limiting) >= getDemandRatio(balance) ? limiting : balance,
       null,
     );
 }

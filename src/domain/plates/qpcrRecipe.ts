@@ -14,3 +14,7 @@ export const qpcrRecipeSchema = z.object({
 });
 
 export type QpcrRecipe = z.infer<typeof qpcrRecipeSchema>;
+
+export function areRecipesEqual(first: QpcrRecipe, second: QpcrRecipe): boolean {
+  return qpcrRecipeSchema.keyof().options.every((key) => first[key] === second[key]);
+}

@@ -86,7 +86,7 @@ function MixesHeader({ pipetting }: { pipetting: PlatePipetting }) {
       <ListSection>
         <CdnaDemandRow experimentId={plate.experimentId} />
       </ListSection>
-      <RecipeSection plateId={plate.id} recipe={recipe} />
+      <RecipeSection experimentId={plate.experimentId} plateId={plate.id} recipe={recipe} />
       <MissingGeneBanner wells={layout.wells} />
       {mixes.length === 0 && (
         <Banner

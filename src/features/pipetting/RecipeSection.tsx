@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { savePlateRecipe } from '../../data/commands/pipetting';
-import { useRepository } from '../../data/hooks';
-import { formatTrimmed } from '../../domain/formatNumber';
+import { useQuery, useRepository } from '../../data/hooks';
+import { listPlatesWithOtherRecipe } from '../../data/queries/plateMixes';
+import { formatCount, formatTrimmed } from '../../domain/formatNumber';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
@@ -15,6 +16,7 @@ import { SaveTemplateSheet } from '../common/SaveTemplateSheet';
 import { TemplatePickerSheet } from '../common/TemplatePickerSheet';
 import { useSaveFailureSnackbar } from '../common/useSaveFailureSnackbar';
 import { useSheetSave } from '../common/useSheetSave';
+import { CopyRecipeSheet } from './CopyRecipeSheet';
 
 type RecipeProps = { plateId: string; recipe: QpcrRecipe };
 
@@ -44,11 +46,19 @@ function RecipeSheet({ plateId, recipe, onClose }: RecipeProps & { onClose: () =
   );
 }
 
-export function RecipeSection({ plateId, recipe }: RecipeProps) {
+export function RecipeSection({
+  plateId,
+  recipe,
+  experimentId,
+}: RecipeProps & { experimentId: string }) {
   const repository = useRepository();
   const showSaveFailure = useSaveFailureSnackbar();
-  const [sheet, openSheet] = useState<'recipe' | 'templates' | 'saveTemplate' | null>(null);
+  const [sheet, openSheet] = useState<'recipe' | 'templates' | 'saveTemplate' | 'copy' | null>(
+    null,
+  );
   const closeSheet = () => openSheet(null);
+  const query = useQuery(listPlatesWithOtherRecipe, experimentId, recipe);
+  const otherPlates = query.status === 'ready' ? query.value : [];
 
   async function applyTemplate(template: QpcrRecipe): Promise<void> {
     const result = await savePlateRecipe(repository, plateId, template);
@@ -68,7 +78,22 @@ export function RecipeSection({ plateId, recipe }: RecipeProps) {
           onPress={() => openSheet('recipe')}
         />
         <ListRow title="Save as template" onPress={() => openSheet('saveTemplate')} />
+        {otherPlates.length > 0 && (
+          <ListRow
+            title="Use on all unplated plates"
+            subtitle={`The recipe differs on ${formatCount(otherPlates.length, 'plate')}`}
+            onPress={() => openSheet('copy')}
+          />
+        )}
       </ListSection>
+      {sheet === 'copy' && (
+        <CopyRecipeSheet
+          experimentId={experimentId}
+          recipe={recipe}
+          affectedPlates={otherPlates}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'recipe' && <RecipeSheet plateId={plateId} recipe={recipe} onClose={closeSheet} />}
       {sheet === 'templates' && (
         <TemplatePickerSheet

@@ -21,9 +21,10 @@ type GuideSheetProps = { guide: Guide; onClose: () => void };
 
 function formatSubtitle({ plate, steps, step }: Guide): string {
   if (!step) return plate.name;
-  const isMix = step.kind === 'mix';
-  const phaseSteps = steps.filter(({ kind }) => (kind === 'mix') === isMix);
-  return `${isMix ? 'Gene' : 'Sample'} ${phaseSteps.indexOf(step) + 1} of ${phaseSteps.length} · ${plate.name}`;
+  // Mix steps come first. "Sample 3" would be misread as the sample whose wells show 3.
+  const mixCount = steps.filter(({ kind }) => kind === 'mix').length;
+  const [noun, count] = step.kind === 'mix' ? ['Mix', mixCount] : ['Step', steps.length];
+  return `${noun} ${steps.indexOf(step) + 1} of ${count} · ${plate.name}`;
 }
 
 function StepListSheet({

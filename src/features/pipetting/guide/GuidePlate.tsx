@@ -3,6 +3,7 @@ import { groupBy } from '../../../domain/collections';
 import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
 import { createLayoutAppearances } from '../../../domain/plates/layoutAppearances';
 import { formatPositionRanges, formatWellContent } from '../../../domain/plates/wellText';
+import { usePane } from '../../../ui/layout/pane';
 import { PlateGrid } from '../../../ui/plate/PlateGrid';
 import { useTheme } from '../../../ui/theme/theme';
 import type { Guide } from './useGuide';
@@ -17,6 +18,8 @@ export function GuidePlate({
 }: GuidePlateProps) {
   const { scheme, colors } = useTheme();
   const { wells, format } = layout;
+  const { isWide } = usePane();
+  const hasToolbar = format === 384;
   const positions = step?.positions;
   const geneRowSpans = useMemo(() => listGeneRowSpans(wells, format), [wells, format]);
   const wellsByPosition = useMemo(() => groupBy(wells, (well) => well.position), [wells]);
@@ -40,13 +43,15 @@ export function GuidePlate({
       maxHeight={maxHeight}
       appearances={appearances}
       geneRowSpans={geneRowSpans}
+      boldPositions={new Set(positions)}
       accessibilityLabel={
         positions ? `Wells to fill: ${formatPositionRanges(positions)}` : 'The whole plate'
       }
       describeWell={(position) =>
         formatWellContent(wellsByPosition.get(position) ?? [], samplesById)
       }
-      hasToolbar={format === 384}
+      hasToolbar={hasToolbar}
+      isToolbarVertical={hasToolbar && isWide}
     />
   );
 }

@@ -25,9 +25,9 @@ import { GuidePlate } from './GuidePlate';
 import { StepTasks } from './StepTasks';
 import { type Guide, useGuide } from './useGuide';
 
-const MAX_PLATE_HEIGHT_SHARE = 0.36;
+const MAX_PLATE_HEIGHT_FRACTION = 0.36;
 /** On a phone in landscape the plate stands beside the tasks. */
-const SIDE_PLATE_SHARES = { width: 0.48, height: 0.6 };
+const SIDE_PLATE_FRACTIONS = { width: 0.48, height: 0.6 };
 
 function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
   const doneCount = steps.length - pendingSteps.length;
@@ -43,7 +43,7 @@ function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
 }
 
 function GuideSummary({ guide }: { guide: Guide }) {
-  const { pendingSteps, layout, showStep } = guide;
+  const { pendingSteps, showStep } = guide;
   const [firstPendingStep] = pendingSteps;
   return (
     <>
@@ -61,7 +61,6 @@ function GuideSummary({ guide }: { guide: Guide }) {
           message="A plate marked as plated takes its cDNA from stock."
         />
       )}
-      <MissingGeneBanner wells={layout.wells} />
       <PlatingChangeBanner pipetting={guide} />
     </>
   );
@@ -74,8 +73,8 @@ function GuideContent({ pipetting }: { pipetting: PlatePipetting }) {
   useKeepScreenAwake();
   const isSideBySide = isWide && !isTablet;
   const plateSize = isSideBySide
-    ? { width: width * SIDE_PLATE_SHARES.width, maxHeight: height * SIDE_PLATE_SHARES.height }
-    : { width, maxHeight: height * MAX_PLATE_HEIGHT_SHARE };
+    ? { width: width * SIDE_PLATE_FRACTIONS.width, maxHeight: height * SIDE_PLATE_FRACTIONS.height }
+    : { width, maxHeight: height * MAX_PLATE_HEIGHT_FRACTION };
   return (
     <Screen
       surface="surface"
@@ -85,7 +84,8 @@ function GuideContent({ pipetting }: { pipetting: PlatePipetting }) {
       <View style={[styles.body, isSideBySide && styles.sideBySide]}>
         <GuidePlate guide={guide} {...plateSize} />
         <View style={styles.tasks}>
-          <ScrollContent>
+          <ScrollContent key={guide.step?.key}>
+            <MissingGeneBanner wells={guide.layout.wells} />
             {guide.step ? (
               <StepTasks guide={guide} step={guide.step} />
             ) : (

@@ -8,6 +8,9 @@ import { useSaveFailureSnackbar } from '../../common/useSaveFailureSnackbar';
 
 export type Guide = ReturnType<typeof useGuide>;
 
+/** The pending Next button ignores presses, so that a double tap cannot tick the next step too. */
+const NEXT_STEP_DELAY_MS = 300;
+
 /** Starts at the first step that is not done. Without a current `step`, the guide is at its end. */
 export function useGuide(pipetting: PlatePipetting) {
   const { plate, steps } = pipetting;
@@ -35,6 +38,7 @@ export function useGuide(pipetting: PlatePipetting) {
   /** A step that changed after it was marked stays open until the user ticks it again. */
   async function completeStep(): Promise<void> {
     if (step && isStepUnmarked && !(await markTask(step, true))) return;
+    await new Promise((resolve) => setTimeout(resolve, NEXT_STEP_DELAY_MS));
     showStep(nextStep?.key ?? null);
   }
 
