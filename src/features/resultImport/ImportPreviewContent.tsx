@@ -30,7 +30,8 @@ type ContentProps = {
   file: ResultFile;
   target: ImportTarget;
   draft: ImportDraft;
-  canChooseDestination: boolean;
+  /** The plate from which the import was opened. */
+  requestedPlateId: string | null;
   onChooseColumns: () => void;
   onImported: (resultImport: ResultImport, isLayoutUnnamed: boolean) => void;
 };
@@ -40,7 +41,7 @@ export function ImportPreviewContent({
   file,
   target,
   draft,
-  canChooseDestination,
+  requestedPlateId,
   onChooseColumns,
   onImported,
 }: ContentProps) {
@@ -80,7 +81,11 @@ export function ImportPreviewContent({
     else setSaveError(result.error.code === 'storageFailed' ? result.error : null);
   }
 
-  const title = target.plate ? `Import to ${target.plate.name}` : 'Start from a file';
+  const title = target.experiment
+    ? `Import to ${target.plate?.name ?? 'a new plate'}`
+    : 'Start from a file';
+  // Conflicts can mean that the file belongs to another plate.
+  const canChooseDestination = target.plate?.id !== requestedPlateId || countConflicts(plan) > 0;
   return (
     <Screen
       header={<ScreenHeader title={title} subtitle={fileName} backStyle="cancel" />}

@@ -63,7 +63,7 @@ export function ImportPreviewView({
               file={file}
               target={target}
               draft={draft}
-              canChooseDestination={requestedDestination.plateId === null}
+              requestedPlateId={requestedDestination.plateId}
               onChooseColumns={() => setIsChoosingColumns(true)}
               onImported={finishImport}
             />

@@ -93,7 +93,8 @@ test('genotype × treatment on three plates, with a lost animal and a repeated g
   await tapButton(page, 'Open analysis');
   await tapButton(page, 'Run analysis');
   await expectChart(page, /Fkbp5.*n = 5/);
-  await tapButton(page, 'Back');
+  // On a tablet, the history pane has a Back button too.
+  await page.getByRole('button', { name: 'Back', exact: true }).last().tap();
 
   await repeatGene(page);
   await tapButton(page, 'Open analysis');
