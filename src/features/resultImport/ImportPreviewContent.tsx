@@ -5,7 +5,7 @@ import { useRepository } from '../../data/hooks';
 import type { ResultImport } from '../../data/records/importRecords';
 import type { StorageError } from '../../data/storage/storageError';
 import type { ImportTarget } from '../../domain/resultImport/importTarget';
-import type { OpenDecision } from '../../domain/resultImport/planImport';
+import { countConflicts, type OpenDecision } from '../../domain/resultImport/planImport';
 import type { ResultFile } from '../../formats/results/resultFile';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';

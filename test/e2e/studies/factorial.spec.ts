@@ -1,4 +1,5 @@
-import { expect, tapButton, tapControl, test } from '../../support/browser';
+import { chooseFile, expect, tapButton, tapControl, test } from '../../support/browser';
+import { writeSimulatedWorkbook } from '../../support/simulatedExports';
 import {
   expectReferenceResults,
   exportResultRows,
@@ -54,11 +55,21 @@ async function layOutThreePlates(page) {
   await tapButton(page, 'Fill 3 plates');
 }
 
-/** The second and third file are chosen out of order, and find their plates by their names. */
-async function importThreePlates(page) {
-  await tapButton(page, /^Plate 1/);
+/** The file is opened from the wrong plate, and redirected in the preview. */
+async function importFirstPlate(page) {
+  await tapButton(page, /^Plate 2/);
   await tapButton(page, 'Import results');
-  await importWells(page, 'Panel A.xlsx', PLATES[0].wells);
+  await chooseFile(page, 'Choose a file', {
+    name: 'Panel A.xlsx',
+    bytes: writeSimulatedWorkbook(PLATES[0].wells),
+  });
+  await tapButton(page, /^Plate,? Plate 2/);
+  await tapControl(page, 'radio', /^Plate 1/);
+  await tapButton(page, 'Import 350 wells');
+}
+
+/** The files are chosen out of order, and find their plates by their gene names. */
+async function importOtherPlates(page) {
   await tapButton(page, 'Import the next plate');
   await importWells(page, 'Panel C.xlsx', PLATES[2].wells);
   await tapButton(page, 'Import the next plate');
@@ -89,7 +100,8 @@ test('genotype × treatment on three plates, with a lost animal and a repeated g
 
   await transcribeBothBatches(page);
   await layOutThreePlates(page);
-  await importThreePlates(page);
+  await importFirstPlate(page);
+  await importOtherPlates(page);
   await tapButton(page, 'Open analysis');
   await tapButton(page, 'Run analysis');
   await expectChart(page, /Fkbp5.*n = 5/);
