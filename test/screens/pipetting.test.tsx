@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { updateUnits } from '../../src/data/commands/updateUnits';
 import { Touchable } from '../../src/ui/controls/Touchable';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { addPlate, createDefaultSamples, seedRun } from '../support/rtRecords';
@@ -39,6 +40,16 @@ describe('the mix table', () => {
     expect(
       Touchable.mock.calls.map(([props]) => [props['aria-label'], props['aria-checked']]),
     ).toEqual([['S3, RNA, 4.00 µL', true]]);
+  });
+
+  test('takes 2 µL of 250 ng/µL for a target typed as 0,5 µg', async () => {
+    const storage = await seedRun();
+    await updateUnits(storage.repository, { massUnit: 'µg' });
+    await renderApp({ storage, route: { name: 'RtRun', params: { runId: storage.run.id } } });
+
+    await saveTarget('0,5');
+
+    expect(getCheckbox('S1, RNA, 2.00 µL')).toBeVisible();
   });
 
   test('keeps the screen awake and plays a haptic for a tap', async () => {

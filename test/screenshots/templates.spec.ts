@@ -33,6 +33,7 @@ test('template library', async ({ page }) => {
   await tapButton(page, 'Search');
   await fillField(page, 'Search primers', 'gap');
   await saveScreenshot(page, 'templates-search');
+  await tapButton(page, 'Close search');
 
   await tapButton(page, /^Gapdh/);
   await fillField(page, 'Efficiency', '1.95');

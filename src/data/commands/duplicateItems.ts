@@ -9,7 +9,7 @@ import { createListItemFields } from './listItemFields';
 
 export type DuplicableType = 'rnaBatch' | 'rtRun' | 'plate';
 
-const BLANK_MEASUREMENTS = {
+const BLANK_READINGS = {
   concentrationNgPerUl: null,
   a260A280Ratio: null,
   a260A230Ratio: null,
@@ -25,7 +25,7 @@ function copySamples(transaction: Transaction, sourceBatchId: string, batch: Rna
     .map((sample) => {
       const name = createUniqueName(`${sample.name} copy`, nameKeys);
       nameKeys.add(getNameKey(name));
-      return { ...sample, ...BLANK_MEASUREMENTS, name };
+      return { ...sample, ...BLANK_READINGS, name };
     });
   insertSamples(transaction, batch, copies);
 }

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { StorageResult } from '../../data/repository';
-import type { StorageError } from '../../data/storage/storageError';
 import type { DuplicateNameError, NameError } from '../../domain/names';
 import { usePendingAction } from '../../ui/controls/usePendingAction';
 import { TextField } from '../../ui/fields/TextField';
 import { formatError } from './formatError';
 import { FormSheet } from './FormSheet';
+import { useSheetSave } from './useSheetSave';
 
 type NameSheetProps<Value> = {
   title: string;
@@ -28,20 +27,18 @@ export function NameSheet<Value>({
   ...sheetProps
 }: NameSheetProps<Value>) {
   const form = useForm({ defaultValues: { name: initialName } });
-  const [saveError, setSaveError] = useState<StorageError | null>(null);
+  const { saveError, closeAfterSave } = useSheetSave((value: Value) => {
+    sheetProps.onClose();
+    onSaved?.(value);
+  });
   const { runAction: submitForm } = usePendingAction(
-    form.handleSubmit(async ({ name }) => {
-      const result = await saveName(name);
-      if (result.ok) {
-        sheetProps.onClose();
-        onSaved?.(result.value);
-      } else if (result.error.code === 'storageFailed') {
-        setSaveError(result.error);
-      } else {
-        form.setError('name', { message: formatError(result.error) });
-      }
-    }),
+    form.handleSubmit(({ name }) =>
+      closeAfterSave(saveName(name), (error) =>
+        form.setError('name', { message: formatError(error) }),
+      ),
+    ),
   );
+
   return (
     <FormSheet
       {...sheetProps}

@@ -43,7 +43,13 @@ function getOverview(reader: RecordReader) {
 export function RecentExperiments() {
   const { openDetail, openItemIds, isListPane } = useListNavigation();
   const query = useQuery(getOverview);
-  if (query.status === 'loading') return <SkeletonRows />;
+  if (query.status === 'loading') {
+    return (
+      <View style={{ flex: 1 }}>
+        <SkeletonRows />
+      </View>
+    );
+  }
   if (query.status === 'error') return <LoadErrorState error={query.error} onRetry={query.retry} />;
   const { experimentCount, shownExperiments, nextSteps } = query.value;
   const listAction = {

@@ -100,10 +100,13 @@ function RunContent({ calculation }: { calculation: RunCalculation }) {
       <RunMenu {...partProps} />
     </>
   );
+  const nextStepButton = calculation.status === 'confirmed' && (
+    <ConfirmedRunAction run={run} flex={isWide ? 1 : undefined} />
+  );
   const footer = (
     <BottomActionBar>
-      <RunFooter {...partProps} />
-      {calculation.status === 'confirmed' && <ConfirmedRunAction experimentId={run.experimentId} />}
+      <RunFooter {...partProps}>{isWide && nextStepButton}</RunFooter>
+      {!isWide && nextStepButton}
     </BottomActionBar>
   );
   return (

@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalValue, useQuery } from '../../data/hooks';
 import { sumConfirmedCdnaUl } from '../../data/queries/runSummary';
+import type { RtRun } from '../../data/records/rtRecords';
 import type { RecordReader } from '../../data/storage/recordReader';
 import { formatTrimmed } from '../../domain/formatNumber';
 import { sumRnaMassNg } from '../../domain/reverseTranscription/masterMixes';
@@ -16,6 +18,8 @@ import { getPlatesStage } from '../common/stages/platesStage';
 import { getRtStage } from '../common/stages/rtStage';
 import type { NextStep } from '../common/stages/stage';
 import type { RunPartProps } from './runSheet';
+
+type RunFooterProps = RunPartProps & { isCompact?: boolean; children?: ReactNode };
 
 function getPrimaryAction({ calculation, openSheet }: RunPartProps): ButtonProps {
   const { run, rows, status, confirmation } = calculation;
@@ -34,7 +38,7 @@ function getPrimaryAction({ calculation, openSheet }: RunPartProps): ButtonProps
 }
 
 /** The run's total RNA beside its primary action. */
-export function RunFooter({ isCompact = false, ...props }: RunPartProps & { isCompact?: boolean }) {
+export function RunFooter({ isCompact = false, children, ...props }: RunFooterProps) {
   const { massUnit } = useLocalValue('units');
   const { run, rows } = props.calculation;
   const validRowCount = rows.filter(isValidRow).length;
@@ -53,22 +57,26 @@ export function RunFooter({ isCompact = false, ...props }: RunPartProps & { isCo
         flex={isCompact ? undefined : 1}
         style={styles.button}
       />
+      {children}
     </Row>
   );
 }
 
-function findNextStep(reader: RecordReader, experimentId: string): NextStep | undefined {
-  return (
-    getRtStage(reader, experimentId).nextSteps[0] ??
-    getPlatesStage(reader, experimentId).nextSteps[0]
-  );
+/** A step of another run is titled by that run, because its own title would read as this run's. */
+function findNextStep(reader: RecordReader, experimentId: string, runId: string): NextStep | null {
+  for (const step of getRtStage(reader, experimentId).nextSteps) {
+    if (step.destination.name !== 'RtRun') return step;
+    const run = reader.getRecord('rtRun', step.destination.params.runId);
+    if (run && run.id !== runId) return { ...step, title: `Go to ${run.name}` };
+  }
+  return getPlatesStage(reader, experimentId).nextSteps[0] ?? null;
 }
 
 /** Leads from a confirmed run to the next run or to the plates, if either is open. */
-export function ConfirmedRunAction({ experimentId }: { experimentId: string }) {
-  const query = useQuery(findNextStep, experimentId);
+export function ConfirmedRunAction({ run, flex }: { run: RtRun; flex?: number }) {
+  const query = useQuery(findNextStep, run.experimentId, run.id);
   if (query.status !== 'ready' || !query.value) return null;
-  return <NextStepButton experimentId={experimentId} step={query.value} />;
+  return <NextStepButton experimentId={run.experimentId} step={query.value} flex={flex} />;
 }
 
 const styles = StyleSheet.create({

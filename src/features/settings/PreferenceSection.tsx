@@ -2,7 +2,9 @@ import Library from 'lucide-react-native/icons/library';
 import Moon from 'lucide-react-native/icons/moon';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
-import { useLocalValue } from '../../data/hooks';
+import { saveLocalValue } from '../../data/commands/saveLocalValue';
+import { useLocalValue, useRepository } from '../../data/hooks';
+import type { LocalValues } from '../../data/storage/localValues';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
@@ -10,7 +12,6 @@ import { SIZE } from '../../ui/theme/tokens';
 import { useStackNavigation } from '../common/routes';
 import { useSaveFailureSnackbar } from '../common/useSaveFailureSnackbar';
 import { UnitsSheet } from './UnitsSheet';
-import { usePreference } from './usePreference';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -19,14 +20,19 @@ const APPEARANCE_OPTIONS = [
 ] as const;
 
 export function PreferenceSection() {
+  const repository = useRepository();
   const navigation = useStackNavigation();
   const showSaveFailure = useSaveFailureSnackbar();
   const units = useLocalValue('units');
-  const [appearance, saveAppearance] = usePreference('appearance', (error) => {
-    if (error) showSaveFailure(error);
-  });
+  const appearance = useLocalValue('appearance');
   const [openSheet, setOpenSheet] = useState<'units' | 'appearance' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  async function saveAppearance(value: LocalValues['appearance']): Promise<void> {
+    const result = await saveLocalValue(repository, 'appearance', value);
+    if (!result.ok) showSaveFailure(result.error);
+  }
+
   return (
     <>
       <ListSection leadingWidth={SIZE.icon}>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { updateUnits } from '../../data/commands/updateUnits';
+import { useLocalValue, useRepository } from '../../data/hooks';
 import type { StorageError } from '../../data/storage/storageError';
 import type { Units } from '../../domain/units';
 import { ListRow } from '../../ui/content/ListRow';
@@ -9,7 +11,6 @@ import { Banner } from '../../ui/feedback/Banner';
 import { Sheet } from '../../ui/sheets/Sheet';
 import { SPACING } from '../../ui/theme/tokens';
 import { formatError } from '../common/formatError';
-import { usePreference } from './usePreference';
 
 type UnitChoice = {
   [Key in keyof Units]: { key: Key; title: string; values: Units[Key][] };
@@ -23,7 +24,14 @@ const UNIT_CHOICES: UnitChoice[] = [
 
 export function UnitsSheet({ onClose }: { onClose: () => void }) {
   const [saveError, setSaveError] = useState<StorageError | null>(null);
-  const [units, saveUnits] = usePreference('units', setSaveError);
+  const repository = useRepository();
+  const units = useLocalValue('units');
+
+  async function saveUnits(changes: Partial<Units>): Promise<void> {
+    const result = await updateUnits(repository, changes);
+    setSaveError(result.ok ? null : result.error);
+  }
+
   return (
     <Sheet title="Units" subtitle="Saved values don’t change" onClose={onClose}>
       <ListSection>
@@ -36,7 +44,7 @@ export function UnitsSheet({ onClose }: { onClose: () => void }) {
                 accessibilityLabel={title}
                 options={values.map((value) => ({ value, label: value }))}
                 value={units[key]}
-                onChange={(value) => saveUnits({ ...units, [key]: value })}
+                onChange={(value) => saveUnits({ [key]: value })}
                 style={styles.control}
               />
             }

@@ -21,7 +21,7 @@ import { usePane } from '../../ui/layout/pane';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { MenuSheet } from '../../ui/sheets/MenuSheet';
-import { SIZE, SPACING } from '../../ui/theme/tokens';
+import { SPACING } from '../../ui/theme/tokens';
 import { useStackNavigation } from '../common/routes';
 import { TemplateList } from './TemplateList';
 import { listTemplateSections, type TemplateTab } from './templateSections';
@@ -96,7 +96,7 @@ function LibraryContent({ tab, searchText, margin, onClearSearch }: LibraryConte
 }
 
 export function TemplatesScreen() {
-  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
+  const { margin } = usePane();
   const [tab, setTab] = useState<TemplateTab>('primers');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE } from '../theme/tokens';
+import { SIZE, SPACING } from '../theme/tokens';
 
 /** A phone in landscape is as wide as a tablet, but too low for a rail and two panes. */
 const MIN_TABLET_HEIGHT = 500;
@@ -55,6 +55,8 @@ export function usePane() {
     ...state,
     isTablet,
     width,
+    /** The horizontal padding of the pane's content. */
+    margin: isTablet && !state.isListPane ? SPACING.xxl : SIZE.screenMargin,
     /** Wide enough for two columns: a tablet or a phone in landscape. */
     isWide: width >= MIN_WIDE_PANE_WIDTH,
     insets: {

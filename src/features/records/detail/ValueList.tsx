@@ -36,7 +36,7 @@ function listStatusFilters(values: ImportedValue[]) {
 /** Every value of an import, below its summary. */
 export function ValueList({ details, onOpenWell }: ValueListProps) {
   const { rows, checks, samplesById } = details;
-  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
+  const { margin } = usePane();
   const cqTerm = useCqTerm();
   const values = useMemo(() => listImportedValues(rows, checks.measurements), [rows, checks]);
   const [filterName, setFilterName] = useState<string | null>(null);

@@ -7,10 +7,11 @@ import {
   listRunCandidates,
   type RunCandidate,
 } from '../../../data/queries/runCandidates';
-import type { StorageError } from '../../../data/storage/storageError';
+import type { RtRun } from '../../../data/records/rtRecords';
 import type { RtProtocol } from '../../../domain/reverseTranscription/rtProtocol';
 import { formatError } from '../../common/formatError';
 import { type StackParams, useStackNavigation } from '../../common/routes';
+import { useSheetSave } from '../../common/useSheetSave';
 import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
 import { formatRnaInputText, readRnaInputNg } from '../fields/fieldRules';
 
@@ -40,7 +41,6 @@ export function useNewRunForm(params: StackParams['NewRtRun']) {
   const [origin, setOrigin] = useState(params);
   const [sampleIds, setSampleIds] = useState<readonly string[] | null>(null);
   const [chosenProtocol, setProtocol] = useState<RtProtocol | null>(null);
-  const [saveError, setSaveError] = useState<StorageError | null>(null);
 
   const defaults = useCatalogQuery(getNewRunDefaults, origin);
   const { experimentId } = defaults;
@@ -61,23 +61,22 @@ export function useNewRunForm(params: StackParams['NewRtRun']) {
     setSampleIds(null);
   }
 
+  const { saveError, closeAfterSave } = useSheetSave((run: RtRun) => {
+    allowLeaving();
+    navigation.replace('RtRun', { runId: run.id });
+  });
   const submitForm = form.handleSubmit(async ({ name, rnaInputText }) => {
     if (experimentId === null) return;
-    const result = await createRtRun(repository, {
+    const creation = createRtRun(repository, {
       experimentId,
       name: name.trim() || defaults.name,
       sampleIds: samples.map((sample) => sample.id),
       rnaInputNg: readRnaInputNg(rnaInputText, massUnit),
       protocol,
     });
-    if (result.ok) {
-      allowLeaving();
-      navigation.replace('RtRun', { runId: result.value.id });
-    } else if (result.error.code === 'storageFailed') {
-      setSaveError(result.error);
-    } else {
-      form.setError('name', { message: formatError(result.error) });
-    }
+    await closeAfterSave(creation, (error) =>
+      form.setError('name', { message: formatError(error) }),
+    );
   });
 
   return {

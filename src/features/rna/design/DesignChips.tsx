@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
   chips: {
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xl,
+    paddingLeft: SPACING.xl,
+    paddingRight: 6,
   },
   label: { minWidth: 44 },
 });

@@ -55,7 +55,7 @@ function ImportSummary({ plan, detail }: { plan: ImportPlan; detail: BatchDetail
 }
 
 export function ImportPreview({ detail, readings, header }: ImportPreviewProps) {
-  const margin = usePane().isTablet ? SPACING.xxl : SIZE.screenMargin;
+  const { margin } = usePane();
   const plan = useImportPlan(detail, readings);
   const { form, submitForm, saveError, discardSheet } = useImportForm(detail, plan);
   const [openRow, setOpenRow] = useState<PlannedRow | null>(null);
