@@ -48,12 +48,13 @@ module.exports = defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export:web && node scripts/run-expo.cjs serve dev --port ${EXPORT_PORT}`,
+        command: `npm run export:web && node scripts/run-expo.cjs serve dev/dist --port ${EXPORT_PORT}`,
         port: EXPORT_PORT,
         timeout: 600_000,
       },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmark', testDir: 'benchmarks/screens', timeout: 0 },
     createScreenshotProject('screenshots-phone-light', PHONE_VIEWPORT, 'light'),
     createScreenshotProject('screenshots-phone-dark', PHONE_VIEWPORT, 'dark'),
     createScreenshotProject('screenshots-tablet-light', TABLET_VIEWPORT, 'light'),

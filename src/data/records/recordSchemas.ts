@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { memoize } from '../../domain/memoize';
 import {
   analysisPlanSchema,
   analysisResultContentSchema,
@@ -59,3 +60,6 @@ export const RECORD_SCHEMAS = {
 export type RecordType = keyof typeof RECORD_SCHEMAS;
 type RecordsByType = { [Type in RecordType]: z.infer<ReturnType<(typeof RECORD_SCHEMAS)[Type]>> };
 export type RecordOf<Type extends RecordType> = RecordsByType[Type];
+
+/** A compiled schema validates a plate or a result several times as fast. */
+export const getCompiledSchema = memoize((type: RecordType) => z.compile(RECORD_SCHEMAS[type]()));

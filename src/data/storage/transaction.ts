@@ -1,4 +1,4 @@
-import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '../records/recordSchemas';
+import { getCompiledSchema, type RecordOf, type RecordType } from '../records/recordSchemas';
 import { getScopeId } from '../records/scopes';
 import { createRecordReader, type RecordReader } from './recordReader';
 import { getNextModifiedAt, type RecordRow } from './recordRows';
@@ -68,7 +68,7 @@ export function createTransaction(store: RecordStore, timeMs: number, createUuid
       return id;
     },
     putRecord(type, record) {
-      RECORD_SCHEMAS[type]().parse(record);
+      getCompiledSchema(type).parse(record);
       writeEntry(type, getScopeId(type, record), record.id, record);
     },
     removeRecord(type, record) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RECORD_SCHEMAS, type RecordType } from '../records/recordSchemas';
+import { getCompiledSchema, RECORD_SCHEMAS, type RecordType } from '../records/recordSchemas';
 import { getScopeId } from '../records/scopes';
 import type { RecordRow } from './recordRows';
 
@@ -20,6 +20,6 @@ export function isValidRecord(
   { type, id, scopeId }: Pick<RecordRow, 'type' | 'id' | 'scopeId'>,
   record: unknown,
 ): boolean {
-  const result = RECORD_SCHEMAS[type]().safeParse(record);
+  const result = getCompiledSchema(type).safeParse(record);
   return result.success && result.data.id === id && getScopeId(type, result.data) === scopeId;
 }

@@ -36,7 +36,7 @@ type CqHeatmapProps = {
 const LEGEND_STATUSES = ['notDetected', 'absent', 'excluded'] as const;
 
 function createHeatmap(
-  { wells, format }: PlateLayout,
+  { wells }: PlateLayout,
   checks: ImportChecks,
   chosenGeneName: string | null,
   colors: Colors,
@@ -65,7 +65,6 @@ function createHeatmap(
         { ...createCqAppearance(measurement, colors), isFlagged: flagged.has(measurement) },
       ]),
     ),
-    geneRowSpans: isMultiplex ? [] : listGeneRowSpans(wells, format),
     legendItems: LEGEND_STATUSES.filter((status) => statuses.has(status)).map((status) => ({
       key: status,
       label: formatWellStatus(status),
@@ -91,6 +90,7 @@ export function CqHeatmap({
     () => createHeatmap(layout, checks, geneName, colors),
     [layout, checks, geneName, colors],
   );
+  const geneRowSpans = useMemo(() => listGeneRowSpans(layout.wells, layout.format), [layout]);
 
   function describeWell(position: string): string {
     const measurement = heatmap.measurementsByPosition.get(position);
@@ -125,7 +125,7 @@ export function CqHeatmap({
         maxHeight={maxHeight}
         plateViewport={plateViewport}
         appearances={heatmap.appearances}
-        geneRowSpans={heatmap.geneRowSpans}
+        geneRowSpans={heatmap.geneName === undefined ? geneRowSpans : undefined}
         accessibilityLabel={`${cqTerm} heatmap of ${details.plateName}, ${formatCount(checks.openFlags.length, 'flag')}`}
         describeWell={describeWell}
         onPressWell={handlePressWell}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogQuery, useQuery } from '../../../data/hooks';
 import { getImportDetails, type ImportDetails } from '../../../data/queries/importDetails';
@@ -78,11 +78,12 @@ function PlateNotice({ details: { replacement, layout } }: { details: ImportDeta
   );
 }
 
-function PlateQc({ details }: { details: ImportDetails }) {
+type PlateQcBodyProps = { details: ImportDetails; onOpenWell: (well: WellKey) => void };
+
+const PlateQcBody = memo(function PlateQcBody({ details, onOpenWell }: PlateQcBodyProps) {
   const { width, isWide } = usePane();
   const { height } = useWindowDimensions();
   const [geneName, setGeneName] = useState<string | null>(null);
-  const [openWell, setOpenWell] = useState<WellKey | null>(null);
   const plateViewport = usePlateViewport();
   const heatmap = (
     <>
@@ -94,7 +95,7 @@ function PlateQc({ details }: { details: ImportDetails }) {
         plateViewport={plateViewport}
         geneName={geneName}
         onChangeGene={setGeneName}
-        onOpenWell={setOpenWell}
+        onOpenWell={onOpenWell}
       />
     </>
   );
@@ -103,25 +104,33 @@ function PlateQc({ details }: { details: ImportDetails }) {
       <CheckSummary details={details} />
     </DeferredContent>
   );
+  if (!isWide) {
+    return (
+      <ReviewList details={details} onOpenWell={onOpenWell} header={heatmap} footer={summary} />
+    );
+  }
+  return (
+    <View style={styles.columns}>
+      <ScrollView style={styles.fill}>
+        {heatmap}
+        {summary}
+      </ScrollView>
+      <View style={styles.sideList}>
+        <ReviewList details={details} onOpenWell={onOpenWell} />
+      </View>
+    </View>
+  );
+});
+
+function PlateQc({ details }: { details: ImportDetails }) {
+  const [openWell, setOpenWell] = useState<WellKey | null>(null);
   return (
     <Screen
       surface="surface"
       header={<PlateQcHeader details={details} />}
       footer={<PlateQcFooter details={details} />}
     >
-      {isWide ? (
-        <View style={styles.columns}>
-          <ScrollView style={styles.fill}>
-            {heatmap}
-            {summary}
-          </ScrollView>
-          <View style={styles.sideList}>
-            <ReviewList details={details} onOpenWell={setOpenWell} />
-          </View>
-        </View>
-      ) : (
-        <ReviewList details={details} onOpenWell={setOpenWell} header={heatmap} footer={summary} />
-      )}
+      <PlateQcBody details={details} onOpenWell={setOpenWell} />
       {openWell && (
         <WellSheet details={details} well={openWell} onClose={() => setOpenWell(null)} />
       )}

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useQuery } from '../../../data/hooks';
 import { sumAddedVolumesUl } from '../../../data/queries/mixCellMarks';
@@ -43,7 +44,13 @@ function AddedVolume({ runId, additions }: { runId: string; additions: readonly 
   return `was ${formatPipettedVolume(query.status === 'ready' ? query.value : null)}`;
 }
 
-export function MixCell({ runId, row, column, width, openSheet }: MixCellProps) {
+export const MixCell = memo(function MixCell({
+  runId,
+  row,
+  column,
+  width,
+  openSheet,
+}: MixCellProps) {
   const styles = useStyles();
   const additions = listAdditions(row, column);
   const { markState, toggleMarks } = useMarks(runId, additions, () =>
@@ -80,7 +87,7 @@ export function MixCell({ runId, row, column, width, openSheet }: MixCellProps) 
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   cell: {

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { listMixColumns } from '../../../domain/reverseTranscription/mixTable';
+import { useIsAfterFirstRender } from '../../../ui/layout/DeferredContent';
 import { usePane } from '../../../ui/layout/pane';
 import type { RunPartProps } from '../runSheet';
 import { FrozenRow } from './FrozenRow';
@@ -34,6 +35,9 @@ export function MixTable({
     scrollX.set(event.contentOffset.x),
   );
   const height = layout.bodyHeight;
+  const mountedColumns = useIsAfterFirstRender()
+    ? columns
+    : columns.slice(0, layout.visibleColumnCount);
   const sharedProps = { columns, layout, openSheet };
   return (
     <>
@@ -53,7 +57,14 @@ export function MixTable({
           >
             <View style={{ width: layout.bodyWidth, height }}>
               {windowRows.map(({ row, ...frame }) => (
-                <MixRow key={row.id} {...sharedProps} runId={run.id} row={row} {...frame} />
+                <MixRow
+                  key={row.id}
+                  {...sharedProps}
+                  columns={mountedColumns}
+                  runId={run.id}
+                  row={row}
+                  {...frame}
+                />
               ))}
               <StepSeparators columns={columns} columnWidth={layout.columnWidth} />
             </View>

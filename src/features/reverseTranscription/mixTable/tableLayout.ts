@@ -23,6 +23,7 @@ export type TableLayout = {
   frozenWidth: number;
   columnWidth: number;
   bodyWidth: number;
+  visibleColumnCount: number;
 };
 
 type LayoutInput = {
@@ -87,5 +88,6 @@ export function calculateTableLayout({
     frozenWidth,
     columnWidth,
     bodyWidth: columnWidth * columnCount,
+    visibleColumnCount,
   };
 }

@@ -4,6 +4,7 @@ import {
   type NativeSyntheticEvent,
   useWindowDimensions,
 } from 'react-native';
+import { useIsAfterFirstRender } from '../../../ui/layout/DeferredContent';
 import { SIZE } from '../../../ui/theme/tokens';
 import type { PositionedRow } from './tableLayout';
 
@@ -23,10 +24,10 @@ export function useRowWindow(rows: readonly PositionedRow[]) {
     scrollStep * STEP_HEIGHT,
     Math.max((rows.at(-1)?.top ?? 0) - windowHeight, 0),
   );
+  const overscanHeight = useIsAfterFirstRender() ? OVERSCAN_HEIGHT : 0;
   const windowRows = rows.filter(
     ({ top, height }) =>
-      top + height > scrollTop - OVERSCAN_HEIGHT &&
-      top < scrollTop + windowHeight + OVERSCAN_HEIGHT,
+      top + height > scrollTop - overscanHeight && top < scrollTop + windowHeight + overscanHeight,
   );
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
