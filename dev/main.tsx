@@ -10,6 +10,11 @@ import { SimulationPanel } from './simulatedDevice/SimulationPanel';
 import { SingleTabGate } from './SingleTabGate';
 
 simulateFontScale();
+// Without an icon link, the browser requests /favicon.ico and logs the 404 response as an error.
+document.head.append(
+  Object.assign(document.createElement('link'), { rel: 'icon', href: 'data:,' }),
+);
+
 const simulation = createSimulation();
 const services = createPreviewServices(simulation.previewPeerLink);
 
