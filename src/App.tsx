@@ -14,6 +14,9 @@ import { ThemeProvider } from './ui/theme/ThemeProvider';
 
 type AppProps = { services: Services; initialNavigationState?: InitialState };
 
+/** A right-to-left system language would mirror a plate's column numbers, but not its wells. */
+const ROOT_STYLE = { flex: 1, direction: 'ltr' } as const;
+
 function AppContent({ initialNavigationState }: Omit<AppProps, 'services'>) {
   const appearance = useLocalValue('appearance');
   return (
@@ -34,7 +37,7 @@ function AppContent({ initialNavigationState }: Omit<AppProps, 'services'>) {
 export function App({ services, initialNavigationState }: AppProps) {
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={ROOT_STYLE}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <StartupGate>

@@ -47,6 +47,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }) 
       ref={navigationRef}
       initialState={initialState}
       theme={NAVIGATION_THEMES[scheme]}
+      direction="ltr"
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >

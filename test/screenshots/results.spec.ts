@@ -100,7 +100,7 @@ test('a two-group result', async ({ page }) => {
 
   await tapControl(page, 'img', /^Scatter chart of Il6/);
   await saveScreenshot(page, 'result-gene');
-  const sampleButton = page.getByRole('button', { name: /^S8:/ });
+  const sampleButton = page.getByRole('button', { name: /^S8:/ }).first();
   await expect(async () => {
     await scrollDown(page, 600);
     await expect(sampleButton).toBeInViewport({ timeout: 500 });

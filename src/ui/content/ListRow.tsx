@@ -6,7 +6,7 @@ import { Touchable } from '../controls/Touchable';
 import { SurfaceContext } from '../theme/surface';
 import { type ColorName, SIZE, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 export type ListRowProps = {
   /** `title`, `subtitle` and `value` take a string or `Span`s. */
@@ -44,11 +44,12 @@ function RowContent({
   hasChevron,
 }: ListRowProps) {
   const color = isDisabled ? 'textDisabled' : titleColor;
-  return (
+  const isLargeText = useIsLargeText();
+  const titlesStyle = value === undefined ? styles.titles : styles.titlesBesideValue;
+  const body = (
     <>
-      {icon && <Icon icon={icon} color={color ?? 'textSecondary'} />}
-      {leading}
-      <View style={value === undefined ? styles.titles : styles.titlesBesideValue}>
+      {' '}
+      <View style={isLargeText ? styles.wrappingTitles : titlesStyle}>
         <Text color={color} weight={subtitle || titleColor ? '500' : '400'} numberOfLines={3}>
           {title}
         </Text>
@@ -62,14 +63,21 @@ function RowContent({
         <Text
           color={valueColor ?? 'textSecondary'}
           weight={valueColor ? '600' : '400'}
-          align="right"
-          numberOfLines={1}
-          style={styles.value}
+          align={isLargeText ? 'left' : 'right'}
+          numberOfLines={isLargeText ? 2 : 1}
+          style={!isLargeText && styles.value}
         >
           {value}
         </Text>
       )}
       {trailing}
+    </>
+  );
+  return (
+    <>
+      {icon && <Icon icon={icon} color={color ?? 'textSecondary'} />}
+      {leading}
+      {isLargeText ? <View style={styles.wrappingBody}>{body}</View> : body}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon icon={ChevronRight} color="controlBorder" size={18} />
@@ -117,5 +125,15 @@ const styles = StyleSheet.create({
   titles: { flex: 1, paddingVertical: 5 },
   titlesBesideValue: { maxWidth: '62%', paddingVertical: 5 },
   value: { flex: 1 },
+  // With large text, a value or a wide control moves below the title.
+  wrappingBody: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  wrappingTitles: { flexGrow: 1, flexBasis: '60%', paddingVertical: 5 },
   chevron: { marginLeft: -SPACING.xs, marginRight: -SPACING.xxs },
 });

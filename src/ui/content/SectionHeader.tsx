@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../controls/TextButton';
 import { SPACING } from '../theme/tokens';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 type SectionHeaderProps = {
   title: ReactNode;
@@ -12,13 +12,19 @@ type SectionHeaderProps = {
 };
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrapping]}>
       <Text variant="sectionTitle" role="heading" style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="subheadline" color="textSecondary" align="right" style={styles.text}>
+        <Text
+          variant="subheadline"
+          color="textSecondary"
+          align={isLargeText ? 'left' : 'right'}
+          style={styles.text}
+        >
           {detail}
         </Text>
       )}
@@ -36,11 +42,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.xs,
     marginTop: SPACING.xs,
     marginBottom: -SPACING.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
   text: { flexShrink: 1 },
   action: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
 });

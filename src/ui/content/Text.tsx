@@ -4,6 +4,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
+  useWindowDimensions,
 } from 'react-native';
 import { getOrCreate } from '../../domain/memoize';
 import { type FontWeight, getFontFamily } from '../theme/fonts';
@@ -61,7 +62,13 @@ function getBaseStyle(
 }
 
 export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'unit') return MAX_CONTROL_FONT_SCALE;
   return TEXT_STYLES[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+}
+
+/** True if the system text size is too large for two texts to share a line reliably. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_CONTROL_FONT_SCALE;
 }
 
 export function Text({

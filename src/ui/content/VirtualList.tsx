@@ -18,6 +18,7 @@ export function VirtualList<Item>(props: LegendListProps<Item>) {
     <LegendList
       estimatedListSize={{ width, height }}
       recycleItems={false}
+      tabIndex={0}
       {...KEYBOARD_PROPS}
       style={{ flex: 1 }}
       {...props}

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -40,10 +40,18 @@ export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }
         aria-live="polite"
         style={styles.texts}
       >
-        <Text variant="label" color={tone === 'neutral' ? 'textPrimary' : foreground}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          color={tone === 'neutral' ? 'textPrimary' : foreground}
+        >
           {title}
         </Text>
-        {Boolean(message) && <Text variant="footnote">{message}</Text>}
+        {Boolean(message) && (
+          <Text variant="footnote" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {message}
+          </Text>
+        )}
       </View>
       {action && <TextButton {...action} color={tone === 'neutral' ? 'accent' : foreground} />}
     </View>

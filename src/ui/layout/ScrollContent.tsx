@@ -54,6 +54,8 @@ export function ScrollContent({
       // iOS's decimal keypad has no key that closes it.
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      // Lets a hardware keyboard scroll a screen that has no control.
+      tabIndex={0}
       scrollEnabled={isScrollEnabled}
     >
       <View

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../../services/Services';
 import { IconBadge } from '../content/Icon';
-import { Text } from '../content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { useIsCompactHeight } from '../layout/pane';
 import { DURATION_MS, SPACING } from '../theme/tokens';
@@ -37,7 +37,12 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="subheadline" color="textSecondary" numberOfLines={3}>
+          <Text
+            variant="subheadline"
+            color="textSecondary"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

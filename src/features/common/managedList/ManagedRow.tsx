@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HighlightedText } from '../../../ui/content/HighlightedText';
 import { StatusBadge, type StatusBadgeProps } from '../../../ui/content/StatusBadge';
-import { Text } from '../../../ui/content/Text';
+import { MAX_CONTROL_FONT_SCALE, Text } from '../../../ui/content/Text';
 import { usePane } from '../../../ui/layout/pane';
 import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
@@ -47,7 +47,11 @@ export function ManagedRow({
             <HighlightedText text={title} />
           </Text>
           {!isListPane && titleDetail !== undefined && (
-            <Text variant="footnote" color="textSecondary">
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {titleDetail}
             </Text>
           )}

@@ -6,7 +6,7 @@ import { formatFixed, formatTrimmed } from '../../../domain/formatNumber';
 import { calculateYieldNg } from '../../../domain/rna/measurements';
 import { assessQuality } from '../../../domain/rna/quality';
 import { formatConcentration, formatYield } from '../../../domain/units';
-import { Text } from '../../../ui/content/Text';
+import { Text, useIsLargeText } from '../../../ui/content/Text';
 import { VirtualList } from '../../../ui/content/VirtualList';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { usePane } from '../../../ui/layout/pane';
@@ -64,15 +64,16 @@ function SampleRow({ sample, onPress }: { sample: RnaSample; onPress: () => void
   const { columns, margin, cellWidth, variant } = useTableLayout();
   const { rating, reasons } = assessQuality(sample);
   const { usableVolumeUl } = sample;
-  const isNameInline = sample.name.length <= MAX_INLINE_NAME_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isNameInline = !isLargeText && sample.name.length <= MAX_INLINE_NAME_LENGTH;
   const name = <Text weight="600">{sample.name}</Text>;
   return (
     <Touchable onPress={onPress} style={[styles.row, { marginHorizontal: margin }]}>
       {!isNameInline && name}
-      <Row gap={SPACING.xs}>
+      <Row gap={isLargeText ? SPACING.sm : SPACING.xs}>
         <View style={styles.nameCell}>
           {isNameInline && name}
-          <Text variant="footnote" color="textSecondary">
+          <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.2}>
             {usableVolumeUl === null ? 'No volume' : `${formatTrimmed(usableVolumeUl)} µL usable`}
           </Text>
         </View>
