@@ -94,9 +94,9 @@ describe('auto layout', () => {
     await pressButton('Add genes');
     await enterGenes('Il6');
 
-    await pressButton('Fill 13 wells');
+    await pressButton('Fill 15 wells');
 
-    expect(await screen.findByRole('img', { name: 'Plate layout, 13 of 96 wells' })).toBeVisible();
+    expect(await screen.findByRole('img', { name: 'Plate layout, 15 of 96 wells' })).toBeVisible();
   });
 
   test('does not count the reference of the layout that it replaces', async () => {

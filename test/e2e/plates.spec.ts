@@ -13,8 +13,11 @@ import {
   insertSampledExperiment,
   STUDY_GENE_NAMES,
 } from '../support/simulatedPlates';
+import { insertFlaggedPlate } from '../support/simulatedRecords';
 import { openTestRepository, seedRecords } from '../support/testRepository';
+import { enterGenes } from '../support/workflowSteps';
 
+const IDLE_INTERVAL_MS = 1000;
 const FULL_VIEW_BOX = '0 0 2400 1600';
 
 function getPlateSvg(page) {
@@ -39,6 +42,14 @@ async function swipeFromWell(page, position, offsetX, offsetY, beforeRelease) {
   await performTouch(page, [[start, offsetPoint(start, offsetX, offsetY)]], beforeRelease);
 }
 
+/** Chromium drops a tap that directly follows a fast swipe, so the tap is retried. */
+function chooseDragMode(page, name) {
+  return expect(async () => {
+    await tapControl(page, 'radio', name);
+    await expect(page.getByRole('radio', { name })).toBeChecked({ timeout: 1000 });
+  }).toPass();
+}
+
 /** React reports each commit to the hook of its developer tools, also in a production build. */
 function installCommitCounter() {
   window.commitCount = 0;
@@ -52,6 +63,15 @@ function installCommitCounter() {
 
 function getCommitCount(page) {
   return page.evaluate(() => new Promise(requestAnimationFrame).then(() => window.commitCount));
+}
+
+/** Waits until the commits of the previous action have ended, and returns the total. */
+async function waitForStableCommitCount(page) {
+  const commitCount = await getCommitCount(page);
+  await page.waitForTimeout(IDLE_INTERVAL_MS);
+  return commitCount === (await getCommitCount(page))
+    ? commitCount
+    : waitForStableCommitCount(page);
 }
 
 async function openFullPlate(page) {
@@ -79,21 +99,20 @@ test('lays out 24 samples × 13 genes, then zooms, pans and selects by touch', a
   await fillField(page, 'Sample groups, separated by commas', 'Control, LPS, Dex, LPS + Dex');
   await fillField(page, 'Biological replicates', '6');
   await fillField(page, 'NTC wells per gene', '3');
-  await tapButton(page, 'Add genes');
-  await fillField(page, 'Genes, separated by commas', STUDY_GENE_NAMES.join(', '));
-  await tapButton(page, 'Done');
+  await enterGenes(page, STUDY_GENE_NAMES);
   await tapButton(page, 'Use 384 wells');
   await tapButton(page, 'Split over 3 plates');
   await tapButton(page, 'Fill 3 plates');
+  await tapButton(page, /^Plate 1/);
   await expect(getVisibleText(page, '375 of 384 wells')).toBeVisible();
 
   await pinchOpen(page, 'H12');
   await expect(getPlateSvg(page)).not.toHaveAttribute('viewBox', FULL_VIEW_BOX);
   const zoomedViewBox = await getPlateSvg(page).getAttribute('viewBox');
-  await tapControl(page, 'radio', 'Pan');
+  await chooseDragMode(page, 'Pan');
   await swipeFromWell(page, 'H12', -90, -60);
   await expect(getPlateSvg(page)).not.toHaveAttribute('viewBox', zoomedViewBox);
-  await tapControl(page, 'radio', 'Select');
+  await chooseDragMode(page, 'Select');
   await dragOverWells(page, 'J13', 'J15');
 
   // Each gene fills three rows, so row J starts the fourth gene. Columns 13–15 hold sample 5.
@@ -107,7 +126,7 @@ test('lays out 24 samples × 13 genes, then zooms, pans and selects by touch', a
 
 test('renders nothing until a pinch ends', async ({ page }) => {
   await openFullPlate(page);
-  const initialCommitCount = await getCommitCount(page);
+  const initialCommitCount = await waitForStableCommitCount(page);
   const initialPoint = await locateWell(page, 'H14');
 
   await pinchOpen(page, 'H12', async () => {
@@ -123,7 +142,7 @@ test('renders nothing until a pan ends', async ({ page }) => {
   await tapControl(page, 'radio', 'Pan');
   await pinchOpen(page, 'H12');
   await expect(getPlateSvg(page)).not.toHaveAttribute('viewBox', FULL_VIEW_BOX);
-  const initialCommitCount = await getCommitCount(page);
+  const initialCommitCount = await waitForStableCommitCount(page);
   const initialPoint = await locateWell(page, 'H12');
 
   await swipeFromWell(page, 'H12', -90, 0, async () => {
@@ -182,4 +201,22 @@ test('lets the page scroll over an unzoomed plate that is not selecting', async 
   await expect
     .poll(async () => (await locateWell(page, 'N12')).y)
     .toBeLessThan(initialPoint.y - 50);
+});
+
+test('keeps the zoom of the heatmap on rotation', async ({ page }) => {
+  const storage = await openTestRepository();
+  await seedRecords(storage.repository, insertFlaggedPlate);
+  await loadRecords(page, storage);
+  await tapControl(page, 'tab', 'Plates');
+  await tapButton(page, /^Plate 1/);
+  await tapButton(page, 'Plate QC');
+  await expect(getVisibleText(page, '2 flags')).toBeVisible();
+  await tapButton(page, 'Zoom in');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect
+    .poll(async () => (await getVisibleText(page, '2 flags').boundingBox())?.x)
+    .toBeGreaterThan(422);
+  await expect(getPlateSvg(page)).toHaveAttribute('viewBox', '0 0 600 400');
 });

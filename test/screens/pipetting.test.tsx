@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateUnits } from '../../src/data/commands/updateUnits';
 import { Touchable } from '../../src/ui/controls/Touchable';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
@@ -200,9 +200,13 @@ describe('a plate', () => {
 
   test('ticks one guide step for a double tap on Next', async () => {
     await openPlateScreen('PipettingGuide');
+    jest.useFakeTimers();
 
-    await pressButton(/^Next/);
-    await pressButton(/^Next/);
+    for (const elapsedTimeMs of [150, 1000]) {
+      fireEvent.press(screen.getByRole('button', { name: /^Next/ }));
+      await act(() => jest.advanceTimersByTimeAsync(elapsedTimeMs));
+    }
+    jest.useRealTimers();
 
     expect(await screen.findByRole('heading', { name: 'Pipette Gapdh' })).toBeVisible();
     expect(screen.getByText('1 of 4 steps done')).toBeVisible();

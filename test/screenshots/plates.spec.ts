@@ -58,6 +58,10 @@ async function openPlate(page, name) {
   await tapButton(page, name);
 }
 
+function waitForSnackbarTimeout(page) {
+  return expect(page.getByRole('button', { name: 'OK', exact: true })).toBeHidden();
+}
+
 test('plate list and editor', async ({ page }) => {
   const storage = await openTestRepository();
   await seedRecords(storage.repository, insertPlates);
@@ -85,6 +89,7 @@ test('plate list and editor', async ({ page }) => {
   await setFault(page, null);
   await tapButton(page, 'Assign 3 wells');
   await expect(getVisibleText(page, 'Replaced D04–D06')).toBeVisible();
+  await waitForSnackbarTimeout(page);
   await tapControl(page, 'radio', 'Sample');
   await saveScreenshot(page, 'plate-editor-by-sample');
 
@@ -125,10 +130,15 @@ test('auto layout and layout import', async ({ page }) => {
   await saveScreenshot(page, 'auto-layout-split');
   await tapButton(page, 'Fill 3 plates');
 
-  await tapButton(page, /^Plate 3/);
+  await page
+    .getByRole('button', { name: /^Plate 1/ })
+    .last()
+    .tap();
   await tapButton(page, 'More');
   await page.getByRole('dialog').getByRole('button', { name: 'Auto layout' }).tap();
   await fillField(page, 'Biological replicates', '4');
+  await expect(page.getByRole('button', { name: 'Fill 125 wells' })).toBeEnabled();
+  await waitForSnackbarTimeout(page);
   await saveScreenshot(page, 'auto-layout');
   await tapButton(page, 'Close');
 

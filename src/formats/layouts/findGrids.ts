@@ -42,11 +42,8 @@ function findLabelledGrids(rows: Cells[]): Grid[] {
     for (const columnIndex of listIndices(cells.length + 1)) {
       if (grids.some((grid) => containsCell(grid, rowIndex, columnIndex))) continue;
       // The last row of a grid is not the label row of another one.
-      if (
-        grids.some((grid) => containsCell(grid, rowIndex - 1, columnIndex)) &&
-        cells[columnIndex - 1] !== 'A'
-      )
-        continue;
+      const isBelowGrid = grids.some((grid) => containsCell(grid, rowIndex - 1, columnIndex));
+      if (isBelowGrid && cells[columnIndex - 1] !== 'A') continue;
       const candidates = FORMATS_LARGEST_FIRST.map((format) => ({ rowIndex, columnIndex, format }));
       const grid = candidates.find((candidate) => isLabelledGrid(rows, candidate));
       if (grid) grids.push(grid);

@@ -27,7 +27,7 @@ import { type Guide, useGuide } from './useGuide';
 
 const MAX_PLATE_HEIGHT_FRACTION = 0.36;
 /** On a phone in landscape the plate stands beside the tasks. */
-const SIDE_PLATE_FRACTIONS = { width: 0.48, height: 0.6 };
+const SIDE_PLATE_FRACTIONS = { width: 0.53, height: 0.6 };
 
 function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
   const doneCount = steps.length - pendingSteps.length;

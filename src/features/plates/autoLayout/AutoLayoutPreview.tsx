@@ -39,7 +39,7 @@ export function AutoLayoutPreview({ plan, width, maxHeight }: AutoLayoutPreviewP
             <Chip
               key={index}
               isPill
-              label={`${index + 1} of ${genesByPlate.length} · ${formatCount(genes.length, 'gene')}`}
+              label={`#${index + 1} · ${formatCount(genes.length, 'gene')}`}
               isSelected={index === plateIndex}
               onPress={() => setChosenPlateIndex(index)}
             />

@@ -79,7 +79,7 @@ export function DilutionSeriesSheet({
   return (
     <FormSheet
       title="Dilution series"
-      subtitle="In your own unit, such as copies or ng"
+      subtitle="In any unit, such as copies"
       submitLabel="Done"
       isDirty={formState.isDirty}
       saveError={null}

@@ -84,8 +84,8 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
 
   const hasSidePanel = placement === 'side';
   const hasSelection = selection.positions.size > 0;
-  // On a phone, the assign panel takes the area of the details.
-  const hasDetails = isTablet || !hasSelection;
+  // Only a tablet in portrait has room for both the details and the assign panel.
+  const hasDetails = !hasSelection || (isTablet && placement === 'bottom');
   const assignProps = { selection, choices };
   const details = hasDetails && (
     <DeferredContent>
