@@ -59,6 +59,7 @@ export const browserFiles: Files = {
   async readFile({ uri }) {
     if (isFaultActive('fileAccessDenied'))
       return { ok: false, error: { code: 'fileAccessDenied' } };
+    if (isFaultActive('stalledFileRead')) return new Promise(() => undefined);
     const response = await fetch(uri);
     return { ok: true, value: new Uint8Array(await response.arrayBuffer()) };
   },

@@ -1,4 +1,5 @@
-type Fault = 'storageFull' | 'slowStorage' | 'databaseUnavailable' | 'fileAccessDenied';
+type Fault =
+  'storageFull' | 'slowStorage' | 'databaseUnavailable' | 'fileAccessDenied' | 'stalledFileRead';
 
 /** Shows error states in the preview: enter `sessionStorage.fault = 'storageFull'` in the console. */
 export function isFaultActive(fault: Fault): boolean {

@@ -2,6 +2,7 @@ import { excludeWell } from '../../src/data/commands/dataChecks';
 import {
   chooseFile,
   expect,
+  fillField,
   getVisibleText,
   loadRecords,
   saveScreenshot,
@@ -13,6 +14,7 @@ import {
 import { importRows, insertPlannedPlate } from '../support/importedPlate';
 import {
   createSimulatedWells,
+  writeCompoundFile,
   writeLines,
   writeSimulatedWorkbook,
 } from '../support/simulatedExports';
@@ -121,4 +123,48 @@ test('import to a plate', async ({ page }) => {
   await saveScreenshotWithText(page, 'Wells matched', 'import-conflicts');
   await tapButton(page, 'Duplicates');
   await saveScreenshot(page, 'import-duplicates');
+});
+
+test('reading, file errors and a file without genes', async ({ page }) => {
+  await setFault(page, 'stalledFileRead');
+  await openFile(page, 'LPS pilot.xlsx', writeSimulatedWorkbook());
+  await saveScreenshotWithText(page, 'Reading the file', 'import-reading');
+  await tapButton(page, 'Stop reading');
+  await saveScreenshotWithText(page, 'Choose a result file', 'import-no-file');
+  await setFault(page, null);
+
+  await chooseFile(page, 'Choose a file', { name: 'run.csv', bytes: writeLines([]) });
+  await saveScreenshotWithText(page, 'There is nothing to read', 'import-empty');
+  for (const [name, title, bytes] of [
+    ['password', 'This file has a password', writeCompoundFile('/EncryptedPackage')],
+    ['unsupported', 'This kind of file can’t be read', writeLines(['%PDF-1.7'])],
+    ['too-long', 'This table is too long', writeLines(['Well,Cq', ...Array(10_001).fill('A1,20')])],
+    [
+      'too-large',
+      'This file is too large',
+      Buffer.concat([writeCompoundFile('/Workbook')], 26 * 1024 * 1024),
+    ],
+  ]) {
+    await chooseFile(page, 'Choose another file', { name, bytes });
+    await saveScreenshotWithText(page, title, `import-${name}`);
+  }
+
+  await chooseFile(page, 'Choose another file', {
+    name: 'Tissues.txt',
+    bytes: writeLines([
+      'Pos,Name,Cp',
+      'A1,Liver,24.1',
+      'A2,Liver,24.2',
+      'A3,Lung,27',
+      'A4,Lung,27.1',
+    ]),
+  });
+  await getVisibleText(page, 'Name the gene').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'import-no-genes');
+  await tapButton(page, 'Make each its own group');
+  await tapButton(page, /^Name the gene/);
+  await fillField(page, 'Name', 'Actb');
+  await tapButton(page, 'Done');
+  await expect(page.getByRole('button', { name: 'Rename Lung' })).toBeVisible();
+  await saveScreenshotWithText(page, 'Reference genes', 'import-named-gene');
 });

@@ -1,5 +1,5 @@
 // Builds instrument exports from simulated values.
-import { utils, write } from '@e965/xlsx';
+import { CFB, utils, write } from '@e965/xlsx';
 import { strToU8, zipSync } from 'fflate';
 import { getPositionAtIndex } from '../../src/domain/plates/positions';
 
@@ -125,4 +125,11 @@ export function writeSectionedText(rowsBySectionName, lineEnd = '\n') {
 export function writeRdml(bodyXml, entryName = 'rdml_data.xml') {
   const xml = `<?xml version="1.0"?><rdml xmlns="http://www.rdml.org" version="1.1">${bodyXml}</rdml>`;
   return zipSync({ 'manifest.xml': strToU8('<manifest/>'), [entryName]: strToU8(xml) });
+}
+
+/** With `streamPath` `/EncryptedPackage`, the result stands for a workbook with a password. */
+export function writeCompoundFile(streamPath) {
+  const container = CFB.utils.cfb_new();
+  CFB.utils.cfb_add(container, streamPath, [1, 2, 3, 4]);
+  return CFB.write(container, { type: 'buffer' });
 }

@@ -20,3 +20,14 @@ export const cqRowSchema = z.object({
 });
 
 export type CqRow = z.infer<typeof cqRowSchema>;
+
+/**
+ * qTOWER and StepOne also list wells that were not analysed, without a gene, a dye or a Cq. Such a
+ * well is absent from the file, which differs from not detected.
+ */
+export function listAnalysedRows<
+  Row extends Pick<CqRow, 'geneName' | 'dyeName' | 'cq' | 'oddValueText'>,
+>(rows: readonly Row[]): readonly Row[] {
+  if (rows.every((row) => row.geneName === null)) return rows;
+  return rows.filter((row) => (row.geneName ?? row.dyeName ?? row.cq ?? row.oddValueText) !== null);
+}

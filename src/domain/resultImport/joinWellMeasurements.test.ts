@@ -77,3 +77,14 @@ test('does not guess between two unassigned dyes', () => {
 
   expect(joinCqs(['IL6'], rows)).toEqual([null]);
 });
+
+test('treats a well that the instrument did not analyse as absent', () => {
+  const rows = [
+    createRow(null, null, { oddValueText: null }),
+    createRow('IL6', 25, { position: 'A02', geneName: 'IL6' }),
+  ];
+
+  expect(joinWellMeasurements([createWell('TNF')], rows, new Map())).toMatchObject([
+    { rowIndex: null },
+  ]);
+});

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { areNamesEqual } from '../names';
 import type { Well } from '../plates/well';
-import type { CqRow } from './cqRow';
+import { listAnalysedRows, type CqRow } from './cqRow';
 
 /** A layout well with its raw result. */
 export type WellMeasurement = {
@@ -41,8 +41,11 @@ export function joinWellMeasurements(
   exclusionReasonsByRowIndex: ReadonlyMap<number, string>,
 ): WellMeasurement[] {
   const wellsByPosition = groupBy(wells, (well) => well.position);
+  const analysedRows = new Set(listAnalysedRows(rows));
   const rowsByPosition = groupBy(
-    rows.map((row, rowIndex) => ({ row, rowIndex })).filter(({ row }) => !row.isDiscardedDuplicate),
+    rows
+      .map((row, rowIndex) => ({ row, rowIndex }))
+      .filter(({ row }) => analysedRows.has(row) && !row.isDiscardedDuplicate),
     ({ row }) => row.position,
   );
   return wells

@@ -6,6 +6,8 @@ import { getChannelName, type IndexedResultRow } from './prepareRows';
 import type { ResultRow } from './resultRow';
 import { removeNoRtSuffix } from './suggestRoles';
 
+const DEFAULT_DYE_PATTERN = /^(sybr( ?green)?( ?[i1])?|evagreen|fam)$/i;
+
 export type NamedWell = Omit<Well, 'sampleId'> & { sampleName: string | null };
 
 export type Assignment = { well: NamedWell; row: IndexedResultRow; hasNameConflict: boolean };
@@ -28,7 +30,8 @@ export type RowMatch = {
 
 /** Some instruments write the dye in the gene column. */
 export function getGivenGeneName(row: ResultRow): string | null {
-  return row.geneName === row.dyeName ? null : row.geneName;
+  const isDye = row.geneName === row.dyeName || DEFAULT_DYE_PATTERN.test(row.geneName ?? '');
+  return isDye ? null : row.geneName;
 }
 
 function hasNameConflict(well: NamedWell, row: IndexedResultRow, sampleKeys: Set<string>): boolean {

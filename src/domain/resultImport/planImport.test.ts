@@ -31,6 +31,7 @@ describe('a plate with a layout', () => {
     ['names in another case', WELL, { sampleName: 'CTRL 1', geneName: 'Il6' }],
     ['a sample name only', WELL, { sampleName: 'Ctrl 1' }],
     ['the dye in the gene column', WELL, { ...ROW, geneName: 'SYBR', dyeName: 'SYBR' }],
+    ['a dye as the gene, without a dye column', WELL, { ...ROW, geneName: 'SYBR' }],
     ['any name in an NTC well', { role: 'ntc' }, { ...ROW, sampleName: 'H2O' }],
     ['a suffix in a no-RT well', { ...WELL, role: 'noRt' }, { ...ROW, sampleName: 'Ctrl 1 -RT' }],
   ])('matches %s without a confirmation', (_, well, row) => {

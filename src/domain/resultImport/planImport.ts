@@ -1,5 +1,6 @@
 import { getNameKey } from '../names';
 import { isPositionInFormat, type PlateFormat } from '../plates/positions';
+import { listAnalysedRows } from './cqRow';
 import { draftLayout, type LayoutDraft } from './draftLayout';
 import type { Confirmation, ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
@@ -12,7 +13,6 @@ import {
   type RowMatch,
 } from './matchRows';
 import {
-  listAnalysedRows,
   prepareRows,
   resolveDuplicates,
   type Duplicate,

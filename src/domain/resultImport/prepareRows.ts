@@ -44,15 +44,6 @@ export function prepareRows(
   }));
 }
 
-/**
- * qTOWER and StepOne also list wells that were not analysed, without a gene, a dye or a Cq. Such a
- * well is absent from the file, which differs from not detected.
- */
-export function listAnalysedRows(rows: IndexedResultRow[]): IndexedResultRow[] {
-  if (rows.every((row) => row.geneName === null)) return rows;
-  return rows.filter((row) => (row.geneName ?? row.dyeName ?? row.cq ?? row.oddValueText) !== null);
-}
-
 /** Returns the names of `row` in which a character could not be decoded. */
 export function listDamagedNames(row: ResultRow): DamagedName[] {
   return (['sampleName', 'geneName'] as const)

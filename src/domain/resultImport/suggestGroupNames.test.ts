@@ -21,6 +21,7 @@ test.each([
 test.each([
   [['Sample 1', 'Sample 2']],
   [['101', '102']],
+  [['Stage11', 'stage11']],
   [['Day 3', 'Day 7']],
   [['LPS 0', 'LPS 6', 'LPS 24']],
   [['HEK293', 'HeLa']],

@@ -2,6 +2,9 @@ import { guessControlLevel } from '../analysis/guessControlLevel';
 import { groupBy } from '../collections';
 import { createUniqueName, getNameKey } from '../names';
 
+/** More names than this are individuals, not conditions. */
+export const MAX_SINGLE_SAMPLE_GROUP_COUNT = 16;
+
 /** A final replicate number (`LPS_2`, `KO3`, `WT@Rep1`, `WT (1)`) or separated letter (`LPS-b`). */
 const REPLICATE_PATTERNS = [
   /^(.+?)[\s_#@.-]*(?:bio)?rep(?:licate)?[\s_#.-]*\d{1,3}$/i,
@@ -32,12 +35,11 @@ function groupReplicates(sampleNames: readonly string[]): Map<string, string> {
   for (const [stemKey, names] of groupBy(new Set(sampleNames), (name) =>
     getNameKey(getStem(name)),
   )) {
-    if (stemKey === '' || names.length < 2) continue;
-    if (names.some((name) => ZERO_SUFFIX_PATTERN.test(name))) continue;
+    if (stemKey === '' || names.some((name) => ZERO_SUFFIX_PATTERN.test(name))) continue;
     // `AA 1` beside `aa 1` is another genotype, whereas `Ctrl 1` beside `ctrl 2` is a typing slip.
     const isCaseSignificant = new Set(names.map(getNameKey)).size < names.length;
     const groups = isCaseSignificant ? [...groupBy(names, getStem).values()] : [names];
-    for (const memberNames of groups) {
+    for (const memberNames of groups.filter((group) => group.length > 1)) {
       const groupName = reserveUniqueName(getStem(memberNames[0] ?? ''), usedKeys);
       for (const name of memberNames) groupNamesBySampleName.set(name, groupName);
     }
@@ -52,8 +54,11 @@ function groupReplicates(sampleNames: readonly string[]): Map<string, string> {
  */
 export function suggestGroupNames(sampleNames: readonly string[]): Map<string, string> {
   const groupNames = groupReplicates(sampleNames);
-  if (groupNames.size > 0 || guessControlLevel(sampleNames) === null) return groupNames;
-  return createSingleSampleGroups(sampleNames);
+  const hasConditionNames =
+    groupNames.size === 0 &&
+    sampleNames.length <= MAX_SINGLE_SAMPLE_GROUP_COUNT &&
+    guessControlLevel(sampleNames) !== null;
+  return hasConditionNames ? createSingleSampleGroups(sampleNames) : groupNames;
 }
 
 /** Names a group after each sample. Samples that differ only by case get distinct groups. */

@@ -3,7 +3,10 @@ import { groupBy } from '../../domain/collections';
 import { formatCount } from '../../domain/formatNumber';
 import { getNameKey, listDistinctNames } from '../../domain/names';
 import type { DraftSample } from '../../domain/resultImport/draftLayout';
-import { createSingleSampleGroups } from '../../domain/resultImport/suggestGroupNames';
+import {
+  createSingleSampleGroups,
+  MAX_SINGLE_SAMPLE_GROUP_COUNT,
+} from '../../domain/resultImport/suggestGroupNames';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { Span, Text } from '../../ui/content/Text';
@@ -25,6 +28,7 @@ function listNames(samples: readonly DraftSample[]): string[] {
 }
 
 function GroupRow({ groupName, members, onPress, onRename }: GroupRowProps) {
+  const memberText = formatShortList(listNames(members));
   return (
     <RenamableRow
       name={groupName}
@@ -32,7 +36,7 @@ function GroupRow({ groupName, members, onPress, onRename }: GroupRowProps) {
     >
       <ListRow
         title={groupName}
-        subtitle={formatShortList(listNames(members))}
+        subtitle={memberText === groupName ? undefined : memberText}
         trailing={
           <Text variant="subheadline" color="textSecondary">
             <Span isItalic>n</Span> = {members.length}
@@ -95,8 +99,13 @@ export function GroupSection({ samples, draft }: { samples: DraftSample[]; draft
             onPress={() => setIsAddingGroup(true)}
           />
         )}
-        {ungroupedNames.length > 1 && (
-          <ListRow title="Make each its own group" titleColor="accent" onPress={groupByName} />
+        {ungroupedNames.length > 1 && ungroupedNames.length <= MAX_SINGLE_SAMPLE_GROUP_COUNT && (
+          <ListRow
+            title="Make each its own group"
+            titleColor="accent"
+            hasChevron={false}
+            onPress={groupByName}
+          />
         )}
       </ListSection>
       {existingCount > 0 && (

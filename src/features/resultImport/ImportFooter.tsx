@@ -28,12 +28,11 @@ export function ImportFooter({ plan, saveError, onJump, onSubmit }: ImportFooter
   const { openDecisions, assignments } = plan;
   const { isWide, isTablet } = usePane();
   const isLandscapePhone = isWide && !isTablet;
-  const partStyle = [styles.stack, isLandscapePhone && styles.fill];
   return (
     <BottomActionBar>
       <View style={[styles.stack, isLandscapePhone && styles.row]}>
         {openDecisions.length > 0 && (
-          <View style={partStyle}>
+          <View style={isLandscapePhone && styles.decisions}>
             <ValidationSummaryBar
               title={`${openDecisions.length} still to confirm`}
               items={openDecisions.map((key) => ({
@@ -44,7 +43,7 @@ export function ImportFooter({ plan, saveError, onJump, onSubmit }: ImportFooter
             />
           </View>
         )}
-        <View style={partStyle}>
+        <View style={[styles.stack, isLandscapePhone && styles.action]}>
           <SaveButton
             label={`Import ${formatCount(assignments.length, getCountNoun(listPlannedWells(plan)))}`}
             error={saveError}
@@ -60,5 +59,6 @@ export function ImportFooter({ plan, saveError, onJump, onSubmit }: ImportFooter
 const styles = StyleSheet.create({
   stack: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
-  fill: { flex: 1 },
+  decisions: { flex: 3 },
+  action: { flex: 1 },
 });

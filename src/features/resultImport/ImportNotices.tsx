@@ -24,7 +24,7 @@ export function ImportNotices({ plan }: { plan: ImportPlan }) {
         <Banner
           tone="neutral"
           title={`${formatCount(unnamedWellCount, getCountNoun(listPlannedWells(plan)))} without a sample or gene name`}
-          message="The values are kept. You add the names in the plate editor after importing."
+          message="The values are kept. Add the names in the plate editor after importing."
         />
       )}
       {omittedPositions.length > 0 && (

@@ -4,7 +4,6 @@ import { getImportTarget } from '../../data/queries/importTarget';
 import type { ResultImport } from '../../data/records/importRecords';
 import type { ImportDestination } from '../../domain/resultImport/importTarget';
 import type { ResultFile } from '../../formats/results/resultFile';
-import { useSnackbar } from '../../ui/feedback/Snackbar';
 import { QueryScreen } from '../common/QueryScreen';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 import { useWorkflowNavigation } from '../common/useWorkflowNavigation';
@@ -33,14 +32,12 @@ export function ImportPreviewView({
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(draft.hasEdits);
   const { openNextStep } = useWorkflowNavigation();
-  const showSnackbar = useSnackbar();
 
   function finishImport(resultImport: ResultImport, isLayoutUnnamed: boolean): void {
     if (!isLayoutUnnamed) return onImported(resultImport);
     allowLeaving();
     const { experimentId, plateId } = resultImport;
     openNextStep(experimentId, { name: 'PlateEditor', params: { plateId } });
-    showSnackbar({ message: 'Results saved. Now assign samples and genes to the wells.' });
   }
 
   return (

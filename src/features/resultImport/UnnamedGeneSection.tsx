@@ -14,7 +14,7 @@ export function UnnamedGeneSection({ draft }: { draft: ImportDraft }) {
         <ListRow
           title="Name the gene"
           titleColor="accent"
-          subtitle="If every well measures the same one"
+          subtitle="If all wells share one gene"
           onPress={() => setIsSheetOpen(true)}
         />
       </ListSection>

@@ -17,11 +17,9 @@ function describeRow(row: ResultRow, detail?: string): Finding {
 }
 
 function describeOddValue({ cq, oddValueText }: ResultRow): string {
-  if (oddValueText === null) return 'A character in the name could not be read';
+  if (oddValueText === null) return 'Unreadable character in a name';
   if (cq === null) return `“${oddValueText}” is imported as not detected`;
-  return parseNumber(oddValueText) === null
-    ? oddValueText
-    : 'Outside the usual range; imported as it is';
+  return parseNumber(oddValueText) === null ? oddValueText : 'Unusual, but imported as it is';
 }
 
 function describeRejectedRow({ rowNumber, positionText }: RejectedResultRow): Finding {

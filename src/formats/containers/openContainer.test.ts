@@ -1,6 +1,9 @@
-import { CFB } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
-import { writeLines, writeWorkbook } from '../../../test/support/simulatedExports';
+import {
+  writeCompoundFile,
+  writeLines,
+  writeWorkbook,
+} from '../../../test/support/simulatedExports';
 import { readResultFile } from '../results/readResultFile';
 
 const BYTES_PER_MB = 1024 * 1024;
@@ -57,12 +60,6 @@ function writeXlsWithWrongRecordLength() {
   const numberRecordHeader = Buffer.from([0x03, 0x02, 0x0e, 0x00]);
   bytes.writeUInt16LE(0x2000, bytes.indexOf(numberRecordHeader) + 2);
   return bytes;
-}
-
-function writeCompoundFile(streamPath) {
-  const container = CFB.utils.cfb_new();
-  CFB.utils.cfb_add(container, streamPath, [1, 2, 3, 4]);
-  return CFB.write(container, { type: 'buffer' });
 }
 
 /** Overwrites each little-endian `sizeBytes` field of an archive with 1,000. */

@@ -21,29 +21,46 @@ const BOF_TYPE = 0x0809;
 const FORMULA_TOKENS_OFFSET = 22;
 /** BIFF 2–4 records. In a compound file, they appear only after a wrong length. */
 const OBSOLETE_TYPES = new Set([0, 1, 2, 3, 4, 5, 7, 8, 9, 0x0021, 0x0206, 0x0406]);
+/** The number, RK and shared string records, which are most of a sheet. */
+const CELL_SIZES_BYTES_BY_TYPE = new Map([
+  [0x0203, 14],
+  [0x027e, 10],
+  [0x00fd, 10],
+]);
+
+function readUint16(bytes: Uint8Array, offset: number): number {
+  return (bytes[offset] ?? 0) | ((bytes[offset + 1] ?? 0) << 8);
+}
+
+function isValidRecord(
+  stream: Uint8Array,
+  dataOffset: number,
+  type: number,
+  sizeBytes: number,
+): boolean {
+  if (dataOffset + sizeBytes > stream.length || OBSOLETE_TYPES.has(type)) return false;
+  if (type !== FORMULA_TYPE) return sizeBytes === (CELL_SIZES_BYTES_BY_TYPE.get(type) ?? sizeBytes);
+  const tokenSizeBytes = readUint16(stream, dataOffset + FORMULA_TOKENS_OFFSET - 2);
+  return FORMULA_TOKENS_OFFSET + tokenSizeBytes <= sizeBytes;
+}
 
 /**
  * Splits `stream` into the workbook globals and one substream per sheet. Rejects record lengths that
  * do not add up, for which SheetJS returns partial sheets or does not terminate.
  */
 function splitSubstreams(stream: Uint8Array): Uint8Array[] {
-  const readUint16 = (offset: number) => (stream[offset] ?? 0) | ((stream[offset + 1] ?? 0) << 8);
   const substreams: Uint8Array[] = [];
   let startOffset = 0;
   let offset = 0;
   let depth = 0;
-  while (depth > 0 || readUint16(offset) === BOF_TYPE) {
-    const type = readUint16(offset);
-    const sizeBytes = readUint16(offset + 2);
-    offset += RECORD_HEADER_SIZE_BYTES;
-    const minSizeBytes =
-      type === FORMULA_TYPE
-        ? FORMULA_TOKENS_OFFSET + readUint16(offset + FORMULA_TOKENS_OFFSET - 2)
-        : 0;
-    offset += sizeBytes;
-    if (offset > stream.length || sizeBytes < minSizeBytes || OBSOLETE_TYPES.has(type)) {
+  while (depth > 0 || readUint16(stream, offset) === BOF_TYPE) {
+    const type = readUint16(stream, offset);
+    const sizeBytes = readUint16(stream, offset + 2);
+    const dataOffset = offset + RECORD_HEADER_SIZE_BYTES;
+    if (!isValidRecord(stream, dataOffset, type, sizeBytes)) {
       throw new FileReadException({ code: 'damagedFile' });
     }
+    offset = dataOffset + sizeBytes;
     if (type === BOF_TYPE) depth += 1;
     if (type === EOF_TYPE) depth -= 1;
     if (depth > 0) continue;

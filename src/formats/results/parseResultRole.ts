@@ -7,7 +7,8 @@ export function parseResultRole(
   isReferenceGene: boolean,
   quantity: number | null,
 ): Pick<ResultRow, 'role' | 'quantity'> {
-  const role = parseRole(sampleTypeText);
+  // In an Opticon export, unlike in a layout, a blank is a reaction without template.
+  const role = sampleTypeText === 'Blank' ? 'ntc' : parseRole(sampleTypeText);
   if (role === 'standard') return { role, quantity: quantity && quantity > 0 ? quantity : null };
   if (role === 'ntc' || role === 'noRt') return { role, quantity: null };
   if (isReferenceGene) return { role: 'reference', quantity: null };

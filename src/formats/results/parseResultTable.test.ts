@@ -136,6 +136,7 @@ describe('values', () => {
     ['Unkn-03', 'target'],
     ['Endogenous Control', 'reference'],
     ['Neg Ctrl', 'ntc'],
+    ['Blank', 'ntc'],
     ['NRT', 'noRt'],
     ['Std-01', 'standard'],
     ['IPC', null],

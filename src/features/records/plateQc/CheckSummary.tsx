@@ -15,7 +15,7 @@ import { Icon } from '../../../ui/content/Icon';
 import { ListRow } from '../../../ui/content/ListRow';
 import { Text } from '../../../ui/content/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { RADIUS, SIZE, SPACING } from '../../../ui/theme/tokens';
+import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { useStackNavigation } from '../../common/routes';
 import { useCqTerm } from '../useCqTerm';
 
@@ -89,11 +89,8 @@ export function CheckSummary({ details }: { details: ImportDetails }) {
 
 const useStyles = createStylesHook((colors) => ({
   summary: {
-    marginHorizontal: SIZE.screenMargin,
-    marginBottom: SPACING.lg,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SIZE.screenMargin,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
 }));

@@ -10,6 +10,7 @@ import { DeferredContent } from '../../../ui/layout/DeferredContent';
 import { usePane } from '../../../ui/layout/pane';
 import { Screen } from '../../../ui/layout/Screen';
 import { usePlateViewport } from '../../../ui/plate/usePlateViewport';
+import { createStylesHook } from '../../../ui/theme/theme';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { findOtherFlaggedPlate } from '../../common/plateQcLinks';
 import { QueryScreen } from '../../common/QueryScreen';
@@ -55,6 +56,7 @@ function PlateQcFooter({ details: { resultImport, checks } }: { details: ImportD
 
 function PlateNotice({ details: { replacement, layout } }: { details: ImportDetails }) {
   const { openScreen } = useWorkflowNavigation();
+  const styles = useStyles();
   if (!replacement && layout.wells.length > 0) return null;
   return (
     <View style={styles.notice}>
@@ -81,6 +83,7 @@ function PlateNotice({ details: { replacement, layout } }: { details: ImportDeta
 type PlateQcBodyProps = { details: ImportDetails; onOpenWell: (well: WellKey) => void };
 
 const PlateQcBody = memo(function PlateQcBody({ details, onOpenWell }: PlateQcBodyProps) {
+  const styles = useStyles();
   const { width, isWide } = usePane();
   const { height } = useWindowDimensions();
   const [geneName, setGeneName] = useState<string | null>(null);
@@ -150,9 +153,13 @@ export function PlateQcScreen({ route }: ScreenProps<'PlateQc'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row' },
-  sideList: { width: SIDE_LIST_WIDTH },
+  sideList: {
+    width: SIDE_LIST_WIDTH,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
   notice: { paddingHorizontal: SIZE.screenMargin, paddingBottom: SPACING.sm },
-});
+}));
