@@ -124,15 +124,17 @@ test('a stale result names the change and still exports', async () => {
 });
 
 test('a result whose current data fail to load does not look current', async () => {
-  const { repository, database } = await openTestRepository();
-  const { result, imports } = await seedRecords(repository, insertSimulatedAnalysis);
-  const getAllAsync = (sql, parameters) =>
+  const storage = await openTestRepository();
+  const { experiment, imports } = await seedRecords(storage.repository, insertSimulatedAnalysis);
+  const { getAllAsync } = storage.database;
+  storage.database.getAllAsync = (sql, parameters) =>
     String(parameters).includes(imports[0].id)
       ? Promise.reject(new Error('disk I/O error'))
-      : database.getAllAsync(sql, parameters);
-  const storage = await openTestRepository({ database: { ...database, getAllAsync } });
+      : getAllAsync(sql, parameters);
+  const route = { name: 'ResultHistory', params: { experimentId: experiment.id } };
+  await renderApp({ storage, route });
 
-  await renderApp({ storage, route: { name: 'AnalysisResult', params: { resultId: result.id } } });
+  await pressButton(/May be out of date/);
 
   expect(await screen.findByText('This result may be out of date')).toBeOnTheScreen();
 });

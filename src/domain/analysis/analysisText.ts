@@ -90,7 +90,7 @@ export function formatSkipReason(reason: SkipReason): { cause: string; remedy: s
       return {
         cause: `${formatSubject(reason.geneNames, 'was', 'were')} measured in runs that hold the groups in different proportions, so a difference between runs would look like an effect.`,
         remedy:
-          'In the plan, choose inter-run calibrators that are in every run, or state that the runs are comparable.',
+          'In the plan, choose inter-run calibrators that are in every run, leave out the samples from another run, or state that the runs are comparable.',
       };
     case 'zeroVariance':
       return {

@@ -1,6 +1,7 @@
 import { getElement, groupBy } from '../collections';
 import { formatCount, formatTrimmed } from '../formatNumber';
 import { formatNameList } from '../names';
+import { getControlLabel } from '../results/resultDesign';
 import type { CqTerm } from '../units';
 import { formatLeftOutReason } from './analysisText';
 import { describeRuns } from './methodsRunText';
@@ -30,7 +31,8 @@ function describeMeasurements(content: ResultContent, cqTerm: CqTerm): string[] 
   ];
 }
 
-function describeNormalisation({ settings, conditions }: ResultContent, cqTerm: CqTerm): string[] {
+function describeNormalisation(content: ResultContent, cqTerm: CqTerm): string[] {
+  const { settings } = content;
   const names = formatNameList(settings.referenceGeneNames);
   const references =
     settings.referenceGeneNames.length === 1
@@ -42,13 +44,9 @@ function describeNormalisation({ settings, conditions }: ResultContent, cqTerm: 
   const method = settings.isEfficiencyCorrected
     ? `the Pfaffl method, which corrects for amplification efficiency (${efficiencies.join(', ')})`
     : `the 2^−ΔΔ${cqTerm} method, which assumes 100% amplification efficiency for every gene`;
-  const control = getElement(
-    conditions.filter(({ isControl }) => isControl),
-    0,
-  );
   return [
     `Expression was normalised to ${references}.`,
-    `Fold changes relative to the control group (${control.label}) were calculated with ${method}.`,
+    `Fold changes relative to the control group (${getControlLabel(content)}) were calculated with ${method}.`,
   ];
 }
 

@@ -13,14 +13,15 @@ import { measureWidestWord, wrapText } from './wrapText';
 /** A label centered on `x`, with `width` available to it. */
 export type CategoryLabel = { run: TextRun; x: number; width: number };
 
-const LABEL_GAP_EM = 0.2;
+/** A smaller font is preferable to labels so close that they read as one phrase. */
+const LABEL_GAPS_EM = { preferred: 0.5, min: 0.2 };
 const MAX_LINE_COUNT = 3;
 const REDUCED_FONT_SCALE = 0.88;
 const MAX_ROTATED_LENGTH_EM = 16;
 
 /** A word is never split, so the returned extent may exceed the label's `width`. */
-function wrapLabel({ run, x, width }: CategoryLabel, style: ChartStyle) {
-  const gap = LABEL_GAP_EM * style.fontSize;
+function wrapLabel({ run, x, width }: CategoryLabel, gapEm: number, style: ChartStyle) {
+  const gap = gapEm * style.fontSize;
   const maxWidth = Math.max(width - gap, measureWidestWord(run, style));
   const lines = wrapText([run], { maxWidth }, style);
   const halfWidth = (measureWidestText(lines, style) + gap) / 2;
@@ -31,9 +32,14 @@ function wrapLabel({ run, x, width }: CategoryLabel, style: ChartStyle) {
  * A long word may use the room beside a short neighbor. Returns `null` if two labels touch, or if
  * one crosses an edge or needs more than `MAX_LINE_COUNT` lines.
  */
-function layoutHorizontal(labels: CategoryLabel[], top: number, style: ChartStyle): Block | null {
+function layoutHorizontal(
+  labels: CategoryLabel[],
+  top: number,
+  gapEm: number,
+  style: ChartStyle,
+): Block | null {
   const { fontSize } = style;
-  const wrappedLabels = labels.map((label) => wrapLabel(label, style));
+  const wrappedLabels = labels.map((label) => wrapLabel(label, gapEm, style));
   const canFit = wrappedLabels.every(
     ({ left, right, maxRight }, index) =>
       left >= 0 && right <= (wrappedLabels[index + 1]?.left ?? maxRight),
@@ -97,8 +103,8 @@ export function layoutCategoryLabels(
 ): Block {
   const reducedStyle = { ...style, fontSize: style.fontSize * REDUCED_FONT_SCALE };
   return (
-    layoutHorizontal(labels, top, style) ??
-    layoutHorizontal(labels, top, reducedStyle) ??
+    layoutHorizontal(labels, top, LABEL_GAPS_EM.preferred, style) ??
+    layoutHorizontal(labels, top, LABEL_GAPS_EM.min, reducedStyle) ??
     layoutDiagonal(labels, top, style) ??
     layoutVertical(labels, top, reducedStyle)
   );

@@ -34,6 +34,11 @@ test.each([
     { facetBy: 'group' },
     'geometric mean and error bars the geometric SD, over',
   ],
+  [
+    { question: 'time', isMatched: true },
+    {},
+    'One-way ANOVA on ΔCt, blocked by biological source,',
+  ],
   [{ question: 'time' }, {}, 'Labels above the data show comparisons with 0 h'],
 ])('follows the design %j and the options %j', (simulation, options, expectedText) => {
   expect(createLegendText(simulation, options)).toContain(expectedText);

@@ -13,7 +13,9 @@ function describeTest({ result, options, cqTerm }: ChartInput, test: CompletedTe
     return `Two-sided ${testName} on ${testedValue}.`;
   }
   const location = options.facetBy === 'gene' ? ', with its p-value under each gene' : '';
-  return `${formatTestName(test.method)} on ${testedValue}${location}.`;
+  const testName = formatTestName(result.factors.length === 1 ? 'oneWayAnova' : 'twoWayAnova');
+  const block = result.settings.isMatchedBySource ? ', blocked by biological source' : '';
+  return `${testName} on ${testedValue}${block}${location}.`;
 }
 
 function formatBaseline(result: ResultContent): string {
@@ -29,7 +31,9 @@ function describeComparisons(result: ResultContent, test: CompletedTest, panel: 
   const { hasBrackets, label } = panel.significance;
   const sentences: string[] = [];
   if (test.adjustment !== 'none') {
-    const subject = hasBrackets ? 'Brackets' : 'Labels above the data';
+    const hasLineColors = panel.plotType === 'time' && panel.keySeries.length > 1;
+    const labels = hasLineColors ? 'Labels in each line’s colour' : 'Labels above the data';
+    const subject = hasBrackets ? 'Brackets' : labels;
     const isTukey = test.adjustment === 'tukey';
     const comparisons =
       isTukey && hasBrackets ? 'comparisons' : `comparisons with ${formatBaseline(result)}`;

@@ -86,6 +86,7 @@ export function formatTermStatistic(
 }
 
 export function formatTermName({ term, label }: AnovaTerm): string {
+  if (term === 'source') return 'Donor';
   return term === 'interaction' ? 'Interaction' : label;
 }
 

@@ -19,6 +19,14 @@ export function formatChartSummary({ result, options }: ChartInput): string {
   return `${summary} · ${formatReplicateCounts(result.genes)}`;
 }
 
+function CaptionText({ text }: { text: string }) {
+  return (
+    <Text variant="footnote" color="textSecondary">
+      <RichSpans text={text} />
+    </Text>
+  );
+}
+
 /** Says what the axis, the bars and the p-values of the charts below it are. */
 export function ChartCaption() {
   const openResult = useOpenResult();
@@ -26,29 +34,21 @@ export function ChartCaption() {
   const test = findCompletedTest(result);
   const hasFormula = !options.isLog2 && !result.settings.isEfficiencyCorrected;
   const quantityName = options.isLog2 ? 'log₂ fold change' : 'Pfaffl ratio';
-  const parts = [
-    hasFormula ? '' : quantityName,
-    formatChartSummary(openResult),
-    test ? formatShortTestName(test.method) : 'no test',
-  ];
+  const summary = `${hasFormula ? '' : quantityName} · ${formatChartSummary(openResult)} · `;
   return (
-    <Row gap={0} align="flex-start" style={styles.caption}>
+    <Row gap={0} align="flex-start" isWrapping style={styles.caption}>
       {hasFormula && (
         <>
-          <Text variant="footnote" color="textSecondary">
-            2
-          </Text>
+          <CaptionText text="2" />
           <Text variant="heatmapLabel" weight="500" color="textSecondary">{`−ΔΔ${cqTerm}`}</Text>
         </>
       )}
-      <Text variant="footnote" color="textSecondary" style={styles.text}>
-        <RichSpans text={parts.join(' · ')} />
-      </Text>
+      <CaptionText text={summary} />
+      <CaptionText text={test ? formatShortTestName(test.method) : 'no test'} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: SPACING.xs, paddingBottom: 10 },
-  text: { flex: 1 },
 });

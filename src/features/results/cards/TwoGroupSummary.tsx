@@ -20,7 +20,7 @@ import { DescriptiveOnlyBadge } from './SkippedTestNote';
 
 export type GeneSummaryProps = { gene: GeneResult; panel: Panel; width: number };
 
-const CHART_WIDTH_FRACTION = 0.52;
+const CHART_WIDTH_FRACTION = 0.5;
 const MAX_CHART_WIDTH = 280;
 const PLOT_HEIGHT = 142;
 

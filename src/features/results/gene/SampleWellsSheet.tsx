@@ -82,7 +82,7 @@ export function SampleWellsSheet({ row, onClose }: { row: SampleRow; onClose: ()
         <View key={index} style={{ gap: SPACING.xs }}>
           <SectionHeader
             title={<GeneSymbol>{geneName}</GeneSymbol>}
-            detail={`${getElement(result.runs, runIndex).plateName} · mean ${formatCq(meanCq)}`}
+            detail={`Mean ${formatCq(meanCq)} · ${getElement(result.runs, runIndex).plateName}`}
           />
           <ListSection>
             {wells.map((well) => (
