@@ -18,9 +18,9 @@ type NormalTail = (bound: number) => number;
 
 const NEGLIGIBLE_TERM_RATIO = 1e-12;
 const CRITICAL_VALUE_TOLERANCE = 1e-10;
-/** Step sizes, relative to the width of each integrand. */
-const NORMAL_STEP = 0.35;
-const LOG_SCALE_STEP = 0.4;
+/** Relative to the width of each integrand. The relative error is about 1e-7 at 25 groups. */
+const NORMAL_STEP = 0.5;
+const LOG_SCALE_STEP = 0.5;
 const MAX_LOG_SCALE_STEP = 0.1;
 
 /** Sums the unimodal `calculateTerm` over all integers, outwards from `startIndex` near its mode. */

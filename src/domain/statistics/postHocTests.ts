@@ -52,7 +52,10 @@ export function calculateDunnettComparisons(
   const pairs = listPairsWithBaseline(model.groups, controlIndex);
   const distribution = distributions.getDunnettDistribution(
     getElement(model.groups, controlIndex).length,
-    pairs.map(({ groupIndex }) => getElement(model.groups, groupIndex).length),
+    // Sorted sizes let more genes share one cached distribution.
+    pairs
+      .map(({ groupIndex }) => getElement(model.groups, groupIndex).length)
+      .sort((first, second) => first - second),
     model.residual.degreesOfFreedom,
   );
   return compareSimultaneously(model, pairs, distribution);
