@@ -12,11 +12,11 @@ import { Row } from '../../ui/layout/Row';
 import { SPACING } from '../../ui/theme/tokens';
 import { useOpenResult } from './resultContext';
 
-/** Formats as `geometric mean, SD · n = 4`. */
-export function formatChartSummary({ result, options }: ChartInput): string {
+/** Returns phrases such as `geometric mean, SD` and `n = 4`. */
+export function listChartSummaryParts({ result, options }: ChartInput): string[] {
   const errorBarName = formatErrorBarName(options.errorBarType);
   const summary = options.isLog2 ? `mean ± ${errorBarName}` : `geometric mean, ${errorBarName}`;
-  return `${summary} · ${formatReplicateCounts(result.genes)}`;
+  return [summary, formatReplicateCounts(result.genes)];
 }
 
 function CaptionText({ text }: { text: string }) {
@@ -34,7 +34,7 @@ export function ChartCaption() {
   const test = findCompletedTest(result);
   const hasFormula = !options.isLog2 && !result.settings.isEfficiencyCorrected;
   const quantityName = options.isLog2 ? 'log₂ fold change' : 'Pfaffl ratio';
-  const summary = `${hasFormula ? '' : quantityName} · ${formatChartSummary(openResult)} · `;
+  const parts = [hasFormula ? '' : quantityName, ...listChartSummaryParts(openResult)];
   return (
     <Row gap={0} align="flex-start" isWrapping style={styles.caption}>
       {hasFormula && (
@@ -43,7 +43,9 @@ export function ChartCaption() {
           <Text variant="heatmapLabel" weight="500" color="textSecondary">{`−ΔΔ${cqTerm}`}</Text>
         </>
       )}
-      <CaptionText text={summary} />
+      {parts.map((part) => (
+        <CaptionText key={part} text={`${part} · `} />
+      ))}
       <CaptionText text={test ? formatShortTestName(test.method) : 'no test'} />
     </Row>
   );

@@ -13,7 +13,7 @@ import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { MenuButton } from '../../ui/sheets/MenuSheet';
 import { useStackNavigation } from '../common/routes';
 import { useDeleteItems } from '../common/useDeleteItems';
-import { formatChartSummary } from './ChartCaption';
+import { listChartSummaryParts } from './ChartCaption';
 import { Log2Toggle } from './Log2Toggle';
 import { useOpenResult } from './resultContext';
 
@@ -89,7 +89,7 @@ export function ResultHeader(props: ResultActionsProps) {
   const details = [
     result.isSimulated && 'Simulated',
     formatDateTime(item.createdAt, clock.getTimeMs()),
-    props.isWideLayout && formatChartSummary(openResult),
+    ...(props.isWideLayout ? listChartSummaryParts(openResult) : []),
   ];
   return (
     <ScreenHeader

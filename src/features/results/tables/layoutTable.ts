@@ -58,14 +58,16 @@ export function sumWidths(columns: SizedColumn[]): number {
   return calculateSum(columns.map(({ width }) => width));
 }
 
-/** A group of columns starts a new block unless all of it fits in the current one. */
+/** A group of columns starts a new block unless all of it fits in the first one. */
 function splitIntoBlocks(columns: SizedColumn[], maxWidth: number): SizedColumn[][] {
   const blocks: SizedColumn[][] = [];
   for (const group of groupBy(columns, ({ groupTitle }) => groupTitle).values()) {
     for (const [index, column] of group.entries()) {
       const block = blocks.at(-1);
+      const canShareBlock = index > 0 || blocks.length === 1;
       const requiredWidth = index === 0 ? sumWidths(group) : column.width;
-      if (block && sumWidths(block) + requiredWidth <= maxWidth) block.push(column);
+      if (block && canShareBlock && sumWidths(block) + requiredWidth <= maxWidth)
+        block.push(column);
       else blocks.push([column]);
     }
   }
