@@ -2,7 +2,7 @@ import { Fragment, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { splitIntoChunks } from '../../domain/collections';
 import { isUnusualEfficiency } from '../../domain/efficiency';
-import { GeneSymbol, Text } from '../../ui/content/Text';
+import { GeneSymbol, MAX_CONTROL_FONT_SCALE, Text, useIsLargeText } from '../../ui/content/Text';
 import { FieldError } from '../../ui/fields/FieldError';
 import { TextInput, type TextInputHandle } from '../../ui/fields/TextInput';
 import { usePane } from '../../ui/layout/pane';
@@ -90,7 +90,8 @@ function EfficiencyCell({ field }: { field: EfficiencyField }) {
 export function EfficiencyGrid() {
   const styles = useStyles();
   const { efficiencyFields, activeFieldKey } = usePlanFormContext();
-  const columnCount = Math.min(Math.floor(usePane().width / MIN_CELL_WIDTH), MAX_COLUMN_COUNT);
+  const minCellWidth = MIN_CELL_WIDTH * (useIsLargeText() ? MAX_CONTROL_FONT_SCALE : 1);
+  const columnCount = Math.min(Math.floor(usePane().width / minCellWidth), MAX_COLUMN_COUNT);
 
   return splitIntoChunks(efficiencyFields, columnCount).map((fields, rowIndex) => {
     const errorMessage = fields

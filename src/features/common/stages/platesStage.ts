@@ -1,4 +1,3 @@
-import Pipette from 'lucide-react-native/icons/pipette';
 import { listPlates } from '../../../data/queries/catalog';
 import { getCdnaDemand } from '../../../data/queries/cdnaDemand';
 import { getPlating } from '../../../data/queries/plateMixes';
