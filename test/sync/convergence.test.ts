@@ -5,6 +5,7 @@ import {
   DEVICE_STEPS,
   EDIT_STEPS,
   listEditTexts,
+  listIncompleteRows,
   ROLLBACK_STEPS,
   SYNC_STEPS,
   TRASH_STEPS,
@@ -29,7 +30,6 @@ jest.mock('../../src/data/sync/changePage', () => ({
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 200);
 const TIMEOUT_MS = HISTORY_COUNT * 2000;
 const USER_STEP_GROUPS = [EDIT_STEPS, EDIT_STEPS, TRASH_STEPS, SYNC_STEPS, DEVICE_STEPS];
-const CONTENT_TYPES = { plate: ['plateLayout', 'plateRecipe'], resultImport: ['cqTable'] };
 
 function createHistoryArbitrary(stepGroups) {
   const step = fc.record({
@@ -79,25 +79,6 @@ async function runHistory(steps) {
   expect(await dumpRecords(tablet)).toEqual(await dumpRecords(phone));
   expect([await getPendingCount(phone), await getPendingCount(tablet)]).toEqual([0, 0]);
   return history;
-}
-
-/** Returns the live rows whose owner or content is missing. */
-function listIncompleteRows(rows) {
-  const liveRows = rows.filter(({ type, json }) => json && type !== 'trashEntry');
-  const keys = new Set(liveRows.map(({ type, id }) => `${type}/${id}`));
-  const ownerIds = new Set(
-    liveRows.filter((row) => row.scope_id === 'catalog').map(({ id }) => id),
-  );
-  return liveRows.filter(({ type, id, scope_id: scopeId, json }) => {
-    const { experimentId, batchId, plateId } = JSON.parse(json);
-    const hasOwners = [scopeId, experimentId, batchId, plateId].every(
-      (ownerId) => ownerId === undefined || ownerId === 'catalog' || ownerIds.has(ownerId),
-    );
-    const hasContent = (CONTENT_TYPES[type] ?? []).every((contentType) =>
-      keys.has(`${contentType}/${id}`),
-    );
-    return !hasOwners || !hasContent;
-  });
 }
 
 test(

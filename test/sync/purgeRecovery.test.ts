@@ -187,6 +187,17 @@ test('a backup restored on a new device keeps what the peer has purged since', a
   expect(await listTrashedIds(tablet)).toEqual([experiment.id]);
 });
 
+test('a backup made in the middle of a purge holds the whole item', async () => {
+  const expectedContent = await listContent(phone);
+  await purgeItem(tablet, 'experiment', experiment);
+  await expect(syncReplicas(phone, tablet, 2)).rejects.toThrow('unreachable');
+  const newPhone = await openReplica();
+
+  unwrapResult(await restoreToDevice(newPhone, await createOpenBackup(phone)));
+
+  expect(await listContent(newPhone)).toEqual(expectedContent);
+});
+
 test('unpairing in the middle of a purge recovers the edited item', async () => {
   await excludeFirstWell(phone.repository);
   const expectedContent = await listContent(phone);

@@ -15,22 +15,30 @@ import {
 } from './backupFormat';
 import { type ProgressListener, reportProgress } from './progress';
 
+/** Includes the rows of a purge that has synced only in part, because they can hold edits. */
+async function selectBackupRows(database: SqlDatabase, scopeId: string): Promise<BackupRow[]> {
+  const rows = await database.getAllAsync<BackupRow>(
+    `SELECT ${RECORD_ROW_COLUMNS} FROM (SELECT * FROM deleted_records UNION ALL SELECT * FROM records)
+     WHERE scope_id = ? AND json IS NOT NULL ORDER BY sequence`,
+    [scopeId],
+  );
+  const newestRowsByKey = new Map(rows.map((row) => [`${row.type}/${row.id}`, row]));
+  return [...newestRowsByKey.values()];
+}
+
 async function writeEntries(
   database: SqlDatabase,
   writer: ArchiveWriter,
   onProgress?: ProgressListener,
 ): Promise<ScopeEntry[]> {
   const scopes = await database.getAllAsync<{ scopeId: string }>(
-    `SELECT DISTINCT scope_id AS scopeId FROM records
-     WHERE json IS NOT NULL OR scope_id = ? ORDER BY scope_id`,
-    [CATALOG_SCOPE_ID],
+    'SELECT DISTINCT scope_id AS scopeId FROM records ORDER BY scope_id',
+    [],
   );
   const entries: ScopeEntry[] = [];
   for (const [scopeIndex, { scopeId }] of scopes.entries()) {
-    const rows = await database.getAllAsync<BackupRow>(
-      `SELECT ${RECORD_ROW_COLUMNS} FROM records WHERE scope_id = ? AND json IS NOT NULL`,
-      [scopeId],
-    );
+    const rows = await selectBackupRows(database, scopeId);
+    if (rows.length === 0 && scopeId !== CATALOG_SCOPE_ID) continue;
     const { entry, bytes } = encodeScope(scopeId, entries.length, rows);
     await writer.addEntry(entry.name, bytes);
     entries.push(entry);

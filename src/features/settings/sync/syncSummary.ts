@@ -38,7 +38,7 @@ function getErrorSummary(errorCode: SyncErrorCode, peerName: string): SyncSummar
     case 'unreachable':
       return {
         ...PAUSED,
-        detail: `Open the app on ${peerName}, on the same Wi-Fi. If it says Not paired, pair again.`,
+        detail: `Open the app on ${peerName}, on the same Wi-Fi. If it says “Not paired”, pair the two devices again.`,
       };
     case 'peerNeedsUpdate':
       return { ...UPDATE_NEEDED, detail: `Update the app on ${peerName} to keep syncing` };
