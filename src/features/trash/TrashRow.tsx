@@ -18,6 +18,7 @@ import { Text } from '../../ui/content/Text';
 import { Button } from '../../ui/controls/Button';
 import { SelectionIndicator } from '../../ui/controls/SelectionIndicator';
 import { Touchable } from '../../ui/controls/Touchable';
+import { usePane } from '../../ui/layout/pane';
 import { Row } from '../../ui/layout/Row';
 import { SPACING } from '../../ui/theme/tokens';
 import { getTrashRow } from './getTrashRow';
@@ -31,6 +32,7 @@ type TrashRowProps = {
 };
 
 const WARNING_DAY_COUNT = 3;
+const MIN_PANE_WIDTH_FOR_ICON = 350;
 
 const TYPE_ICONS = {
   experiment: FlaskConical,
@@ -68,6 +70,7 @@ function RemainingDays({ purgeTimeMs }: { purgeTimeMs: number }) {
 }
 
 export function TrashRow({ entry, isSelected, onToggle, onRestore }: TrashRowProps) {
+  const hasIcon = usePane().width >= MIN_PANE_WIDTH_FOR_ICON;
   const query = useQuery(getTrashRow, entry);
   const row = query.status === 'ready' ? query.value : null;
   const name = row?.name ?? 'Deleted item';
@@ -97,7 +100,7 @@ export function TrashRow({ entry, isSelected, onToggle, onRestore }: TrashRowPro
   }
   return (
     <View style={styles.row}>
-      <Icon icon={TYPE_ICONS[entry.itemType]} color="textSecondary" />
+      {hasIcon && <Icon icon={TYPE_ICONS[entry.itemType]} color="textSecondary" />}
       {texts}
       <Button
         variant="tonal"

@@ -16,8 +16,8 @@ type ProfileShapeProps = { linePath: string; width: number; height: number; stro
 
 const PLOT_HEIGHT = 144;
 const PLOT_RANGE = { top: 32, bottom: PLOT_HEIGHT - 10 };
-const MIN_STEP_WIDTH = 48;
-const LABEL_CHARACTER_WIDTH = 6.6;
+const MIN_STEP_WIDTH = 46;
+const LABEL_CHARACTER_WIDTH = 6.25;
 const THUMBNAIL_PADDING = 2;
 
 function ProfileShape({ linePath, width, height, strokeWidth }: ProfileShapeProps) {

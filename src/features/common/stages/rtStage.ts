@@ -12,7 +12,7 @@ type StepContent = Omit<NextStep, 'destination'>;
 
 function getPipettingStep({ run, addedCellCount, cellCount }: RunSummary): StepContent {
   if (cellCount === 0) {
-    return { title: 'Fix the RT mix', detail: `No sample fits ${run.name}`, kind: 'pipetting' };
+    return { title: 'Fix the RT mix', detail: run.name, kind: 'pipetting' };
   }
   const title = addedCellCount < cellCount ? 'Finish the RT mix' : 'Confirm the cDNA product';
   return { title, detail: `${addedCellCount} of ${cellCount} added`, kind: 'pipetting' };
