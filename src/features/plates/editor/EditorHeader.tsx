@@ -36,7 +36,7 @@ function createFormatAction({ detail, history }: EditorHeaderProps): MenuAction 
 }
 
 function PlateMenu(props: EditorHeaderProps) {
-  const { detail, history } = props;
+  const { detail } = props;
   const navigation = useStackNavigation();
   const links = usePlateLinks(detail);
   const exportActions = usePlateExportActions(detail);
