@@ -75,11 +75,7 @@ function TrashList({ trash }: { trash: TrashState }) {
       keyExtractor={(entry) => entry.id}
       contentContainerStyle={{ padding: SIZE.screenMargin, paddingTop: SPACING.xs }}
       renderItem={({ item: entry, index }) => (
-        <CardListItem
-          isFirst={index === 0}
-          isLast={index === entries.length - 1}
-          separatorInset={SPACING.lg + SIZE.icon + SPACING.md}
-        >
+        <CardListItem isFirst={index === 0} isLast={index === entries.length - 1}>
           <TrashRow
             entry={entry}
             isSelected={selectedIds && selectedIds.includes(entry.id)}
