@@ -87,3 +87,10 @@ export function createUniqueName(name: string, usedKeys: ReadonlySet<string>): s
     if (!usedKeys.has(getNameKey(candidate))) return candidate;
   }
 }
+
+/** Like `createUniqueName`, and also adds the key of the returned name to `usedKeys`. */
+export function reserveUniqueName(name: string, usedKeys: Set<string>): string {
+  const uniqueName = createUniqueName(name, usedKeys);
+  usedKeys.add(getNameKey(uniqueName));
+  return uniqueName;
+}

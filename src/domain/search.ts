@@ -1,6 +1,6 @@
 import { getNameKey } from './names';
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 /** Splits `searchText` into words, folded like names. */
 export function parseSearchTerms(searchText: string): string[] {

@@ -1,4 +1,5 @@
 import type { Result } from '../domain/result';
+import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 import { FileReadException, type FileError } from './fileError';
 
 /** The bytes of a file, or pasted text. */
@@ -15,7 +16,7 @@ export type ReadOptions = {
 export async function reportProgress(options: ReadOptions, fraction: number): Promise<void> {
   if (!options.onProgress && !options.signal) return;
   options.onProgress?.(fraction);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   if (options.signal?.aborted) throw new FileReadException({ code: 'readCancelled' });
 }
 

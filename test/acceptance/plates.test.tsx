@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8, strToU8 } from 'fflate';
 import { Path } from 'react-native-svg';
 import { listVisibleItems } from '../../src/data/queries/catalog';
-import { getPlateLayout } from '../../src/data/queries/plates';
+import { getPlateLayout } from '../../src/data/queries/plateLayout';
 import { importRows } from '../support/importedPlate';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { insertFilledPlate, insertSampledExperiment } from '../support/simulatedPlates';

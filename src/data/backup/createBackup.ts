@@ -4,7 +4,7 @@ import type { FileExportError, OutputFile } from '../../services/Files';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import { CATALOG_SCOPE_ID } from '../records/scopes';
 import type { Repository } from '../repository';
-import { RECORD_ROW_COLUMNS } from '../storage/recordRows';
+import { formatRecordKey, RECORD_ROW_COLUMNS } from '../storage/recordRows';
 import { createBackupFileName } from './backupFileName';
 import {
   type BackupRow,
@@ -22,7 +22,7 @@ async function selectBackupRows(database: SqlDatabase, scopeId: string): Promise
      WHERE scope_id = ? AND json IS NOT NULL ORDER BY sequence`,
     [scopeId],
   );
-  const newestRowsByKey = new Map(rows.map((row) => [`${row.type}/${row.id}`, row]));
+  const newestRowsByKey = new Map(rows.map((row) => [formatRecordKey(row), row]));
   return [...newestRowsByKey.values()];
 }
 

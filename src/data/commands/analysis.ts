@@ -15,9 +15,11 @@ import type { OpenWellFlag } from '../../domain/dataChecks/flag';
 import { listResultFlags } from '../../domain/dataChecks/listResultFlags';
 import { type NameError, validateName } from '../../domain/names';
 import type { Result } from '../../domain/result';
+import { yieldToEventLoop } from '../../domain/yieldToEventLoop';
 import { getExperimentData, getInputDigest } from '../queries/analysisInput';
 import { getVisibleItem } from '../queries/catalog';
 import { getCheckThresholds, listOpenFlags } from '../queries/dataChecks';
+import { getExperiment } from '../queries/experiments';
 import type { AnalysisPlan, AnalysisResult } from '../records/analysisRecords';
 import type { Repository, StorageResult } from '../repository';
 import type { RecordReader } from '../storage/recordReader';
@@ -53,7 +55,7 @@ function readInputSnapshot(
   reader: RecordReader,
   { experimentId, settings }: PlanDraft,
 ): Result<InputSnapshot, AnalysisError> {
-  const experiment = getVisibleItem(reader, 'experiment', experimentId);
+  const experiment = getExperiment(reader, experimentId);
   if (!experiment) return PLAN_NOT_FOUND;
   const data = getExperimentData(reader, experimentId);
   const problems = listPlanProblems(
@@ -81,7 +83,7 @@ function readInputSnapshot(
 function putPlan(transaction: Transaction, draft: PlanDraft): Result<AnalysisPlan, PlanError> {
   const name = validateName(draft.name);
   if (!name.ok) return name;
-  if (!getVisibleItem(transaction, 'experiment', draft.experimentId)) return PLAN_NOT_FOUND;
+  if (!getExperiment(transaction, draft.experimentId)) return PLAN_NOT_FOUND;
   // A plan that was deleted while it was being edited is saved as a new one.
   const savedPlan = draft.planId ? getVisibleItem(transaction, 'analysisPlan', draft.planId) : null;
   const plan = {
@@ -137,7 +139,7 @@ async function analyseWithProgress(
   let step = steps.next();
   while (!step.done) {
     onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     step = steps.next();
   }
   return step.value;

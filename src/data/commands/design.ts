@@ -14,7 +14,8 @@ import {
   listDesignColumns,
 } from '../../domain/rna/designColumns';
 import { listPlans } from '../queries/catalog';
-import { getExperimentDesign, listFactorNames } from '../queries/designTable';
+import { listFactorNames } from '../queries/designTable';
+import { getExperimentDesign } from '../queries/experiments';
 import type { ExperimentDesign } from '../records/experimentRecords';
 import type { Repository, StorageResult } from '../repository';
 import type { Transaction } from '../storage/transaction';

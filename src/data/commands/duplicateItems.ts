@@ -1,4 +1,4 @@
-import { collectNameKeys, createUniqueName, getNameKey } from '../../domain/names';
+import { collectNameKeys, createUniqueName, reserveUniqueName } from '../../domain/names';
 import { listVisibleItems } from '../queries/catalog';
 import { listSamples } from '../queries/samples';
 import type { RnaBatch } from '../records/rnaRecords';
@@ -23,8 +23,7 @@ function copySamples(transaction: Transaction, sourceBatchId: string, batch: Rna
   const copies = samples
     .filter((sample) => sample.batchId === sourceBatchId)
     .map((sample) => {
-      const name = createUniqueName(`${sample.name} copy`, nameKeys);
-      nameKeys.add(getNameKey(name));
+      const name = reserveUniqueName(`${sample.name} copy`, nameKeys);
       return { ...sample, ...BLANK_READINGS, name };
     });
   insertSamples(transaction, batch, copies);

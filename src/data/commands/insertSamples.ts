@@ -1,4 +1,5 @@
 import { type CalendarDate, getCalendarDate } from '../../domain/dates';
+import { BLANK_MEASUREMENTS } from '../../domain/rna/measurements';
 import type { RnaBatch, RnaSample } from '../records/rnaRecords';
 import type { Transaction } from '../storage/transaction';
 import { createListItemFields } from './listItemFields';
@@ -7,13 +8,8 @@ export type SampleFields = Omit<RnaSample, 'id' | 'experimentId' | 'batchId' | '
 export type NewSample = Partial<SampleFields> & { name: string };
 
 const BLANK_SAMPLE_FIELDS: Omit<SampleFields, 'name'> = {
+  ...BLANK_MEASUREMENTS,
   tissueSource: '',
-  elutionVolumeUl: null,
-  usableVolumeUl: null,
-  concentrationNgPerUl: null,
-  a260A280Ratio: null,
-  a260A230Ratio: null,
-  rin: null,
   groupName: '',
   timeHours: null,
   factors: [],

@@ -7,8 +7,8 @@ import {
 import { createDraftSamples } from '../../domain/plates/layoutSamples';
 import { createWell } from '../../domain/plates/well';
 import { listBatches, listPlates } from '../queries/catalog';
+import { getPlateLayout } from '../queries/plateLayout';
 import { getPlateRecipe, getPlating } from '../queries/plateMixes';
-import { getPlateLayout } from '../queries/plates';
 import { listSamples } from '../queries/samples';
 import { insertExperiment } from './experiments';
 import { saveLayoutDraft } from './plateLayouts';

@@ -6,8 +6,10 @@ import type { PlanSettings } from '../../domain/analysis/planSettings';
 import type { ResultRun } from '../../domain/analysis/resultContent';
 import type { ResultImport } from '../records/importRecords';
 import type { RecordReader } from '../storage/recordReader';
-import { listVisibleItems } from './catalog';
-import { listActiveImports, listWellMeasurements } from './importMeasurements';
+import { getPlateName, listVisibleItems } from './catalog';
+import { getExperimentDesign } from './experiments';
+import { listActiveImports, listCqRows, listWellMeasurements } from './importMeasurements';
+import { getPlateLayout } from './plateLayout';
 import { listSamples } from './samples';
 
 function compareRuns(first: ResultImport, second: ResultImport): number {
@@ -33,7 +35,7 @@ function getResultRun(
   reader: RecordReader,
   { id, plateId, fileName, runDate }: ResultImport,
 ): ResultRun {
-  const plateName = reader.getRecord('plate', plateId)?.name ?? '';
+  const plateName = getPlateName(reader, plateId);
   return { importId: id, plateId, plateName, fileName, runDate };
 }
 
@@ -45,7 +47,7 @@ export function getExperimentData(reader: RecordReader, experimentId: string): E
   return {
     runs,
     samples: listSamples(reader, experimentId),
-    groupOrder: reader.getScopedRecord('experimentDesign', experimentId)?.groupOrder ?? [],
+    groupOrder: getExperimentDesign(reader, experimentId).groupOrder,
   };
 }
 
@@ -63,10 +65,10 @@ export function getInputDigest(
 ): InputDigest {
   const runLayouts = listRunImports(reader, experimentId, settings.leftOutPlateIds).map(
     (resultImport) => {
-      const rows = reader.getScopedRecord('cqTable', resultImport.id)?.rows ?? [];
+      const rows = listCqRows(reader, resultImport.id);
       return {
         run: getResultRun(reader, resultImport),
-        wells: reader.getScopedRecord('plateLayout', resultImport.plateId)?.wells ?? [],
+        wells: getPlateLayout(reader, resultImport.plateId).wells,
         exclusions: reader
           .listScopedRecords('wellExclusion', resultImport.id)
           .map(({ rowIndex }) => ({ rowIndex, row: rows[rowIndex] })),

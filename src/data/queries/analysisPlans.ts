@@ -4,8 +4,9 @@ import { DEFAULT_CHART_OPTIONS } from '../../domain/charts/chartOptions';
 import { areNamesEqual, getNameKey } from '../../domain/names';
 import type { RecordReader } from '../storage/recordReader';
 import { getExperimentData } from './analysisInput';
-import { getVisibleItem, listPlans, listVisibleItems } from './catalog';
+import { listPlans, listVisibleItems } from './catalog';
 import { getChartOptions } from './chartOptions';
+import { getExperiment } from './experiments';
 
 export type PlanEditorData = NonNullable<ReturnType<typeof getPlanEditorData>>;
 export type StandardCurvesData = NonNullable<ReturnType<typeof getStandardCurvesData>>;
@@ -16,7 +17,7 @@ export function getPlanEditorData(
   experimentId: string,
   planId: string | null,
 ) {
-  const experiment = getVisibleItem(reader, 'experiment', experimentId);
+  const experiment = getExperiment(reader, experimentId);
   const plans = listPlans(reader, experimentId);
   const plan = plans.find(({ id }) => id === planId) ?? null;
   if (!experiment || (planId !== null && !plan)) return null;
@@ -31,7 +32,7 @@ export function getPlanEditorData(
 }
 
 export function getStandardCurvesData(reader: RecordReader, experimentId: string) {
-  const experiment = getVisibleItem(reader, 'experiment', experimentId);
+  const experiment = getExperiment(reader, experimentId);
   if (!experiment) return null;
   const { runs } = getExperimentData(reader, experimentId);
   const wellIndex = createWellIndex(runs, []);

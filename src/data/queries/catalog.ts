@@ -9,7 +9,7 @@ import type { RnaBatch } from '../records/rnaRecords';
 import type { RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
 
-export type CatalogItemType = Exclude<ItemType, 'rnaSample'>;
+type CatalogItemType = Exclude<ItemType, 'rnaSample'>;
 type ExperimentItemType =
   'rnaBatch' | 'rtRun' | 'plate' | 'resultImport' | 'analysisPlan' | 'analysisResult';
 type Item = {
@@ -101,4 +101,9 @@ export function listPlans(reader: RecordReader, experimentId: string): AnalysisP
 
 export function listResults(reader: RecordReader, experimentId: string): AnalysisResult[] {
   return listExperimentItems(reader, 'analysisResult', experimentId);
+}
+
+/** Returns a blank name if the plate has not synced yet. */
+export function getPlateName(reader: RecordReader, plateId: string): string {
+  return reader.getRecord('plate', plateId)?.name ?? '';
 }

@@ -14,7 +14,7 @@ import { createInputCache } from '../../domain/memoize';
 import type { ResultImport } from '../records/importRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getExperimentData } from './analysisInput';
-import { listVisibleItems } from './catalog';
+import { getPlateName, listVisibleItems } from './catalog';
 import { listActiveImports, listWellMeasurements } from './importMeasurements';
 
 const getCachedChecks = createInputCache<ImportChecks>();
@@ -61,7 +61,7 @@ export function countOpenFlags(reader: RecordReader, resultImport: ResultImport)
 
 function listImportOpenFlags(reader: RecordReader, resultImport: ResultImport): OpenWellFlag[] {
   const { id: importId, plateId, experimentId } = resultImport;
-  const plateName = reader.getRecord('plate', plateId)?.name ?? '';
+  const plateName = getPlateName(reader, plateId);
   return getImportChecks(reader, resultImport).openFlags.map(({ measurement, finding }) => {
     const { position, geneName, sampleId } = measurement.well;
     const sample =

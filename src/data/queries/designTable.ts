@@ -1,8 +1,8 @@
 import { listDistinctNames } from '../../domain/names';
-import type { Experiment, ExperimentDesign } from '../records/experimentRecords';
+import type { Experiment } from '../records/experimentRecords';
 import type { RnaSample } from '../records/rnaRecords';
 import type { RecordReader } from '../storage/recordReader';
-import { getExperiment } from './experiments';
+import { getExperiment, getExperimentDesign } from './experiments';
 import { listGroupNames, listSamples } from './samples';
 
 export type DesignTable = {
@@ -11,11 +11,6 @@ export type DesignTable = {
   groupNames: string[];
   factorNames: string[];
 };
-
-export function getExperimentDesign(reader: RecordReader, experimentId: string): ExperimentDesign {
-  const design = reader.getScopedRecord('experimentDesign', experimentId);
-  return design ?? { id: experimentId, groupOrder: [], factorNames: [] };
-}
 
 /** Includes a factor that only samples name, as can happen after a merge. */
 export function listFactorNames(reader: RecordReader, experimentId: string): string[] {

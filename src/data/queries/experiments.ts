@@ -1,4 +1,4 @@
-import type { Experiment } from '../records/experimentRecords';
+import type { Experiment, ExperimentDesign } from '../records/experimentRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem, listVisibleItems } from './catalog';
 
@@ -39,4 +39,9 @@ export function listRecentExperiments(
       activityTimeMs: timesMsByExperimentId.get(experiment.id) ?? experiment.createdAt,
     }))
     .sort((first, second) => second.activityTimeMs - first.activityTimeMs);
+}
+
+export function getExperimentDesign(reader: RecordReader, experimentId: string): ExperimentDesign {
+  const design = reader.getScopedRecord('experimentDesign', experimentId);
+  return design ?? { id: experimentId, groupOrder: [], factorNames: [] };
 }

@@ -1,19 +1,20 @@
 import type { CheckThresholds } from '../../domain/dataChecks/checkThresholds';
 import type { ImportChecks } from '../../domain/dataChecks/findWellFlags';
 import { sortByName } from '../../domain/names';
+import type { Layout } from '../../domain/plates/well';
 import type { PlateSamplesById } from '../../domain/plates/wellText';
 import type { CqRow } from '../../domain/resultImport/cqRow';
 import type { ResultImport } from '../records/importRecords';
-import type { PlateLayout } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
-import { getVisibleItem, listVisibleItems } from './catalog';
+import { getPlateName, getVisibleItem, listVisibleItems } from './catalog';
 import { getCheckThresholds, getImportChecks } from './dataChecks';
-import { getActiveImport, listActiveImports } from './importMeasurements';
+import { getActiveImport, listActiveImports, listCqRows } from './importMeasurements';
+import { getPlateLayout } from './plateLayout';
 import { getPlateSamples } from './plateSamples';
 
 type ImportValues = {
   resultImport: ResultImport;
-  layout: PlateLayout;
+  layout: Layout;
   rows: readonly CqRow[];
   checks: ImportChecks;
 };
@@ -38,16 +39,11 @@ export type ImportedPlate = {
 export function getImportValues(reader: RecordReader, importId: string): ImportValues | null {
   const resultImport = getVisibleItem(reader, 'resultImport', importId);
   if (!resultImport) return null;
-  const { plateId } = resultImport;
   return {
     resultImport,
     checks: getImportChecks(reader, resultImport),
-    layout: reader.getScopedRecord('plateLayout', plateId) ?? {
-      id: plateId,
-      format: 96,
-      wells: [],
-    },
-    rows: reader.getScopedRecord('cqTable', importId)?.rows ?? [],
+    layout: getPlateLayout(reader, resultImport.plateId),
+    rows: listCqRows(reader, importId),
   };
 }
 
@@ -63,7 +59,7 @@ function createImportedPlate(
 ): ImportedPlate {
   return {
     plateId,
-    plateName: reader.getRecord('plate', plateId)?.name ?? '',
+    plateName: getPlateName(reader, plateId),
     experimentName: reader.getRecord('experiment', experimentId)?.name ?? '',
     activeImportId: id,
   };

@@ -1,3 +1,4 @@
+import type { CqRow } from '../../domain/resultImport/cqRow';
 import {
   joinWellMeasurements,
   type WellMeasurement,
@@ -5,6 +6,7 @@ import {
 import type { ResultImport } from '../records/importRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { listImports } from './catalog';
+import { getPlateLayout } from './plateLayout';
 
 /** Returns the newest visible import of each plate. The plate's other imports are replaced. */
 export function listActiveImports(reader: RecordReader, experimentId: string): ResultImport[] {
@@ -21,6 +23,11 @@ export function getActiveImport(reader: RecordReader, plateId: string): ResultIm
   return activeImports.find((resultImport) => resultImport.plateId === plateId) ?? null;
 }
 
+/** Returns no rows if the values of the import have not synced yet. */
+export function listCqRows(reader: RecordReader, importId: string): CqRow[] {
+  return reader.getScopedRecord('cqTable', importId)?.rows ?? [];
+}
+
 /** Returns the wells of the import's plate, each with its raw Cq and exclusion. */
 export function listWellMeasurements(
   reader: RecordReader,
@@ -29,8 +36,8 @@ export function listWellMeasurements(
   reader.requireScopes([resultImport.id, resultImport.plateId]);
   const exclusions = reader.listScopedRecords('wellExclusion', resultImport.id);
   return joinWellMeasurements(
-    reader.getScopedRecord('plateLayout', resultImport.plateId)?.wells ?? [],
-    reader.getScopedRecord('cqTable', resultImport.id)?.rows ?? [],
+    getPlateLayout(reader, resultImport.plateId).wells,
+    listCqRows(reader, resultImport.id),
     new Map(exclusions.map(({ rowIndex, reason }) => [rowIndex, reason])),
   );
 }

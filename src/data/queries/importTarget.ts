@@ -11,7 +11,9 @@ import {
 import type { Plate } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem, listPlates, listVisibleItems } from './catalog';
+import { getExperiment } from './experiments';
 import { getActiveImport, listWellMeasurements } from './importMeasurements';
+import { getPlateLayout } from './plateLayout';
 import { getPlateSamples } from './plateSamples';
 
 /** Bounds the number of layouts that a suggestion loads. */
@@ -22,7 +24,7 @@ function collectGeneRoles(reader: RecordReader, experimentId: string | null): Ma
   const plates = listPlates(reader, experimentId ?? '').slice(-MAX_SEARCHED_PLATE_COUNT);
   reader.requireScopes(plates.map((plate) => plate.id));
   const plateGenes = plates
-    .flatMap((plate) => reader.getScopedRecord('plateLayout', plate.id)?.wells ?? [])
+    .flatMap((plate) => getPlateLayout(reader, plate.id).wells)
     .filter((well) => isMeasurementRole(well.role))
     .map((well) => ({ name: well.geneName, isReference: well.role === 'reference' }));
   const genes = [...reader.listRecords('primerTemplate'), ...plateGenes];
@@ -36,7 +38,7 @@ export function getImportTarget(
 ): ImportTarget | null {
   const plate = getVisibleItem(reader, 'plate', destination.plateId ?? '');
   const experimentId = plate?.experimentId ?? destination.experimentId;
-  const experiment = getVisibleItem(reader, 'experiment', experimentId ?? '');
+  const experiment = getExperiment(reader, experimentId ?? '');
   if ((destination.plateId && !plate) || (experimentId && !experiment)) return null;
 
   const layout = plate && reader.getScopedRecord('plateLayout', plate.id);

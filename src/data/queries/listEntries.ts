@@ -4,9 +4,9 @@ import { getOrCreate } from '../../domain/memoize';
 import type { ListItemType } from '../commands/listItemFields';
 import type { RecordOf } from '../records/recordSchemas';
 import type { RecordReader } from '../storage/recordReader';
-import { listVisibleItems } from './catalog';
+import { getPlateName, listVisibleItems } from './catalog';
 
-export type ListItem = RecordOf<ListItemType>;
+type ListItem = RecordOf<ListItemType>;
 
 /** An item with what its list sorts and searches by. */
 export type ListEntry<Item extends ListItem = ListItem> = Pick<
@@ -31,8 +31,7 @@ function getItemDate(item: ListItem): CalendarDate {
 
 function getExtraSearchText(reader: RecordReader, item: ListItem): string {
   if ('notes' in item) return item.notes;
-  if ('plateId' in item)
-    return `${item.fileName} ${reader.getRecord('plate', item.plateId)?.name ?? ''}`;
+  if ('plateId' in item) return `${item.fileName} ${getPlateName(reader, item.plateId)}`;
   return '';
 }
 

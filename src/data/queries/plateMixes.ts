@@ -4,15 +4,11 @@ import {
   type ProductVolume,
 } from '../../domain/pipetting/cdnaBalance';
 import { areRecipesEqual, type QpcrRecipe } from '../../domain/plates/qpcrRecipe';
-import type { Well } from '../../domain/plates/well';
 import type { Plate, Plating } from '../records/plateRecords';
 import { DEFAULT_QPCR_TEMPLATE } from '../records/shippedTemplates';
 import type { RecordReader } from '../storage/recordReader';
 import { listPlates } from './catalog';
-
-function listPlateWells(reader: RecordReader, plateId: string): Well[] {
-  return reader.getScopedRecord('plateLayout', plateId)?.wells ?? [];
-}
+import { getPlateLayout } from './plateLayout';
 
 /** A plate without a stored recipe uses the shipped 10 µL recipe. */
 export function getPlateRecipe(reader: RecordReader, plateId: string): QpcrRecipe {
@@ -44,7 +40,7 @@ export function listPlatesWithOtherRecipe(
 /** Returns the cDNA that the plate's current layout and recipe need. */
 export function getPlateDemand(reader: RecordReader, plateId: string): ProductVolume[] {
   return calculatePlateDemand(
-    listPlateWells(reader, plateId),
+    getPlateLayout(reader, plateId).wells,
     getPlateRecipe(reader, plateId).cdnaVolumeUl,
   );
 }

@@ -14,8 +14,8 @@ import type { MarkState } from '../../domain/volumes';
 import type { Plate } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem } from './catalog';
+import { getPlateLayout } from './plateLayout';
 import { getPlateRecipe, hasChangedSincePlating } from './plateMixes';
-import { getPlateLayout } from './plates';
 import { getPlateSamples } from './plateSamples';
 
 export type PlatePipetting = {

@@ -1,11 +1,11 @@
 import { createNumberedName, sortByName } from '../../domain/names';
 import { collectGenes, type LayoutGene } from '../../domain/plates/layoutGenes';
-import type { Layout } from '../../domain/plates/well';
 import type { PlateSamplesById } from '../../domain/plates/wellText';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem, listPlates, listVisibleItems } from './catalog';
 import { getExperiment } from './experiments';
-import { getActiveImport } from './importMeasurements';
+import { getActiveImport, listCqRows } from './importMeasurements';
+import { getPlateLayout } from './plateLayout';
 import { getPlateRecipe, getPlating } from './plateMixes';
 import { getPlateSamples } from './plateSamples';
 
@@ -13,13 +13,6 @@ export type PlateStatus = 'notPlated' | 'plated' | 'imported';
 export type LayoutChoices = ReturnType<typeof getLayoutChoices>;
 export type PlateDetail = NonNullable<ReturnType<typeof getPlateDetail>>;
 export type LayoutDestination = NonNullable<ReturnType<typeof getLayoutDestination>>;
-
-/** The layout of a plate whose layout record has not synced yet. */
-const EMPTY_LAYOUT: Layout = { format: 96, wells: [] };
-
-export function getPlateLayout(reader: RecordReader, plateId: string): Layout {
-  return reader.getScopedRecord('plateLayout', plateId) ?? EMPTY_LAYOUT;
-}
 
 export function getNextPlateName(reader: RecordReader, experimentId: string): string {
   return createNumberedName(
@@ -64,7 +57,6 @@ export function getPlateDetail(reader: RecordReader, plateId: string) {
   const experiment = plate && getExperiment(reader, plate.experimentId);
   if (!plate || !experiment) return null;
   const activeImport = getActiveImport(reader, plateId);
-  const cqTable = activeImport && reader.getScopedRecord('cqTable', activeImport.id);
   return {
     plate,
     experiment,
@@ -73,7 +65,7 @@ export function getPlateDetail(reader: RecordReader, plateId: string) {
     recipe: getPlateRecipe(reader, plateId),
     status: getPlateStatus(reader, plateId, experiment.id),
     activeImport,
-    cqRows: cqTable?.rows ?? [],
+    cqRows: activeImport ? listCqRows(reader, activeImport.id) : [],
   };
 }
 

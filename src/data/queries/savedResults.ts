@@ -2,6 +2,7 @@ import type { AnalysisPlan, AnalysisResult } from '../records/analysisRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem, listPlans, listResults } from './catalog';
 import { getChartOptions } from './chartOptions';
+import { getExperiment } from './experiments';
 
 /** Returns a result with its content and its plan's chart options, or `null` if it is deleted. */
 export function getSavedResult(reader: RecordReader, resultId: string) {
@@ -22,7 +23,7 @@ export type ResultHistory = {
 
 /** Returns the plans and results of an experiment, newest first. */
 export function getResultHistory(reader: RecordReader, experimentId: string): ResultHistory | null {
-  const experiment = getVisibleItem(reader, 'experiment', experimentId);
+  const experiment = getExperiment(reader, experimentId);
   if (!experiment) return null;
   return {
     experimentName: experiment.name,

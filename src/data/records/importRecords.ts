@@ -38,4 +38,3 @@ export const flagReviewSchema = z.object({
 export const checkSettingsSchema = z.object({ id: z.string(), thresholds: checkThresholdsSchema });
 
 export type ResultImport = z.infer<typeof resultImportSchema>;
-export type WellExclusion = z.infer<typeof wellExclusionSchema>;

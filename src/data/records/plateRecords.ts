@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { qpcrRecipeSchema } from '../../domain/plates/qpcrRecipe';
 import { plateFormatSchema, wellSchema } from '../../domain/plates/well';
+import { rowTypeSchema } from '../../domain/reverseTranscription/runRow';
 import { listItemFields } from './experimentRecords';
 
 export const plateSchema = z.object({ ...listItemFields, experimentId: z.string() });
@@ -26,7 +27,7 @@ export const platingSchema = z.object({
   usedVolumes: z.array(
     z.object({
       sampleId: z.string(),
-      rowType: z.enum(['rt', 'noRt']),
+      rowType: rowTypeSchema,
       volumeUl: z.number().nonnegative(),
     }),
   ),

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/collections';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import type { RecordType } from '../records/recordSchemas';
 
@@ -34,6 +35,10 @@ export function selectScopeRows(
 type RecordKey = Pick<RecordRow, 'type' | 'id'>;
 export type StoredRow = RecordRow & { origin: RowOrigin; sequence: number };
 
+export function formatRecordKey({ type, id }: RecordKey): string {
+  return `${type}/${id}`;
+}
+
 /** Reads the rows of `keys`, tombstones included, and returns a function that looks one up. */
 export async function selectRowsByKey(
   database: SqlDatabase,
@@ -45,8 +50,8 @@ export async function selectRowsByKey(
      CROSS JOIN records ON type = key_type AND id = key_id`,
     [JSON.stringify(keys.map(({ type, id }) => [type, id]))],
   );
-  const rowsByKey = new Map(rows.map((row) => [`${row.type}/${row.id}`, row]));
-  return ({ type, id }) => rowsByKey.get(`${type}/${id}`);
+  const rowsByKey = new Map(rows.map((row) => [formatRecordKey(row), row]));
+  return (key) => rowsByKey.get(formatRecordKey(key));
 }
 
 /** Orders two versions of a record alike on every device: by `modifiedAt`, then by content. */
@@ -61,8 +66,7 @@ export async function upsertRows(
   rows: readonly RecordRow[],
   origin: RowOrigin,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(startIndex, startIndex + MAX_ROWS_PER_STATEMENT);
+  for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_STATEMENT)) {
     await database.runAsync(
       `INSERT OR REPLACE INTO records (type, id, scope_id, modified_at, origin, json)
        VALUES ${chunk.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,

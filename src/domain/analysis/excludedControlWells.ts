@@ -1,3 +1,4 @@
+import { isNegativeControl } from '../plates/wellRoles';
 import { includesName } from './designVariables';
 import type { RunData } from './experimentData';
 import type { ExcludedControlWell } from './resultContent';
@@ -11,7 +12,7 @@ export function listExcludedControlWells(
     wellMeasurements.flatMap(({ well, cq, exclusionReason }) => {
       if (exclusionReason === null) return [];
       const { position, role, geneName } = well;
-      if ((role !== 'ntc' && role !== 'noRt') || !includesName(geneNames, geneName)) return [];
+      if (!isNegativeControl(role) || !includesName(geneNames, geneName)) return [];
       return { runIndex, position, role, geneName, cq, exclusionReason };
     }),
   );

@@ -1,4 +1,6 @@
+import { isIncluded } from '../dataChecks/replicateSets';
 import { areNamesEqual } from '../names';
+import { comparePositions } from '../plates/positions';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 import type { PlanSettings } from './planSettings';
 import type { Measurement, ResultRun, ResultSample, ResultWell } from './resultContent';
@@ -28,10 +30,6 @@ function createResultWell(wellMeasurement: WellMeasurement): ResultWell {
   return { position: well.position, status: getWellStatus(wellMeasurement), cq, exclusionReason };
 }
 
-function compareWellPositions(first: ResultWell, second: ResultWell): number {
-  return first.position < second.position ? -1 : 1;
-}
-
 function calculateMeanCq(wells: readonly ResultWell[]): number | null {
   let cqSum = 0;
   let detectedCount = 0;
@@ -44,9 +42,7 @@ function calculateMeanCq(wells: readonly ResultWell[]): number | null {
 }
 
 function hasIncludedWell({ wellMeasurements }: ReplicateSet): boolean {
-  return wellMeasurements.some(
-    ({ rowIndex, exclusionReason }) => rowIndex !== null && exclusionReason === null,
-  );
+  return wellMeasurements.some(isIncluded);
 }
 
 /**
@@ -89,7 +85,7 @@ export function createMeasurementTable(
     replicateSet: ReplicateSet,
   ): IndexedMeasurement {
     // A fixed order makes the floating-point sum independent of the order of the input.
-    const wells = replicateSet.wellMeasurements.map(createResultWell).sort(compareWellPositions);
+    const wells = replicateSet.wellMeasurements.map(createResultWell).sort(comparePositions);
     const runIndex = runs.indexOf(replicateSet.run);
     const measurement = {
       sampleIndex,

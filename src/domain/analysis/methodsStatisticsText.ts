@@ -1,5 +1,6 @@
 import { getElement, groupBy } from '../collections';
 import { formatNameList } from '../names';
+import { findPrimaryTerm } from '../results/resultDesign';
 import { formatSkipReason } from './analysisText';
 import type { GeneResult } from './geneResult';
 import type { CompletedTest } from './geneTest';
@@ -64,7 +65,7 @@ function describeIgnoredSources({ settings, samples }: ResultContent): string {
 
 function describeGeneAdjustment(test: CompletedTest, testedGeneCount: number): string {
   if (test.benjaminiHochbergPValue === null) return '';
-  const primaryTerm = test.anova?.terms.find(({ isPrimary }) => isPrimary);
+  const primaryTerm = findPrimaryTerm(test);
   const subject = primaryTerm ? `ANOVA p-values for ${primaryTerm.label}` : 'p-values';
   return `The ${subject} were also adjusted across the ${testedGeneCount} tested genes by the Benjamini–Hochberg method.`;
 }

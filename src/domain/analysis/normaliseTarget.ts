@@ -2,7 +2,7 @@ import { getElement } from '../collections';
 import { calibrateRuns } from './calibration';
 import type { LeftOutSample } from './geneResult';
 import type { GeneMeasurements, IndexedMeasurement } from './measurements';
-import { findEfficiencyPercent, IDEAL_EFFICIENCY_PERCENT } from './planGenes';
+import { getAmplificationFactor } from './planGenes';
 import type { PlanSettings } from './planSettings';
 import type { Calibration, ResultSample } from './resultContent';
 
@@ -46,11 +46,9 @@ function createColumn(
 ): GeneColumn {
   const runIndexes = [...new Set(entries.filter(hasCq).map((entry) => entry.measurement.runIndex))];
   runIndexes.sort((first, second) => first - second);
-  const efficiencyPercent =
-    findEfficiencyPercent(context.efficiencies, gene.geneName) ?? IDEAL_EFFICIENCY_PERCENT;
   return {
     geneName: gene.geneName,
-    log2AmplificationFactor: Math.log2(1 + efficiencyPercent / 100),
+    log2AmplificationFactor: Math.log2(getAmplificationFactor(context.efficiencies, gene.geneName)),
     entries,
     runIndexes,
     calibrations: calibrateRuns(gene, runIndexes, context.calibratorSampleIndexes),

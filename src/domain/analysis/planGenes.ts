@@ -16,6 +16,22 @@ export function findEfficiencyPercent(
   );
 }
 
+/** Like `findEfficiencyPercent`, with a default of 100%. */
+export function getEfficiencyPercent(
+  efficiencies: PlanSettings['efficiencies'],
+  geneName: string,
+): number {
+  return findEfficiencyPercent(efficiencies, geneName) ?? IDEAL_EFFICIENCY_PERCENT;
+}
+
+/** Returns the amplification per cycle: 2 at an efficiency of 100%. */
+export function getAmplificationFactor(
+  efficiencies: PlanSettings['efficiencies'],
+  geneName: string,
+): number {
+  return 1 + getEfficiencyPercent(efficiencies, geneName) / 100;
+}
+
 /** Returns the efficiencies that enter the calculation, in the order of the plan's genes. */
 export function listAppliedEfficiencies(settings: PlanSettings): PlanSettings['efficiencies'] {
   if (!settings.isEfficiencyCorrected) return [];

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import { getElement } from '../collections';
 import { formatMissingStatus } from '../results/resultText';
 import { type AnnotationLabel, createSignificanceLabel, createTextLabel } from './annotationLabels';
@@ -58,7 +59,7 @@ function listBrackets(panel: Panel, { columns }: PlotLayout, style: ChartStyle):
 function getExtent({ label, left, right }: Annotation, area: PlotArea, fontSize: number) {
   const halfWidth = label.width / 2 + LABEL_MARGIN_EM * fontSize;
   const centerX = (left + right) / 2;
-  const labelX = Math.min(Math.max(centerX, area.left + halfWidth), area.right - halfWidth);
+  const labelX = clampValue(centerX, area.left + halfWidth, area.right - halfWidth);
   return {
     labelX,
     left: Math.min(left, labelX - halfWidth),

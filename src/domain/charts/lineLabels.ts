@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import type { ChartStyle } from './chartStyle';
 import { measureWidestText } from './measureText';
 import type { Panel } from './panel';
@@ -40,7 +41,7 @@ export function layoutLineLabels(panel: Panel, area: PlotArea, style: ChartStyle
   let minY = 0;
   for (const [index, { series, mean }] of lineEnds.entries()) {
     const maxY = area.bottom - (lineEnds.length - 1 - index) * rowHeight;
-    const y = Math.min(Math.max(area.getY(mean), minY), maxY);
+    const y = clampValue(area.getY(mean), minY, maxY);
     shapes.push(...createKeyEntry(series, [[series.name]], { x, y }, style));
     minY = y + rowHeight;
   }

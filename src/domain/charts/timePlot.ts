@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { clampValue } from '../clampValue';
 import { groupBy } from '../collections';
 import { formatTrimmed } from '../formatNumber';
 import { type ChartStyle, createStroke, createText } from './chartStyle';
@@ -97,7 +98,7 @@ function getMaxReplicateOffset(x: number, ticks: Tick[], { markerRadius }: Chart
   const distances = ticks.filter((tick) => tick.x !== x).map((tick) => Math.abs(tick.x - x));
   const offsetRadii = Math.min(...distances) / 2 / markerRadius;
   const { min, max } = REPLICATE_OFFSET_RADII;
-  return Math.min(Math.max(offsetRadii, min), max) * markerRadius;
+  return clampValue(offsetRadii, min, max) * markerRadius;
 }
 
 /** A panel with several genes shows their means only. */

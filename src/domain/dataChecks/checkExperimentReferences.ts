@@ -1,7 +1,8 @@
-import { getLevelKey, getLevelName } from '../analysis/designVariables';
+import { getLevelName } from '../analysis/designVariables';
 import type { ExperimentData } from '../analysis/experimentData';
 import { chooseReplicateSetIndex } from '../analysis/measurements';
 import { createDefaultPlanSettings, type Primer } from '../analysis/planDefaults';
+import { getConditionKey } from '../analysis/resolveDesign';
 import {
   createWellIndex,
   getMeasuredDesign,
@@ -34,13 +35,10 @@ export function checkExperimentReferences(
   const { referenceGeneNames, factors } = createDefaultPlanSettings(experiment, primers);
   const genes = listIndexedGenes(createWellIndex(experiment.runs, []), referenceGeneNames);
   const design = getMeasuredDesign(experiment, genes);
-  const variables = factors.map(({ variable }) => variable);
-  const groups = groupBy(design.samples, (sample) =>
-    JSON.stringify(variables.map((variable) => getLevelKey(sample, variable))),
-  );
+  const groups = groupBy(design.samples, (sample) => getConditionKey(sample, factors));
   const samples = [...groups.values()].flatMap((groupSamples) => {
-    const groupLabel = variables
-      .map((variable) => getLevelName(getElement(groupSamples, 0), variable).trim())
+    const groupLabel = factors
+      .map(({ variable }) => getLevelName(getElement(groupSamples, 0), variable).trim())
       .filter((levelName) => levelName !== '')
       .join(' · ');
     return groupSamples.map(({ id }) => ({

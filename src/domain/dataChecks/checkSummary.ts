@@ -1,12 +1,13 @@
 import { formatCount, formatCq } from '../formatNumber';
 import { getNameKey } from '../names';
+import { isNegativeControl } from '../plates/wellRoles';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 import type { CqTerm } from '../units';
 import type { ImportChecks } from './findWellFlags';
 import { type Finding, isControlFinding } from './flag';
 import { formatStabilityM } from './flagText';
 import type { ReferenceChecks } from './referenceChecks';
-import { getReplicateKey, isIncluded, isNegativeControl } from './replicateSets';
+import { getReplicateKey, isIncluded } from './replicateSets';
 
 export type CheckOutcome = {
   title: string;

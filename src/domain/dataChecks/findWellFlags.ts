@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import { memoize } from '../memoize';
 import { getNameKey } from '../names';
 import { comparePositions } from '../plates/positions';
-import { isMeasurementRole } from '../plates/wellRoles';
+import { isMeasurementRole, isNegativeControl } from '../plates/wellRoles';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 import { calculateMedian } from '../statistics/descriptive';
 import { type CheckThresholds, isAboveThreshold } from './checkThresholds';
@@ -13,7 +13,6 @@ import {
   type IncludedMeasurement,
   isDetected,
   isIncluded,
-  isNegativeControl,
 } from './replicateSets';
 
 export type WellFlag = { measurement: IncludedMeasurement; finding: Finding };

@@ -1,4 +1,4 @@
-import { findEfficiencyPercent, IDEAL_EFFICIENCY_PERCENT } from '../analysis/planGenes';
+import { getAmplificationFactor } from '../analysis/planGenes';
 import type { Measurement, ResultContent } from '../analysis/resultContent';
 import { getElement, groupBy } from '../collections';
 import { areNamesEqual } from '../names';
@@ -79,10 +79,10 @@ export function listResultFlags(
 ): OpenFlag[] {
   const { referenceGeneNames, efficiencies } = data.settings;
   const measurements = data.measurements.filter(({ isSuperseded }) => !isSuperseded);
-  const genes = referenceGeneNames.map((geneName) => {
-    const percent = findEfficiencyPercent(efficiencies, geneName) ?? IDEAL_EFFICIENCY_PERCENT;
-    return { geneName, amplificationFactor: 1 + percent / 100 };
-  });
+  const genes = referenceGeneNames.map((geneName) => ({
+    geneName,
+    amplificationFactor: getAmplificationFactor(efficiencies, geneName),
+  }));
   const referenceChecks = checkReferences(
     genes,
     listReferenceSamples(data, measurements),

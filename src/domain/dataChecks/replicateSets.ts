@@ -1,5 +1,6 @@
 import { areNamesEqual } from '../names';
 import type { Well } from '../plates/well';
+import { isNegativeControl } from '../plates/wellRoles';
 import type { WellMeasurement } from '../resultImport/joinWellMeasurements';
 
 /** A well that is in the file and is not excluded. */
@@ -13,10 +14,6 @@ export function isIncluded(measurement: WellMeasurement): measurement is Include
 /** True for an included well that has a Cq. */
 export function isDetected(measurement: WellMeasurement): measurement is DetectedMeasurement {
   return measurement.cq !== null && measurement.exclusionReason === null;
-}
-
-export function isNegativeControl(role: Well['role']): role is 'ntc' | 'noRt' {
-  return role === 'ntc' || role === 'noRt';
 }
 
 /** Wells of one gene with equal keys are technical replicates. `null` means no replicate set. */

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { createUniqueName, getNameKey } from '../names';
+import { getNameKey, reserveUniqueName } from '../names';
 
 export type LayoutSample = { id: string; name: string; groupName: string };
 
@@ -16,8 +16,7 @@ export function createDraftSamples(
   const usedKeys = new Set<string>();
   return groupNames.flatMap((groupName) =>
     Array.from({ length: replicateCount }, (_, index) => {
-      const name = createUniqueName(`${groupName} ${index + 1}`, usedKeys);
-      usedKeys.add(getNameKey(name));
+      const name = reserveUniqueName(`${groupName} ${index + 1}`, usedKeys);
       return { id: createDraftSampleId(name), name, groupName };
     }),
   );

@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import { formatPosition, getWellCoordinates, type WellCoordinates } from './positions';
 
 // Gesture callbacks call the worklets of this module on the UI thread. A worklet must be declared
@@ -18,11 +19,6 @@ export type FramePoint = { x: number; y: number };
 export type WellRange = { start: WellCoordinates; end: WellCoordinates };
 
 export const FULL_VIEWPORT: Viewport = { zoom: 1, left: 0, top: 0 };
-
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 function clampViewport({ zoom, left, top }: Viewport, frame: PlateFrame): Viewport {
   'worklet';

@@ -74,3 +74,7 @@ export function listUsedRoles(wells: readonly Well[]): WellRole[] {
   const usedRoles = new Set(wells.map((well) => well.role));
   return ASSIGNABLE_ROLES.filter((role) => usedRoles.has(role));
 }
+
+export function isNegativeControl(role: WellRole): role is 'ntc' | 'noRt' {
+  return role === 'ntc' || role === 'noRt';
+}

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { getOrCreate } from '../memoize';
 import { getNameKey, listDistinctNames, sortByName } from '../names';
+import type { LayoutGene } from '../plates/layoutGenes';
 import { comparePositions } from '../plates/positions';
 import type { ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
@@ -19,13 +20,11 @@ export type DraftSample = {
   isGroupFixed: boolean;
 };
 
-export type DraftGene = { name: string; isReference: boolean };
-
 /** The layout, samples and genes of a plate that is built from a result file. */
 export type LayoutDraft = {
   assignments: Assignment[];
   samples: DraftSample[];
-  genes: DraftGene[];
+  genes: LayoutGene[];
   /** Sets of sample names that differ only by case. */
   caseVariants: string[][];
   /** Wells that lack a gene, or measure a sample without naming it. */
@@ -79,7 +78,7 @@ function draftGenes(
   wells: readonly FileWell[],
   target: ImportTarget,
   choices: ImportChoices,
-): DraftGene[] {
+): LayoutGene[] {
   const names = listDistinctNames(wells.map((well) => well.geneName));
   const markedNames = new Set(
     wells.filter(({ row }) => row.role === 'reference').map((well) => well.geneName),
@@ -103,7 +102,7 @@ function numberWithinGroups<Item>(items: readonly Item[], getKey: (item: Item) =
 function createAssignments(
   wells: readonly FileWell[],
   samples: DraftSample[],
-  genes: DraftGene[],
+  genes: LayoutGene[],
 ): Assignment[] {
   const referenceNames = new Set(genes.filter((gene) => gene.isReference).map((gene) => gene.name));
   const samplesByName = new Map(samples.map((sample) => [sample.name, sample]));

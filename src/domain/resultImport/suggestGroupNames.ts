@@ -1,6 +1,6 @@
 import { guessControlLevel } from '../analysis/guessControlLevel';
 import { groupBy } from '../collections';
-import { createUniqueName, getNameKey } from '../names';
+import { getNameKey, reserveUniqueName } from '../names';
 
 /** More names than this are individuals, not conditions. */
 export const MAX_SINGLE_SAMPLE_GROUP_COUNT = 16;
@@ -21,12 +21,6 @@ function getStem(sampleName: string): string {
   const stems = REPLICATE_PATTERNS.flatMap((pattern) => pattern.exec(sampleName.trim())?.[1] ?? []);
   const stem = stems[0] ?? '';
   return GENERIC_STEM_PATTERN.test(stem) || FACTOR_STEM_PATTERN.test(stem) ? '' : stem;
-}
-
-function reserveUniqueName(name: string, usedKeys: Set<string>): string {
-  const uniqueName = createUniqueName(name, usedKeys);
-  usedKeys.add(getNameKey(uniqueName));
-  return uniqueName;
 }
 
 function groupReplicates(sampleNames: readonly string[]): Map<string, string> {

@@ -1,5 +1,5 @@
 import type { ConditionSummary, GeneResult } from '../analysis/geneResult';
-import type { Comparison, CompletedTest } from '../analysis/geneTest';
+import type { AnovaTerm, Comparison, CompletedTest } from '../analysis/geneTest';
 import type { Condition, ResultContent } from '../analysis/resultContent';
 import { getElement } from '../collections';
 
@@ -56,6 +56,11 @@ export function listComparisons({ test }: GeneResult): Comparison[] {
 /** Returns the test of the first tested gene. All genes share its method and adjustment. */
 export function findCompletedTest({ genes }: ResultContent): CompletedTest | undefined {
   return genes.map(({ test }) => test).find((test) => test.status === 'completed');
+}
+
+/** Returns the ANOVA term that answers the plan's question. A t-test has none. */
+export function findPrimaryTerm({ anova }: CompletedTest): AnovaTerm | undefined {
+  return anova?.terms.find(({ isPrimary }) => isPrimary);
 }
 
 export function countExcludedWells({ measurements }: ResultContent): number {

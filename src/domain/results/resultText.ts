@@ -12,7 +12,7 @@ import {
   formatTrimmed,
 } from '../formatNumber';
 import type { Interval } from '../statistics/tDistribution';
-import { getLevel } from './resultDesign';
+import { findPrimaryTerm, getLevel } from './resultDesign';
 
 const SHORT_TEST_NAMES: Partial<Record<TestMethod, string>> = {
   blockedOneWayAnova: 'Matched ANOVA',
@@ -70,9 +70,13 @@ export function formatTestStatistic(value: number): string {
   return formatFixed(value, Math.abs(value) < 10 ? 2 : 1);
 }
 
+export function getComparisonSymbol({ adjustment }: CompletedTest): 'q' | 't' {
+  return adjustment === 'tukey' ? 'q' : 't';
+}
+
 /** Formats as `t(5.8) = 12.3`, or with Tukey's q. */
 export function formatComparisonStatistic(test: CompletedTest, comparison: Comparison): string {
-  const symbol = test.adjustment === 'tukey' ? 'q' : 't';
+  const symbol = getComparisonSymbol(test);
   const degreesOfFreedom = formatTrimmed(comparison.degreesOfFreedom, 1);
   return `${symbol}(${degreesOfFreedom}) = ${formatTestStatistic(comparison.statistic)}`;
 }
@@ -94,7 +98,7 @@ export function formatTermName({ term, label }: AnovaTerm): string {
 export function formatPrimaryPValue({ test }: GeneResult): string {
   if (test.status === 'skipped') return 'Not tested';
   const relation = `p ${formatPValueRelation(test.pValue)}`;
-  const term = test.anova?.terms.find(({ isPrimary }) => isPrimary);
+  const term = findPrimaryTerm(test);
   if (!term) return relation;
   if (term.term === 'secondFactor') return `${term.label} effect ${relation}`;
   return `${term.term === 'interaction' ? 'Interaction' : 'ANOVA'} ${relation}`;

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { multiplyDecimals } from '../volumes';
 
 /** In the order in which they are entered. */
 export const MEASUREMENT_FIELDS = [
@@ -39,7 +39,7 @@ export function calculateYieldNg({
   usableVolumeUl,
 }: RnaMeasurements): number | null {
   if (concentrationNgPerUl === null || usableVolumeUl === null) return null;
-  return Big(concentrationNgPerUl).times(usableVolumeUl).toNumber();
+  return multiplyDecimals(concentrationNgPerUl, usableVolumeUl);
 }
 
 function findUsableVolumeError(

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { sumDecimals } from '../volumes';
 import { calculateYieldNg, type RnaMeasurements } from './measurements';
 
 export type QualityRating = 'good' | 'check' | 'notMeasured';
@@ -40,13 +40,12 @@ export function summariseSamples(samples: readonly RnaMeasurements[]): SampleSum
   const ratings = samples.map((sample) => assessQuality(sample).rating);
   const countRating = (rating: QualityRating) => ratings.filter((other) => other === rating).length;
   const yieldsNg = samples.map(calculateYieldNg).filter((yieldNg) => yieldNg !== null);
-  const totalYieldNg = yieldsNg.reduce((sumNg, yieldNg) => sumNg.plus(yieldNg), Big(0));
   return {
     sampleCount: samples.length,
     goodCount: countRating('good'),
     checkCount: countRating('check'),
     notMeasuredCount: countRating('notMeasured'),
     quantifiedCount: yieldsNg.length,
-    totalYieldNg: yieldsNg.length > 0 ? totalYieldNg.toNumber() : null,
+    totalYieldNg: yieldsNg.length > 0 ? sumDecimals(yieldsNg) : null,
   };
 }

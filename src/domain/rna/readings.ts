@@ -8,6 +8,7 @@ type ReadingField = (typeof READING_FIELDS)[number];
 
 /** One row of an instrument's table. Its concentration may be zero or negative. */
 export type Reading = Record<ReadingField, number | null> & {
+  /** The 1-based row or line number in the file. */
   rowNumber: number;
   sampleName: string | null;
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getNameKey } from '../../domain/names';
+import type { LayoutGene } from '../../domain/plates/layoutGenes';
 import { ROLE_NAMES } from '../../domain/plates/wellRoles';
-import type { DraftGene } from '../../domain/resultImport/draftLayout';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { GeneSymbol, Span } from '../../ui/content/Text';
@@ -17,7 +17,7 @@ import type { ImportDraft } from './useImportDraft';
 const MAX_LISTED_GENE_COUNT = 16;
 
 /** Shows a new plate's genes with the suggested reference genes ticked. */
-export function GeneSection({ genes, draft }: { genes: DraftGene[]; draft: ImportDraft }) {
+export function GeneSection({ genes, draft }: { genes: LayoutGene[]; draft: ImportDraft }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (genes.length === 0) return <UnnamedGeneSection draft={draft} />;
   const { isReferenceByGeneKey } = draft.choices;
@@ -39,7 +39,7 @@ export function GeneSection({ genes, draft }: { genes: DraftGene[]; draft: Impor
     });
   }
 
-  function renameGene({ name, isReference }: DraftGene, newName: string): void {
+  function renameGene({ name, isReference }: LayoutGene, newName: string): void {
     draft.correctName({ field: 'geneName', oldName: name, newName });
     if (isReference) setIsReference(newName, true);
   }

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/hooks';
 import { TRASH_RETENTION_DAYS } from '../../data/queries/trash';
 import type { TrashEntry } from '../../data/records/listRecords';
+import { clampValue } from '../../domain/clampValue';
 import { MS_PER_DAY } from '../../domain/dates';
 import { formatCount } from '../../domain/formatNumber';
 import { useServices } from '../../services/Services';
@@ -50,7 +51,7 @@ const TYPE_ICONS = {
 
 function RemainingDays({ purgeTimeMs }: { purgeTimeMs: number }) {
   const remainingMs = purgeTimeMs - useServices().clock.getTimeMs();
-  const dayCount = Math.min(Math.max(Math.ceil(remainingMs / MS_PER_DAY), 0), TRASH_RETENTION_DAYS);
+  const dayCount = clampValue(Math.ceil(remainingMs / MS_PER_DAY), 0, TRASH_RETENTION_DAYS);
   const isExpiring = dayCount <= WARNING_DAY_COUNT;
   return (
     <Row isWrapping>

@@ -1,3 +1,4 @@
+import { getPlateLayout } from '../../data/queries/plateLayout';
 import { getTrashedItem, getPurgeTimeMs, listContainedRecords } from '../../data/queries/trash';
 import type { ItemType, TrashEntry } from '../../data/records/listRecords';
 import type { RecordReader } from '../../data/storage/recordReader';
@@ -40,10 +41,7 @@ function formatContent(reader: RecordReader, entry: TrashEntry): string | null {
     case 'rnaBatch':
       return formatContainedCounts(reader, entry, ['rnaSample']);
     case 'plate':
-      return formatCount(
-        countWells(reader.getScopedRecord('plateLayout', entry.id)?.wells ?? []),
-        'well',
-      );
+      return formatCount(countWells(getPlateLayout(reader, entry.id).wells), 'well');
     default:
       return null;
   }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Result } from '../../domain/result';
+import type { Reading } from '../../domain/rna/readings';
 import { calculateSum } from '../../domain/statistics/descriptive';
 import { openWorkbook } from '../containers/openContainer';
 import { FileReadException, type FileError } from '../fileError';
@@ -7,7 +8,7 @@ import { runReader, type FileContent } from '../runReader';
 import {
   detectDecimalSeparator,
   getCell,
-  isAmbiguousNumber,
+  hasAmbiguousComma,
   parseNumber,
   type DecimalSeparator,
 } from '../tables/cellValues';
@@ -24,17 +25,7 @@ import {
 
 type Field = 'sample' | 'concentration' | 'a260A280Ratio' | 'a260A230Ratio';
 
-type ConcentrationRow = {
-  /** The 1-based row or line number in the file. */
-  rowNumber: number;
-  sampleName: string | null;
-  /** As measured, so possibly zero or negative. `null` if blank or out of range. */
-  concentrationNgPerUl: number | null;
-  a260A280Ratio: number | null;
-  a260A230Ratio: number | null;
-};
-
-type ConcentrationFile = { rows: ConcentrationRow[]; sheetName: string | null };
+type ConcentrationFile = { rows: Reading[]; sheetName: string | null };
 
 const SCHEMA: TableSchema<Field> = {
   kind: 'concentrations',
@@ -104,7 +95,7 @@ function parseConcentration(
   decimalSeparator: DecimalSeparator | null,
 ): number | null {
   const text = getCell(row.cells, table.columns.concentration);
-  if (decimalSeparator === null && text.includes(',') && isAmbiguousNumber(text)) {
+  if (hasAmbiguousComma(text, decimalSeparator)) {
     throw new FileReadException({ code: 'ambiguousFileNumber', rowNumber: row.rowNumber, text });
   }
   const value = parseNumber(text, decimalSeparator);
@@ -132,7 +123,7 @@ function findNameColumn({ rows, columns, headerCells }: Table<Field>): number | 
 }
 
 /** `Total` is also a name for unfractionated RNA, so that row must hold the sum of the others. */
-function isSummaryRow(row: ConcentrationRow, rows: ConcentrationRow[]): boolean {
+function isSummaryRow(row: Reading, rows: Reading[]): boolean {
   const name = row.sampleName ?? '';
   if (!/^(total|sum):?$/i.test(name)) return /^(mean|average):?$/i.test(name);
   const values = rows

@@ -4,7 +4,7 @@ import {
   formatTestName,
 } from '../../domain/analysis/analysisText';
 import { createMethodsText } from '../../domain/analysis/methodsText';
-import { findEfficiencyPercent, IDEAL_EFFICIENCY_PERCENT } from '../../domain/analysis/planGenes';
+import { getEfficiencyPercent } from '../../domain/analysis/planGenes';
 import type { ResultContent } from '../../domain/analysis/resultContent';
 import { getAdjustment, getTestMethod } from '../../domain/analysis/testMethod';
 import { getElement } from '../../domain/collections';
@@ -45,7 +45,7 @@ function createGeneSection({ settings }: ResultContent): Table {
   const createRow = (geneName: string, role: string) => [
     geneName,
     role,
-    findEfficiencyPercent(settings.efficiencies, geneName) ?? IDEAL_EFFICIENCY_PERCENT,
+    getEfficiencyPercent(settings.efficiencies, geneName),
   ];
   return [
     ['Gene', 'Role', 'Efficiency used (%)'],

@@ -7,6 +7,7 @@ import type { GeneResult } from '../../domain/analysis/geneResult';
 import type { Comparison, CompletedTest, GeneTest } from '../../domain/analysis/geneTest';
 import type { Condition, ResultContent } from '../../domain/analysis/resultContent';
 import { getElement } from '../../domain/collections';
+import { getComparisonSymbol } from '../../domain/results/resultText';
 import { createTable, type Table } from './table';
 
 /** An ANOVA term, the residual or a comparison. */
@@ -45,7 +46,7 @@ function listComparisonRows(test: CompletedTest, conditions: readonly Condition[
   const isAdjusted = test.adjustment !== 'none';
   return test.comparisons.map((comparison) => ({
     label: `${getLabel(comparison.conditionIndex)} vs ${getLabel(comparison.baselineConditionIndex)}`,
-    statisticName: test.adjustment === 'tukey' ? 'q' : 't',
+    statisticName: getComparisonSymbol(test),
     statistic: comparison.statistic,
     degreesOfFreedom: comparison.degreesOfFreedom,
     pValue: comparison.unadjustedPValue,

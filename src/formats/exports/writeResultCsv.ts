@@ -3,6 +3,7 @@ import type { ConditionSummary } from '../../domain/analysis/geneResult';
 import type { Comparison, CompletedTest } from '../../domain/analysis/geneTest';
 import type { Condition, ResultContent } from '../../domain/analysis/resultContent';
 import { getElement } from '../../domain/collections';
+import { findPrimaryTerm } from '../../domain/results/resultDesign';
 import type { CqTerm } from '../../domain/units';
 import { writeCsv } from '../writeCsv';
 import { CONDITION_STATUS_NAMES } from './groupTable';
@@ -50,7 +51,7 @@ function listStatisticsColumns({ conditions }: ResultContent): Column<CsvRow>[] 
       ({ comparison, test }) => comparison && test && formatAdjustmentName(test.adjustment),
     ],
     ['Test', (row) => formatTestOutcome(row.gene.test)],
-    ['Tested term', (row) => row.test?.anova?.terms.find(({ isPrimary }) => isPrimary)?.label],
+    ['Tested term', ({ test }) => test && findPrimaryTerm(test)?.label],
     ['Test p', (row) => row.test?.pValue],
     ['Benjamini–Hochberg p', (row) => row.test?.benjaminiHochbergPValue],
   ];

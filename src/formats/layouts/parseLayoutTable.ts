@@ -3,7 +3,7 @@ import { parsePosition } from '../../domain/plates/positions';
 import {
   detectDecimalSeparator,
   getCell,
-  isAmbiguousNumber,
+  hasAmbiguousComma,
   parseNumber,
   parseRole,
   type DecimalSeparator,
@@ -58,7 +58,7 @@ function parseReplicate(text: string): number | null {
 }
 
 function parseQuantity(text: string, decimalSeparator: DecimalSeparator | null): number | null {
-  if (decimalSeparator === null && text.includes(',') && isAmbiguousNumber(text)) return null;
+  if (hasAmbiguousComma(text, decimalSeparator)) return null;
   const value = parseNumber(text, decimalSeparator);
   return value !== null && value > 0 ? value : null;
 }

@@ -1,6 +1,6 @@
 import { getElement, groupBy } from '../../domain/collections';
 import { formatPipettedVolume } from '../../domain/formatNumber';
-import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
+import { calculateQpcrMixes, formatMixName, type QpcrMix } from '../../domain/pipetting/qpcrMixes';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Well } from '../../domain/plates/well';
 import {
@@ -19,7 +19,7 @@ function listComponents(mix: QpcrMix) {
 }
 
 function createMixRow(mix: QpcrMix, componentNames: readonly string[]): string[] {
-  const leadingCells = [mix.geneNames.join(' + '), String(mix.positions.length)];
+  const leadingCells = [formatMixName(mix.geneNames), String(mix.positions.length)];
   if (!mix.result.ok) return [...leadingCells, 'Overfills the well'];
   const volumeCells = componentNames.map((name) => {
     const component = listComponents(mix).find((candidate) => candidate.name === name);

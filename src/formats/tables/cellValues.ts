@@ -45,8 +45,16 @@ export function parseRole(text: string): WellRole | null {
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }
 
-export function isAmbiguousNumber(text: string): boolean {
+function isAmbiguousNumber(text: string): boolean {
   return AMBIGUOUS_NUMBER_PATTERN.test(text);
+}
+
+/** True for a number such as `1,234` in a table whose `decimalSeparator` is unknown. */
+export function hasAmbiguousComma(
+  text: string,
+  decimalSeparator: DecimalSeparator | null,
+): boolean {
+  return decimalSeparator === null && text.includes(',') && isAmbiguousNumber(text);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clampValue } from '../../domain/clampValue';
 import { useTheme } from '../theme/theme';
 import { type ColorName, RADIUS } from '../theme/tokens';
 
@@ -8,7 +9,7 @@ const BAR_STYLE = { height: 5, borderRadius: RADIUS.full };
 
 export function ProgressBar({ fraction, accessibilityLabel, color = 'accent' }: ProgressBarProps) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clampValue(fraction, 0, 1) * 100);
   return (
     <View
       accessible

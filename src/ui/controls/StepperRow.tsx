@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { clampValue } from '../../domain/clampValue';
 import { ListRow } from '../content/ListRow';
 import { Text } from '../content/Text';
 import { TextInput } from '../fields/TextInput';
@@ -27,7 +28,7 @@ function ValueInput({ title, value, min, max, onChange }: StepperRowProps) {
 
   function handleChangeText(text: string) {
     if (!/^\d*$/.test(text)) return;
-    const nextValue = text === '' ? value : Math.min(Math.max(Number(text), min), max);
+    const nextValue = text === '' ? value : clampValue(Number(text), min, max);
     setDraft({ text: Number(text) > max ? String(max) : text, value: nextValue });
     onChange(nextValue);
   }

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { clampValue } from '../../domain/clampValue';
 import type { GeneRowSpan } from '../../domain/plates/geneRowSpans';
-import { clampValue, type PlateFrame, type Viewport } from '../../domain/plates/viewport';
+import type { PlateFrame, Viewport } from '../../domain/plates/viewport';
 import { GeneSymbol, Text } from '../content/Text';
 import { createStylesHook } from '../theme/theme';
 import {

@@ -1,5 +1,6 @@
 import { listPlates } from '../../../data/queries/catalog';
 import { getCdnaDemand } from '../../../data/queries/cdnaDemand';
+import { getPlateLayout } from '../../../data/queries/plateLayout';
 import { getPlating } from '../../../data/queries/plateMixes';
 import type { Plate } from '../../../data/records/plateRecords';
 import type { RecordReader } from '../../../data/storage/recordReader';
@@ -9,7 +10,7 @@ import { listOpenBatches } from './listOpenBatches';
 import { getStageState, type NextStep, type Stage } from './stage';
 
 function countPlateWells(reader: RecordReader, plate: Plate): number {
-  return countWells(reader.getScopedRecord('plateLayout', plate.id)?.wells ?? []);
+  return countWells(getPlateLayout(reader, plate.id).wells);
 }
 
 function listPlateSteps(reader: RecordReader, plate: Plate): NextStep[] {

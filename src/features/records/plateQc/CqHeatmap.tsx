@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportDetails } from '../../../data/queries/importDetails';
-import type { PlateLayout } from '../../../data/records/plateRecords';
 import { getWellStatus } from '../../../domain/analysis/measurements';
 import type { ImportChecks } from '../../../domain/dataChecks/findWellFlags';
 import { formatMeasuredValue, formatWellStatus } from '../../../domain/dataChecks/wellStatusText';
 import { formatCount } from '../../../domain/formatNumber';
 import { areNamesEqual, listDistinctNames } from '../../../domain/names';
 import { listGeneRowSpans } from '../../../domain/plates/geneRowSpans';
+import type { Layout } from '../../../domain/plates/well';
 import { countWells, formatWellContent } from '../../../domain/plates/wellText';
 import type { WellMeasurement } from '../../../domain/resultImport/joinWellMeasurements';
 import { useSnackbar } from '../../../ui/feedback/Snackbar';
@@ -36,7 +36,7 @@ type CqHeatmapProps = {
 const LEGEND_STATUSES = ['notDetected', 'absent', 'excluded'] as const;
 
 function createHeatmap(
-  { wells }: PlateLayout,
+  { wells }: Layout,
   checks: ImportChecks,
   chosenGeneName: string | null,
   colors: Colors,

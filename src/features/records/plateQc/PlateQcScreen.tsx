@@ -54,7 +54,11 @@ function PlateQcFooter({ details: { resultImport, checks } }: { details: ImportD
   );
 }
 
-function PlateNotice({ details: { replacement, layout } }: { details: ImportDetails }) {
+function PlateNotice({
+  details: { resultImport, replacement, layout },
+}: {
+  details: ImportDetails;
+}) {
   const { openScreen } = useWorkflowNavigation();
   const styles = useStyles();
   if (!replacement && layout.wells.length > 0) return null;
@@ -72,7 +76,8 @@ function PlateNotice({ details: { replacement, layout } }: { details: ImportDeta
           message="Its values are kept. Assign samples and genes to check them."
           action={{
             label: 'Assign',
-            onPress: () => openScreen({ name: 'PlateEditor', params: { plateId: layout.id } }),
+            onPress: () =>
+              openScreen({ name: 'PlateEditor', params: { plateId: resultImport.plateId } }),
           }}
         />
       )}

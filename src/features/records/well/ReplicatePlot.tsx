@@ -1,13 +1,10 @@
 import type { ImportDetails } from '../../../data/queries/importDetails';
 import { getWellStatus } from '../../../domain/analysis/measurements';
 import { formatThreshold, formatThresholdCycles } from '../../../domain/dataChecks/flagText';
-import {
-  isDetected,
-  isNegativeControl,
-  listReplicates,
-} from '../../../domain/dataChecks/replicateSets';
+import { isDetected, listReplicates } from '../../../domain/dataChecks/replicateSets';
 import { formatMeasuredValue } from '../../../domain/dataChecks/wellStatusText';
 import { formatCq } from '../../../domain/formatNumber';
+import { isNegativeControl } from '../../../domain/plates/wellRoles';
 import type { WellMeasurement } from '../../../domain/resultImport/joinWellMeasurements';
 import { calculateMedian } from '../../../domain/statistics/descriptive';
 import { DotPlot, type DotPlotRow } from '../DotPlot';

@@ -5,6 +5,7 @@ import type { CompletedTest } from '../../../domain/analysis/geneTest';
 import type { Column } from '../../../domain/charts/panel';
 import { formatCount, formatPValueRelation } from '../../../domain/formatNumber';
 import {
+  findPrimaryTerm,
   getBaselineIndex,
   getControlIndex,
   listComparisons,
@@ -31,7 +32,7 @@ export const FULL_WIDTH_PLOT_HEIGHT = 190;
 const MAX_ROW_COUNT = 5;
 
 function TestDetails({ test }: { test: CompletedTest }) {
-  const term = test.anova?.terms.find(({ isPrimary }) => isPrimary);
+  const term = findPrimaryTerm(test);
   const details = [
     term && test.anova && formatTermStatistic(term, test.anova.residual),
     test.benjaminiHochbergPValue !== null &&

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getCalendarDate } from '../../../domain/dates';
+import { yieldToEventLoop } from '../../../domain/yieldToEventLoop';
 import { createFileName } from '../../../formats/createFileName';
 import { writeResultCsv } from '../../../formats/exports/writeResultCsv';
 import { writeResultWorkbook, XLSX_MIME_TYPE } from '../../../formats/exports/writeResultWorkbook';
@@ -52,7 +53,7 @@ export function useResultExport(format: ExportFormat, { page, pageNumber, pageCo
     if (state.status === 'working') return;
     setState({ status: 'working' });
     // The writers are synchronous, so the button's spinner must render first.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     const fileName = getFileName();
     const content = await createContent();
     const outcome = content && (await files[method]({ ...content, name: fileName }));

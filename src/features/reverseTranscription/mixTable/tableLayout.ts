@@ -1,3 +1,4 @@
+import { clampValue } from '../../../domain/clampValue';
 import { formatPipettedVolume } from '../../../domain/formatNumber';
 import { type CalculatedRow, isValidRow } from '../../../domain/reverseTranscription/runRow';
 import { SIZE, SPACING, TEXT_STYLES } from '../../../ui/theme/tokens';
@@ -62,7 +63,7 @@ export function calculateTableLayout({
   width,
   fontScale,
 }: LayoutInput): TableLayout {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_TABLE_FONT_SCALE);
+  const scale = clampValue(fontScale, 1, MAX_TABLE_FONT_SCALE);
   const sampleCellWidth = Math.max(MIN_FROZEN_WIDTH, ...rows.map(estimateSampleCellWidth));
   const minFrozenWidth = Math.min(
     sampleCellWidth * scale,
