@@ -60,7 +60,7 @@ export function createExperimentData(rows) {
   };
 }
 
-/** Returns the prefilled settings with `overrides`. A `question` brings its own factors. */
+/** Returns the prefilled settings with `overrides`. A `question` also sets the factors. */
 export function createPlanSettings(data, overrides = {}) {
   const defaults = createDefaultPlanSettings(data, []);
   return {

@@ -25,7 +25,7 @@ function createNoiseGenerator(seed) {
     2 * standardDeviation * (drawUniform() + drawUniform() + drawUniform() - 1.5);
 }
 
-/** `effectScale` is the share of a gene's full effect that the condition shows. */
+/** `effectScale` is the fraction of a gene's full effect that the condition shows. */
 function listConditions({
   question,
   groupNames = DEFAULT_GROUP_NAMES[question] ?? ['Control', 'LPS'],

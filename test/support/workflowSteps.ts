@@ -25,7 +25,7 @@ export async function addToExperiment(page, actionLabel) {
 }
 
 /** Creates a batch from the experiment's home, and fills in the form for many samples. */
-export async function describeBatch(page, textsByLabel) {
+export async function fillBatchForm(page, textsByLabel) {
   await addToExperiment(page, 'New batch');
   await tapButton(page, 'Create batch');
   await tapButton(page, 'Add many samples');

@@ -18,7 +18,7 @@ function EfficiencyActions() {
   const navigation = useStackNavigation();
   const { data, settings, efficiencyFields, efficiencyTexts, setEfficiencyTexts } =
     usePlanFormContext();
-  const idealTexts = efficiencyFields
+  const defaultTexts = efficiencyFields
     .filter(({ text }) => text.trim() === '')
     .map(({ geneName }) => ({ geneName, text: formatFieldText(IDEAL_EFFICIENCY_PERCENT) }));
   const primerTexts = efficiencyFields
@@ -45,7 +45,7 @@ function EfficiencyActions() {
 
   return (
     <ListSection>
-      {renderFillRow('Fill blanks with 100 %', idealTexts)}
+      {renderFillRow('Fill blanks with 100 %', defaultTexts)}
       {renderFillRow('Use the primers’ saved values', primerTexts)}
       <ListRow
         title="Standard curves"

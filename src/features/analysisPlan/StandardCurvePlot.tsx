@@ -4,6 +4,7 @@ import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { formatTrimmed } from '../../domain/formatNumber';
 import type { StandardCurveFit, StandardPoint } from '../../domain/statistics/standardCurve';
 import type { CqTerm } from '../../domain/units';
+import { createCirclePath } from '../../ui/charts/createCirclePath';
 import { getFontFamily } from '../../ui/theme/fonts';
 import { useTheme } from '../../ui/theme/theme';
 
@@ -28,11 +29,6 @@ function createScale(values: number[], range: [number, number]) {
   );
 }
 
-function createCirclePath(x: number, y: number): string {
-  const arc = `a${POINT_RADIUS} ${POINT_RADIUS} 0 1 0`;
-  return `M${x - POINT_RADIUS} ${y}${arc} ${2 * POINT_RADIUS} 0${arc} ${-2 * POINT_RADIUS} 0`;
-}
-
 /** Plots Cq against log10(quantity). `points` must not be empty. */
 export function StandardCurvePlot({ points, fit, cqTerm, width }: StandardCurvePlotProps) {
   const { colors } = useTheme();
@@ -47,7 +43,9 @@ export function StandardCurvePlot({ points, fit, cqTerm, width }: StandardCurveP
   const cqTicks = scaleY.ticks(TICK_COUNT);
   const gridPath = cqTicks.map((cq) => `M${MARGIN.left} ${scaleY(cq)}H${right}`).join('');
   const pointsPath = points
-    .map(({ quantity, cq }) => createCirclePath(scaleX(Math.log10(quantity)), scaleY(cq)))
+    .map(({ quantity, cq }) =>
+      createCirclePath(scaleX(Math.log10(quantity)), scaleY(cq), POINT_RADIUS),
+    )
     .join('');
   const lineEnds =
     fit &&

@@ -74,7 +74,7 @@ function useDemandSummary(experimentId: string) {
   };
 }
 
-/** Shows the sample closest to running out, and opens the experiment's cDNA demand. */
+/** Shows the limiting cDNA balance, and opens the experiment's cDNA demand. */
 export function CdnaDemandRow({ experimentId }: { experimentId: string }) {
   const { demand, limitingBalance, pendingText, openDemand } = useDemandSummary(experimentId);
   return (

@@ -7,7 +7,7 @@ import { SaveButton } from './SaveButton';
 type FormSheetProps = SheetProps & {
   submitLabel: string;
   onSubmit: () => unknown;
-  /** Closing the sheet then asks first. */
+  /** If true, closing the sheet requires a confirmation. */
   isDirty: boolean;
   saveError: StorageError | null;
   isSubmitDisabled?: boolean;

@@ -5,7 +5,7 @@ import { usePendingAction } from '../../ui/controls/usePendingAction';
 import { TextField } from '../../ui/fields/TextField';
 import { formatError } from './formatError';
 import { FormSheet } from './FormSheet';
-import { useSheetSave } from './useSheetSave';
+import { useCloseAfterSave } from './useCloseAfterSave';
 
 type NameSheetProps<Value> = {
   title: string;
@@ -27,7 +27,7 @@ export function NameSheet<Value>({
   ...sheetProps
 }: NameSheetProps<Value>) {
   const form = useForm({ defaultValues: { name: initialName } });
-  const { saveError, closeAfterSave } = useSheetSave((value: Value) => {
+  const { saveError, closeAfterSave } = useCloseAfterSave((value: Value) => {
     sheetProps.onClose();
     onSaved?.(value);
   });

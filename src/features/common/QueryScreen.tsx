@@ -12,7 +12,7 @@ import { LoadErrorState } from './LoadErrorState';
 type QueryScreenProps<Value> = {
   /** A `null` value means that the item has been deleted. */
   query: QueryState<Value | null>;
-  /** The header's title until `children` takes over. */
+  /** The header's title in the loading, error and deleted states. */
   title: string;
   surface?: ScreenSurface;
   children: (value: Value) => ReactNode;

@@ -2,7 +2,7 @@ import type { StorageError } from '../../data/storage/storageError';
 import { type DuplicateNameError, type NameError, validateName } from '../../domain/names';
 import type { DecimalError } from '../../domain/parseDecimal';
 
-/** Converts the errors that any form can meet to the researcher's words. */
+/** Converts the errors that all forms share to user-facing text. */
 export function formatError(
   error: NameError | DuplicateNameError | DecimalError | StorageError,
 ): string {

@@ -33,7 +33,7 @@ export function formatFileErrorTitle(error: FileReadError): string {
   return TITLES[error.code];
 }
 
-/** Says what went wrong and what to do next. The message also stands without its title. */
+/** Returns the cause and the remedy. The message is complete without its title. */
 export function formatFileError(error: FileReadError): string {
   switch (error.code) {
     case 'fileAccessDenied':

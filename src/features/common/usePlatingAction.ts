@@ -8,7 +8,7 @@ import { useSnackbar } from '../../ui/feedback/Snackbar';
 import type { MenuAction } from '../../ui/sheets/MenuSheet';
 import { useSaveFailureSnackbar } from './useSaveFailureSnackbar';
 
-/** Returns the menu action that marks a plate as plated, or takes that back. */
+/** Returns the menu action that toggles a plate's plated state. */
 export function usePlatingAction({ id, experimentId }: Pick<Plate, 'id' | 'experimentId'>) {
   const repository = useRepository();
   const showSnackbar = useSnackbar();

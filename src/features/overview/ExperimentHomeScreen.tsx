@@ -71,7 +71,7 @@ function ExperimentBadges({ experiment }: { experiment: Experiment }) {
   );
 }
 
-/** The title of a narrow pane, whose header has no room for it. */
+/** The title of a narrow pane, whose header cannot fit it. */
 function ExperimentTitle({ experiment, subtitle }: { experiment: Experiment; subtitle: string }) {
   return (
     <View style={styles.titles}>

@@ -7,14 +7,14 @@ import type { Experiment } from '../../data/records/experimentRecords';
 import { ListRow } from '../../ui/content/ListRow';
 import { TextField } from '../../ui/fields/TextField';
 import { FormSheet } from '../common/FormSheet';
-import { useSheetSave } from '../common/useSheetSave';
+import { useCloseAfterSave } from '../common/useCloseAfterSave';
 
 const NOTES_RULES = { maxLength: { value: 20_000, message: 'Use at most 20,000 characters.' } };
 
 function NotesSheet({ experiment, onClose }: { experiment: Experiment; onClose: () => void }) {
   const repository = useRepository();
   const form = useForm({ defaultValues: { notes: experiment.notes } });
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const submitForm = form.handleSubmit(({ notes }) =>
     closeAfterSave(updateExperimentNotes(repository, experiment.id, notes)),
   );

@@ -17,12 +17,12 @@ import { listStages } from '../common/stages/listStages';
 import type { NextStep } from '../common/stages/stage';
 
 /** Each shown experiment loads its plates, so this bounds the work at start-up. */
-const SHOWN_EXPERIMENT_COUNT = 3;
-const SHOWN_STEP_COUNT = 3;
+const MAX_VISIBLE_EXPERIMENT_COUNT = 3;
+const MAX_VISIBLE_STEP_COUNT = 3;
 
 function getOverview(reader: RecordReader) {
   const allExperiments = listRecentExperiments(reader);
-  const shownExperiments = allExperiments.slice(0, SHOWN_EXPERIMENT_COUNT);
+  const shownExperiments = allExperiments.slice(0, MAX_VISIBLE_EXPERIMENT_COUNT);
   const stepLists = shownExperiments.map(({ experiment }): NextStep[] =>
     listStages(reader, experiment.id)
       .flatMap((stage) => stage.nextSteps)
@@ -36,7 +36,7 @@ function getOverview(reader: RecordReader) {
   return {
     experimentCount: allExperiments.length,
     shownExperiments,
-    nextSteps: [...firstSteps, ...laterSteps].slice(0, SHOWN_STEP_COUNT),
+    nextSteps: [...firstSteps, ...laterSteps].slice(0, MAX_VISIBLE_STEP_COUNT),
   };
 }
 
@@ -53,7 +53,8 @@ export function RecentExperiments() {
   if (query.status === 'error') return <LoadErrorState error={query.error} onRetry={query.retry} />;
   const { experimentCount, shownExperiments, nextSteps } = query.value;
   const listAction = {
-    label: experimentCount > SHOWN_EXPERIMENT_COUNT ? `See all ${experimentCount}` : 'See all',
+    label:
+      experimentCount > MAX_VISIBLE_EXPERIMENT_COUNT ? `See all ${experimentCount}` : 'See all',
     onPress: () => openDetail({ name: 'ExperimentList', params: undefined }),
   };
   return (

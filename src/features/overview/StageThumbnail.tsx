@@ -3,7 +3,7 @@ import { ThermalProfileThumbnail } from '../../ui/charts/ThermalProfileChart';
 import { LayoutThumbnail } from '../../ui/plate/PlateThumbnail';
 import { createStylesHook } from '../../ui/theme/theme';
 import { ImportThumbnail } from '../common/ImportThumbnail';
-import type { StagePicture } from '../common/stages/stage';
+import type { ThumbnailContent } from '../common/stages/stage';
 
 const WIDTH = 82;
 const BAR_HEIGHT = 40;
@@ -22,24 +22,24 @@ function YieldBars({ yieldsNg }: { yieldsNg: readonly number[] }) {
   );
 }
 
-export function StageThumbnail({ picture }: { picture: StagePicture }) {
-  switch (picture.kind) {
+export function StageThumbnail({ content }: { content: ThumbnailContent }) {
+  switch (content.kind) {
     case 'yields':
-      return <YieldBars yieldsNg={picture.yieldsNg} />;
+      return <YieldBars yieldsNg={content.yieldsNg} />;
     case 'program':
       return (
-        <ThermalProfileThumbnail program={picture.program} width={WIDTH} height={BAR_HEIGHT} />
+        <ThermalProfileThumbnail program={content.program} width={WIDTH} height={BAR_HEIGHT} />
       );
     case 'layout':
       return (
         <LayoutThumbnail
-          format={picture.layout.format}
-          wells={picture.layout.wells}
+          format={content.layout.format}
+          wells={content.layout.wells}
           width={WIDTH}
         />
       );
     case 'heatmap':
-      return <ImportThumbnail importId={picture.resultImport.id} width={WIDTH} />;
+      return <ImportThumbnail importId={content.resultImport.id} width={WIDTH} />;
   }
 }
 

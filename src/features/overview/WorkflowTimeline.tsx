@@ -62,8 +62,8 @@ function StageRow({ stage, isLast }: { stage: Stage; isLast: boolean }) {
             {stage.warning ?? stage.detail}
           </Text>
         </View>
-        {stage.picture && width >= MIN_PANE_WIDTH_FOR_THUMBNAIL && (
-          <StageThumbnail picture={stage.picture} />
+        {stage.thumbnail && width >= MIN_PANE_WIDTH_FOR_THUMBNAIL && (
+          <StageThumbnail content={stage.thumbnail} />
         )}
         <Icon icon={ChevronRight} color="controlBorder" size={18} />
       </View>

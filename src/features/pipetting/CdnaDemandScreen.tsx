@@ -74,13 +74,14 @@ function BalanceRow({ balance }: { balance: CdnaBalance }) {
 function DemandHeader({ demand: { balances, unplatedPlates, staleRuns } }: { demand: CdnaDemand }) {
   const navigation = useStackNavigation();
   const problems = listStockProblems(balances);
-  const isCovered = problems.length === 0 && balances.some((balance) => balance.demandUl > 0);
+  const isStockSufficient =
+    problems.length === 0 && balances.some((balance) => balance.demandUl > 0);
   return (
     <View style={styles.header}>
       {problems.map(({ status, tone, title, namesText }) => (
         <Banner key={status} tone={tone} title={title} message={namesText} />
       ))}
-      {isCovered && (
+      {isStockSufficient && (
         <Banner
           tone="accent"
           title="The cDNA will last"

@@ -5,7 +5,7 @@ import { formatNameList } from '../../domain/names';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { SaveErrorBanner } from '../common/SaveButton';
-import { useSheetSave } from '../common/useSheetSave';
+import { useCloseAfterSave } from '../common/useCloseAfterSave';
 
 type CopyRecipeSheetProps = {
   experimentId: string;
@@ -21,7 +21,7 @@ export function CopyRecipeSheet({
   onClose,
 }: CopyRecipeSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const plateNamesText = formatNameList(affectedPlates.map((plate) => plate.name));
   return (
     <ConfirmSheet

@@ -15,7 +15,7 @@ import { getRecipeFormValues, readRecipeFormValues } from '../common/recipeForm/
 import { SaveTemplateSheet } from '../common/SaveTemplateSheet';
 import { TemplatePickerSheet } from '../common/TemplatePickerSheet';
 import { useSaveFailureSnackbar } from '../common/useSaveFailureSnackbar';
-import { useSheetSave } from '../common/useSheetSave';
+import { useCloseAfterSave } from '../common/useCloseAfterSave';
 import { CopyRecipeSheet } from './CopyRecipeSheet';
 
 type RecipeProps = { plateId: string; recipe: QpcrRecipe };
@@ -26,7 +26,7 @@ function describeRecipe({ reactionVolumeUl, cdnaVolumeUl, lossFactor }: QpcrReci
 
 function RecipeSheet({ plateId, recipe, onClose }: RecipeProps & { onClose: () => void }) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const form = useForm({ defaultValues: getRecipeFormValues(recipe) });
   const submitForm = form.handleSubmit((values) =>
     closeAfterSave(savePlateRecipe(repository, plateId, readRecipeFormValues(values))),

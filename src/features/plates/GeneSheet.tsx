@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { toggleElement } from '../../domain/collections';
 import { formatCount } from '../../domain/formatNumber';
 import { getNameKey, listDistinctNames } from '../../domain/names';
 import { type LayoutGene, parseNameList, resolveGene } from '../../domain/plates/layoutGenes';
@@ -59,36 +60,37 @@ function useGeneForm({ genes: initialGenes, knownGenes }: GeneSheetProps) {
   const form = useForm({
     defaultValues: {
       text: initialNames.filter((name) => !isKnown(name)).join(', '),
-      pickedNames: initialNames.filter(isKnown),
+      selectedNames: initialNames.filter(isKnown),
     },
   });
-  const [text, pickedNames] = useWatch({ control: form.control, name: ['text', 'pickedNames'] });
+  const [text, selectedNames] = useWatch({
+    control: form.control,
+    name: ['text', 'selectedNames'],
+  });
   const [isReferenceByKey, setIsReferenceByKey] = useState(
     () => new Map(initialGenes.map((gene) => [getNameKey(gene.name), gene.isReference])),
   );
-  const names = [...parseNameList(text), ...pickedNames];
+  const names = [...parseNameList(text), ...selectedNames];
   const keptNames = initialNames.filter((name) => names.includes(name));
   const genes = listDistinctNames([...keptNames, ...names]).map((name) => {
     const gene = resolveGene(name, knownGenes);
     return { ...gene, isReference: isReferenceByKey.get(getNameKey(name)) ?? gene.isReference };
   });
 
-  function togglePicked({ name }: LayoutGene) {
-    const otherNames = pickedNames.filter((pickedName) => pickedName !== name);
-    const nextNames = pickedNames.includes(name) ? otherNames : [...otherNames, name];
-    form.setValue('pickedNames', nextNames, { shouldDirty: true });
+  function toggleGene({ name }: LayoutGene) {
+    form.setValue('selectedNames', toggleElement(selectedNames, name), { shouldDirty: true });
   }
 
   function toggleReference({ name, isReference }: LayoutGene) {
     setIsReferenceByKey(new Map(isReferenceByKey).set(getNameKey(name), !isReference));
   }
 
-  return { form, genes, pickedNames, togglePicked, toggleReference };
+  return { form, genes, selectedNames, toggleGene, toggleReference };
 }
 
 /** Chooses several genes, and which of them are references. */
 export function GeneSheet(props: GeneSheetProps) {
-  const { form, genes, pickedNames, togglePicked, toggleReference } = useGeneForm(props);
+  const { form, genes, selectedNames, toggleGene, toggleReference } = useGeneForm(props);
   const referenceCount = genes.filter((gene) => gene.isReference).length;
   const submitForm = form.handleSubmit(() => {
     props.onClose();
@@ -118,9 +120,9 @@ export function GeneSheet(props: GeneSheetProps) {
       <GeneChips
         title="From your primers and plates"
         genes={props.knownGenes}
-        isChecked={(gene) => pickedNames.includes(gene.name)}
+        isChecked={(gene) => selectedNames.includes(gene.name)}
         getAccessibilityLabel={(gene) => `Use ${gene.name}`}
-        onToggle={togglePicked}
+        onToggle={toggleGene}
       />
       <GeneChips
         title="Which are reference genes?"

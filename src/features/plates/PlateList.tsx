@@ -68,7 +68,7 @@ function PlateRow({ entry, isInExperiment = false }: PlateRowProps) {
   );
 }
 
-/** Within one experiment, its genes are what tells a plate from the others. */
+/** Within one experiment, the gene names distinguish the plates. */
 function ExperimentPlateRow({ entry }: PlateRowProps) {
   return <PlateRow entry={entry} isInExperiment />;
 }

@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { createCirclePath } from '../../ui/charts/createCirclePath';
 import { Text } from '../../ui/content/Text';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -47,11 +48,6 @@ function createScale({ rows, band }: DotPlotProps, plotWidth: number, tickCount:
   return scaleLinear(domain, [PLOT_PADDING, plotWidth - PLOT_PADDING]).nice(tickCount);
 }
 
-function createDotPath(x: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${ROW_HEIGHT / 2}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
-}
-
 function PlotRow({
   row,
   scale,
@@ -87,7 +83,9 @@ function PlotRow({
         />
         {row.values.length > 0 && (
           <Path
-            d={row.values.map((value) => createDotPath(scale(value), radius)).join('')}
+            d={row.values
+              .map((value) => createCirclePath(scale(value), ROW_HEIGHT / 2, radius))
+              .join('')}
             fill={colors[fill]}
             stroke={colors[stroke]}
           />

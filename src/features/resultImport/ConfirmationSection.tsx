@@ -1,3 +1,4 @@
+import { toggleElement } from '../../domain/collections';
 import { formatDate } from '../../domain/dates';
 import { formatCount } from '../../domain/formatNumber';
 import type { Confirmation } from '../../domain/resultImport/importChoices';
@@ -8,7 +9,7 @@ import { ListSection } from '../../ui/content/ListSection';
 import { ChoiceRow } from '../../ui/controls/ChoiceRow';
 import { SELECTION_INDICATOR_SIZE } from '../../ui/controls/SelectionIndicator';
 import { SwitchRow } from '../../ui/controls/SwitchRow';
-import { formatShortList } from './importText';
+import { formatTruncatedList } from './importText';
 import { PreviewSection, type JumpTargetProps } from './PreviewSection';
 import type { SectionProps } from './useImportDraft';
 
@@ -31,7 +32,7 @@ function describePartialImport(plan: ImportPlan): string {
       assignedPositions.has(position) ? `${geneName} in ${position}` : position,
     ),
   );
-  return `${formatShortList([...labels])} ${labels.size === 1 ? 'is' : 'are'} not in the file`;
+  return `${formatTruncatedList([...labels])} ${labels.size === 1 ? 'is' : 'are'} not in the file`;
 }
 
 export function ConfirmationSection({
@@ -43,7 +44,7 @@ export function ConfirmationSection({
   const { clock } = useServices();
   const { requiredConfirmations, unchangedExclusions } = plan;
   if (requiredConfirmations.length === 0) return null;
-  const givenConfirmations = requiredConfirmations.filter((name) =>
+  const checkedConfirmations = requiredConfirmations.filter((name) =>
     draft.choices.confirmations.includes(name),
   );
   const subtitles = {
@@ -54,18 +55,15 @@ export function ConfirmationSection({
       `The ${formatDate(target.activeImport.runDate, clock.getTimeMs())} import stays in Records`,
   };
 
-  function toggleConfirmation(toggledName: Confirmation): void {
-    const confirmations = requiredConfirmations.filter(
-      (name) => givenConfirmations.includes(name) !== (name === toggledName),
-    );
-    draft.updateChoices({ confirmations });
+  function toggleConfirmation(name: Confirmation): void {
+    draft.updateChoices({ confirmations: toggleElement(checkedConfirmations, name) });
   }
 
   return (
     <PreviewSection
       ref={ref}
       title="Confirm"
-      detail={`${givenConfirmations.length} of ${requiredConfirmations.length}`}
+      detail={`${checkedConfirmations.length} of ${requiredConfirmations.length}`}
     >
       <ListSection leadingWidth={SELECTION_INDICATOR_SIZE}>
         {requiredConfirmations.map((name) => (
@@ -74,7 +72,7 @@ export function ConfirmationSection({
             role="checkbox"
             title={TITLES[name]}
             subtitle={subtitles[name]}
-            isChecked={givenConfirmations.includes(name)}
+            isChecked={checkedConfirmations.includes(name)}
             onPress={() => toggleConfirmation(name)}
           />
         ))}

@@ -12,14 +12,14 @@ import type { SectionProps } from './useImportDraft';
 
 const PAGE_SIZE = 6;
 /** More rows for one well mean that a curve table was chosen by mistake. */
-const MAX_SHOWN_ROW_COUNT = 12;
+const MAX_VISIBLE_ROW_COUNT = 12;
 
 export function DuplicateSection({
   ref,
   plan: { duplicates },
   draft,
 }: SectionProps & JumpTargetProps) {
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (duplicates.length === 0) return null;
   const chosenCount = duplicates.filter(({ chosenRowIndex }) => chosenRowIndex !== null).length;
 
@@ -29,7 +29,7 @@ export function DuplicateSection({
     });
   }
 
-  function chooseInEveryDuplicate(selectIndex: (...rowIndexes: number[]) => number): void {
+  function resolveAllDuplicates(selectIndex: (...rowIndexes: number[]) => number): void {
     chooseRows(
       duplicates.map(({ key, rows }) => [key, selectIndex(...rows.map((row) => row.rowIndex))]),
     );
@@ -48,20 +48,20 @@ export function DuplicateSection({
             isCompact
             variant="tonal"
             label="First of each"
-            onPress={() => chooseInEveryDuplicate(Math.min)}
+            onPress={() => resolveAllDuplicates(Math.min)}
           />
           <Button
             flex={1}
             isCompact
             variant="tonal"
             label="Last of each"
-            onPress={() => chooseInEveryDuplicate(Math.max)}
+            onPress={() => resolveAllDuplicates(Math.max)}
           />
         </Row>
       )}
-      {duplicates.slice(0, shownCount).map(({ key, position, rows, chosenRowIndex }) => (
+      {duplicates.slice(0, visibleCount).map(({ key, position, rows, chosenRowIndex }) => (
         <ListSection key={key} leadingWidth={SELECTION_INDICATOR_SIZE}>
-          {rows.slice(0, MAX_SHOWN_ROW_COUNT).map((row, index) => (
+          {rows.slice(0, MAX_VISIBLE_ROW_COUNT).map((row, index) => (
             <ChoiceRow
               key={row.rowIndex}
               role="radio"
@@ -84,10 +84,10 @@ export function DuplicateSection({
           ))}
         </ListSection>
       ))}
-      {duplicates.length > shownCount && (
+      {duplicates.length > visibleCount && (
         <TextButton
-          label={`Show more (${duplicates.length - shownCount} left)`}
-          onPress={() => setShownCount(shownCount * 2)}
+          label={`Show more (${duplicates.length - visibleCount} left)`}
+          onPress={() => setVisibleCount(visibleCount * 2)}
         />
       )}
     </PreviewSection>

@@ -11,7 +11,7 @@ import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { Span, Text } from '../../ui/content/Text';
 import { MultiOptionSheet } from '../../ui/sheets/OptionSheet';
-import { formatShortList } from './importText';
+import { formatTruncatedList } from './importText';
 import { PreviewSection } from './PreviewSection';
 import { DraftNameSheet, RenamableRow } from './RenamableRow';
 import type { ImportDraft } from './useImportDraft';
@@ -28,7 +28,7 @@ function listNames(samples: readonly DraftSample[]): string[] {
 }
 
 function GroupRow({ groupName, members, onPress, onRename }: GroupRowProps) {
-  const memberText = formatShortList(listNames(members));
+  const memberText = formatTruncatedList(listNames(members));
   return (
     <RenamableRow
       name={groupName}
@@ -95,7 +95,7 @@ export function GroupSection({ samples, draft }: { samples: DraftSample[]; draft
           <ListRow
             title="No group yet"
             titleColor="warning"
-            subtitle={formatShortList(ungroupedNames)}
+            subtitle={formatTruncatedList(ungroupedNames)}
             onPress={() => setIsAddingGroup(true)}
           />
         )}

@@ -1,7 +1,7 @@
 import { formatCount } from '../../domain/formatNumber';
 import type { ImportPlan } from '../../domain/resultImport/planImport';
 import { Banner } from '../../ui/feedback/Banner';
-import { formatShortList, getCountNoun, listPlannedWells } from './importText';
+import { formatTruncatedList, getCountNoun, listPlannedWells } from './importText';
 
 export function ImportNotices({ plan }: { plan: ImportPlan }) {
   const omittedRows = plan.assignments.map(({ row }) => row).filter((row) => row.isOmitted);
@@ -31,7 +31,7 @@ export function ImportNotices({ plan }: { plan: ImportPlan }) {
         <Banner
           tone="neutral"
           title={`${formatCount(omittedPositions.length, 'well')} omitted in the instrument software`}
-          message={`${formatShortList(omittedPositions)} will be imported as excluded, and can be restored in the data checks.`}
+          message={`${formatTruncatedList(omittedPositions)} will be imported as excluded, and can be restored in the data checks.`}
         />
       )}
     </>

@@ -21,7 +21,8 @@ import { ImportNotices } from './ImportNotices';
 import { NameSection } from './NameSection';
 import { RunSection } from './RunSection';
 import { SummaryCard } from './SummaryCard';
-import { useImportPlan, type ImportDraft } from './useImportDraft';
+import type { ImportDraft } from './useImportDraft';
+import { useImportPlan } from './useImportPlan';
 import { useNewNames } from './useNewNames';
 import { WellSourceSection } from './WellSourceSection';
 

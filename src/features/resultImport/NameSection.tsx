@@ -3,13 +3,13 @@ import { listDamagedNames, type DamagedName } from '../../domain/resultImport/pr
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { SwitchRow } from '../../ui/controls/SwitchRow';
-import { formatShortList } from './importText';
+import { formatTruncatedList } from './importText';
 import { PreviewSection } from './PreviewSection';
 import { DraftNameSheet } from './RenamableRow';
 import type { SectionProps } from './useImportDraft';
 
 /** A corrected name leaves the list, and the next one appears. */
-const MAX_SHOWN_NAME_COUNT = 8;
+const MAX_LISTED_NAME_COUNT = 8;
 
 /** Corrects names with undecodable characters, and merges names that differ only by case. */
 export function NameSection({ plan, draft }: SectionProps) {
@@ -23,7 +23,7 @@ export function NameSection({ plan, draft }: SectionProps) {
   return (
     <PreviewSection title="Names to check">
       <ListSection>
-        {[...damagedNames].slice(0, MAX_SHOWN_NAME_COUNT).map(([key, name]) => (
+        {[...damagedNames].slice(0, MAX_LISTED_NAME_COUNT).map(([key, name]) => (
           <ListRow
             key={key}
             title={name.oldName}
@@ -36,7 +36,7 @@ export function NameSection({ plan, draft }: SectionProps) {
         {caseVariants.length > 0 && (
           <SwitchRow
             title="Merge samples that differ only by capitals"
-            subtitle={formatShortList(caseVariants.map((names) => names.join(' / ')))}
+            subtitle={formatTruncatedList(caseVariants.map((names) => names.join(' / ')))}
             value={isMergingCaseVariants}
             onChange={(value) => draft.updateChoices({ isMergingCaseVariants: value })}
           />

@@ -7,7 +7,7 @@ import { CHOOSABLE_FIELDS, getColumnLabel, listFilledColumns } from './columnLab
 import type { ResultLocation } from './useColumnChooser';
 
 const ROW_COUNT_ABOVE_HEADER = 2;
-const SHOWN_ROW_COUNT = 12;
+const VISIBLE_ROW_COUNT = 12;
 const MAX_COLUMN_COUNT = 26;
 
 /** The rows around the header, with the chosen columns tinted. */
@@ -20,7 +20,7 @@ export function SheetTable({
 }) {
   const styles = useStyles();
   const firstRowIndex = Math.max(0, location.headerRowIndex - ROW_COUNT_ABOVE_HEADER);
-  const rows = preview.rows.slice(firstRowIndex, firstRowIndex + SHOWN_ROW_COUNT);
+  const rows = preview.rows.slice(firstRowIndex, firstRowIndex + VISIBLE_ROW_COUNT);
   const headerOffset = location.headerRowIndex - firstRowIndex;
   const columnIndexes = listFilledColumns(rows).slice(0, MAX_COLUMN_COUNT);
   const chosenIndexes = CHOOSABLE_FIELDS.map((field) => location.columns[field]);

@@ -23,7 +23,7 @@ const THUMBNAIL_PANE_FRACTION = 0.4;
 const MIN_FOUR_COLUMN_WIDTH = 350;
 
 function createAppearances(findings: Findings, colors: Colors): WellAppearances {
-  // A later entry covers an earlier one in the same well.
+  // A later entry overrides an earlier one in the same well.
   const appearances: [FindingKind, WellAppearance][] = [
     ['Matched', { shape: 'circle', fill: colors.accent }],
     ['Odd values', { shape: 'diamond', fill: colors.warningIndicator }],

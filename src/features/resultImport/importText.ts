@@ -16,7 +16,7 @@ export function listPlannedWells({ assignments, missingWells }: ImportPlan): Nam
 }
 
 /** Formats as `G10, G11 and G12`, or as `G10, G11 and 7 more` beyond `maxCount` names. */
-export function formatShortList(names: readonly string[], maxCount = 4): string {
+export function formatTruncatedList(names: readonly string[], maxCount = 4): string {
   if (names.length <= maxCount) return formatNameList(names);
   return formatNameList([...names.slice(0, maxCount - 1), `${names.length - maxCount + 1} more`]);
 }

@@ -4,7 +4,7 @@ import { listDamagedNames } from '../../domain/resultImport/prepareRows';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
 import type { RejectedResultRow } from '../../formats/results/resultFile';
 import { parseNumber } from '../../formats/tables/cellValues';
-import { formatRowCq, formatRowNames, formatShortList, formatWellNames } from './importText';
+import { formatRowCq, formatRowNames, formatTruncatedList, formatWellNames } from './importText';
 
 export const PROBLEM_KINDS = ['Missing', 'Duplicates', 'Conflicts', 'Odd values'] as const;
 
@@ -53,8 +53,8 @@ export function listFindings(
     })),
     Duplicates: plan.duplicates.map(({ position, rows }) => ({
       position,
-      title: formatShortList([...new Set(rows.map(formatRowNames))]),
-      detail: `${rows.length} rows: ${formatShortList(rows.map(formatRowCq))}`,
+      title: formatTruncatedList([...new Set(rows.map(formatRowNames))]),
+      detail: `${rows.length} rows: ${formatTruncatedList(rows.map(formatRowCq))}`,
     })),
     Conflicts: [
       ...plan.assignments

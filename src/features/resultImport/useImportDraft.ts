@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useRepository } from '../../data/hooks';
 import { suggestDestination } from '../../data/queries/importTarget';
 import { getCalendarDate } from '../../domain/dates';
@@ -8,14 +8,14 @@ import {
   type ImportChoices,
   type NameCorrection,
 } from '../../domain/resultImport/importChoices';
-import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
-import { planImport, type ImportPlan } from '../../domain/resultImport/planImport';
+import type { ImportDestination } from '../../domain/resultImport/importTarget';
+import type { ImportPlan } from '../../domain/resultImport/planImport';
 import { selectSource } from '../../domain/resultImport/selectSource';
 import type { ResultFile } from '../../formats/results/resultFile';
 import { useServices } from '../../services/Services';
 
-/** Which rows go where. Changing it clears the confirmations. */
-type Selection = {
+/** The source rows and their destination. Changing either clears the confirmations. */
+type ImportSelection = {
   /** `null` while a destination is being suggested. */
   destination: ImportDestination | null;
   filePlateName: string | null;
@@ -27,7 +27,7 @@ type Selection = {
 export function useImportDraft(file: ResultFile, requestedDestination: ImportDestination) {
   const repository = useRepository();
   const { clock } = useServices();
-  const [selection, setSelection] = useState<Selection>({
+  const [selection, setSelection] = useState<ImportSelection>({
     destination: requestedDestination.plateId ? requestedDestination : null,
     filePlateName: file.rows[0]?.plateName ?? null,
     numberingFormat: null,
@@ -56,17 +56,16 @@ export function useImportDraft(file: ResultFile, requestedDestination: ImportDes
     updateChoices({ nameCorrections: [...choices.nameCorrections, correction] });
   }
 
-  function updateSelection(changes: Partial<Selection>): void {
+  function updateSelection(changes: Partial<ImportSelection>): void {
     setSelection((current) => ({ ...current, ...changes }));
     updateChoices({ confirmations: [], channelNamesByGeneKey: new Map() });
     if (changes.filePlateName) updateChoices({ rowIndexesByDuplicateKey: new Map() });
   }
 
   const hasEdits =
-    Object.keys(typedNames).length +
-      choices.nameCorrections.length +
-      choices.groupNamesBySampleName.size >
-    0;
+    Object.keys(typedNames).length > 0 ||
+    choices.nameCorrections.length > 0 ||
+    choices.groupNamesBySampleName.size > 0;
   return {
     ...selection,
     choices,
@@ -85,14 +84,3 @@ export type ImportDraft = ReturnType<typeof useImportDraft>;
 
 /** The props of each section of the preview. */
 export type SectionProps = { plan: ImportPlan; draft: ImportDraft };
-
-export function useImportPlan(file: ResultFile, target: ImportTarget, draft: ImportDraft) {
-  const { filePlateName, choices } = draft;
-  const format = draft.numberingFormat ?? target.plate?.format ?? null;
-  const source = useMemo(
-    () => selectSource(file, filePlateName, format),
-    [file, filePlateName, format],
-  );
-  const plan = useMemo(() => planImport(source, target, choices), [source, target, choices]);
-  return { source, plan };
-}

@@ -33,10 +33,10 @@ export function useResultFile(initialFile: FileReference | undefined) {
   }
 
   async function parseInput(input: NamedContent, signal: AbortSignal): Promise<void> {
-    const onProgress = (fraction: number) => {
+    const reportProgress = (fraction: number) => {
       if (!signal.aborted) setState({ status: 'reading', name: input.name, fraction });
     };
-    const result = await readResultFile(input.content, { signal, onProgress });
+    const result = await readResultFile(input.content, { signal, onProgress: reportProgress });
     if (signal.aborted) return;
     if (result.ok) setState({ status: 'ready', input, file: result.value });
     else setState({ status: 'failed', error: result.error, input });

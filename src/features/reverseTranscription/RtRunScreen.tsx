@@ -32,7 +32,7 @@ const VIEW_OPTIONS: { value: RunView; label: string }[] = [
   { value: 'masterMix', label: 'Master mix & program' },
 ];
 
-/** In lower windows, banners scroll with the rows and the footer moves into the header. */
+/** Below this window height, banners scroll with the rows and the footer moves into the header. */
 const MIN_HEIGHT_FOR_FIXED_BANNERS = 700;
 const MIN_HEIGHT_FOR_FOOTER = 500;
 

@@ -19,7 +19,7 @@ import { ExperimentPickerRow } from '../common/ExperimentPickerRow';
 import { formatError } from '../common/formatError';
 import type { ScreenProps } from '../common/routes';
 import { SaveButton } from '../common/SaveButton';
-import { useSheetSave } from '../common/useSheetSave';
+import { useCloseAfterSave } from '../common/useCloseAfterSave';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 
 export function NewBatchScreen({ route, navigation }: ScreenProps<'NewBatch'>) {
@@ -42,7 +42,7 @@ export function NewBatchScreen({ route, navigation }: ScreenProps<'NewBatch'>) {
   const hasTypedName = form.formState.dirtyFields.name === true;
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(hasTypedName);
 
-  const { saveError, closeAfterSave } = useSheetSave((batch: RnaBatch) => {
+  const { saveError, closeAfterSave } = useCloseAfterSave((batch: RnaBatch) => {
     allowLeaving();
     navigation.replace('BatchDetail', { batchId: batch.id });
   });

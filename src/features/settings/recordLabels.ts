@@ -1,6 +1,6 @@
 import type { RecordType } from '../../data/records/recordSchemas';
 
-/** What a researcher calls one record of each type. */
+/** The user-facing singular noun of each record type. */
 export const RECORD_LABELS: Record<RecordType, string> = {
   analysisPlan: 'Analysis plan',
   analysisResult: 'Analysis result',

@@ -54,7 +54,7 @@ export function getTrashRow(reader: RecordReader, entry: TrashEntry) {
   return {
     name: getTrashedItem(reader, entry)?.name ?? typeLabel,
     description: contentText ? `${typeLabel} · ${contentText}` : typeLabel,
-    /** Tells apart items with a default name, such as `Plate 1`. */
+    /** Distinguishes items with a default name, such as `Plate 1`. */
     experimentName: entry.itemType === 'experiment' ? undefined : experiment?.name,
     purgeTimeMs: getPurgeTimeMs(reader, entry),
   };

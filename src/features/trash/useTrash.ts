@@ -3,6 +3,7 @@ import { purgeItems, restoreItems } from '../../data/commands/trash';
 import { useCatalogQuery, useRepository } from '../../data/hooks';
 import { listTrashEntries } from '../../data/queries/trash';
 import type { TrashEntry } from '../../data/records/listRecords';
+import { toggleElement } from '../../domain/collections';
 import { formatCount } from '../../domain/formatNumber';
 import { useSnackbar } from '../../ui/feedback/Snackbar';
 import { useListNavigation } from '../common/listNavigation';
@@ -38,8 +39,7 @@ export function useTrash() {
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
 
   function toggleSelection(id: string): void {
-    const ids = selectedIds ?? [];
-    setSelectedIds(ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]);
+    setSelectedIds(toggleElement(selectedIds ?? [], id));
   }
 
   async function restoreEntry(entry: TrashEntry, name: string): Promise<void> {

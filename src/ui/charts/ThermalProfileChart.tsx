@@ -54,7 +54,7 @@ function describeStep({ label, temperatureC, durationSeconds }: ProgramStep): st
   return `${label} ${formatTemperature(temperatureC)}, ${formatDuration(durationSeconds)}`.trim();
 }
 
-/** Leaves room for the longest word of the label, which would otherwise break mid-word. */
+/** Reserves width for the longest word of the label, which would otherwise break mid-word. */
 function estimateStepWidth({ label }: ProgramStep): number {
   const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
   return Math.max(MIN_STEP_WIDTH, ...wordWidths);

@@ -26,7 +26,7 @@ const HANDLE_STYLE = { padding: (SIZE.minTouchTarget - SIZE.icon) / 2 };
 /** A scrolling list whose rows are dragged by their handle, or moved by screen reader actions. */
 export function ReorderList({ items, onReorder }: ReorderListProps) {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   function moveItem(fromIndex: number, toIndex: number): void {
     const ids = items.map((item) => item.id);
@@ -69,12 +69,12 @@ export function ReorderList({ items, onReorder }: ReorderListProps) {
         activeItemScale={1.03}
         overDrag="vertical"
         scrollableRef={scrollViewRef}
-        data={items.slice(0, shownCount)}
+        data={items.slice(0, visibleCount)}
         renderItem={renderRow}
         onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
       />
-      {shownCount < items.length && (
-        <TextButton label="Show more" onPress={() => setShownCount(shownCount * 2)} />
+      {visibleCount < items.length && (
+        <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount * 2)} />
       )}
     </Animated.ScrollView>
   );

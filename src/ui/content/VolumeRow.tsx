@@ -19,7 +19,7 @@ const TINTED_ROW_STYLE = {
   borderRadius: RADIUS.control,
 };
 
-/** Sets off the last row of a flat list while keeping its text aligned with the rows above. */
+/** Highlights the last row of a flat list while keeping its text aligned with the rows above. */
 export function TintedRow({ children }: { children: ReactNode }) {
   const backgroundColor = useFieldFill();
   return <View style={[TINTED_ROW_STYLE, { backgroundColor }]}>{children}</View>;

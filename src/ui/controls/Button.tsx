@@ -20,7 +20,7 @@ export type ButtonProps = {
   /** 48 pt high instead of 56 pt. */
   isCompact?: boolean;
   isDisabled?: boolean;
-  /** The button's share of the width of a row. */
+  /** The button's flex factor in a row. */
   flex?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;

@@ -21,7 +21,7 @@ type EmptyStateProps = {
 };
 
 const BADGE_SIZE = 60;
-/** A shorter window has no room for the illustration, the buttons and a snackbar together. */
+/** A shorter window cannot fit the illustration, the buttons and a snackbar together. */
 const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 /** Fills a screen that has nothing to show, and says what to do next. */
@@ -29,12 +29,12 @@ export function EmptyState({ title, message, icon, tone = 'accent', children }: 
   const pane = usePane();
   const { height } = useWindowDimensions();
   const hasSnackbar = useIsSnackbarVisible() && !pane.isListPane;
-  const hasRoom = !hasSnackbar || height >= MIN_FULL_LAYOUT_HEIGHT;
+  const hasSufficientHeight = !hasSnackbar || height >= MIN_FULL_LAYOUT_HEIGHT;
   const illustrationWidth = Math.min(icon ? 208 : 320, pane.width - 70, height * 0.36);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
       <View style={styles.content}>
-        {!pane.isListPane && hasRoom && (
+        {!pane.isListPane && hasSufficientHeight && (
           <PlateIllustration width={illustrationWidth} isBlank={icon !== undefined} />
         )}
         {icon && (

@@ -20,7 +20,7 @@ export type TextFieldProps<Values extends FieldValues, Name extends FieldPath<Va
   Partial<Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'ref'>> & {
     label: string;
     unit?: string;
-    /** The field's share of the width of a row. */
+    /** The field's flex factor in a row. */
     flex?: number;
     /** For fields in a row, whose messages the caller shows below the whole row. */
     isErrorTextHidden?: boolean;

@@ -8,11 +8,11 @@ import { usePane } from './pane';
 type BottomActionBarProps = {
   children: ReactNode;
   /** Gives the bar the rounded top and the shadow of a sheet. */
-  isRaised?: boolean;
+  isElevated?: boolean;
 };
 
 /** A `Screen`'s footer. Children stack vertically; wrap side-by-side buttons in a `Row`. */
-export function BottomActionBar({ children, isRaised = false }: BottomActionBarProps) {
+export function BottomActionBar({ children, isElevated = false }: BottomActionBarProps) {
   const styles = useStyles();
   const { insets, isTablet } = usePane();
   const paddingHorizontal = isTablet ? SPACING.xxl : SIZE.screenMargin;
@@ -21,7 +21,7 @@ export function BottomActionBar({ children, isRaised = false }: BottomActionBarP
       <View
         style={[
           styles.bar,
-          isRaised && styles.raised,
+          isElevated && styles.raised,
           { paddingHorizontal, paddingBottom: insets.bottom + SPACING.md },
         ]}
       >

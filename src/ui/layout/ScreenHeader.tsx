@@ -22,7 +22,7 @@ type ScreenHeaderProps = {
   hasWideActions?: boolean;
 };
 
-/** Room on each side of a centered title for two icon buttons. */
+/** The width on each side of a centered title for two icon buttons. */
 const SIDE_WIDTH = 2 * SIZE.minTouchTarget + SPACING.xs;
 /** Without actions, the widest side is the Cancel button. */
 const NARROW_SIDE_WIDTH = 80;

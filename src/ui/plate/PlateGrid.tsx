@@ -29,7 +29,7 @@ type PlateGridProps = WellLayersProps &
   WellListProps & {
     /** Summarizes the plate for screen readers. */
     accessibilityLabel: string;
-    /** The available width. The grid brings its own side margins. */
+    /** The available width. The grid applies its own side margins. */
     width: number;
     /** Limits the wells and column labels, without `legend` and the toolbar. */
     maxHeight?: number;

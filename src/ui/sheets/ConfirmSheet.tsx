@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Row } from '../layout/Row';
-import { SPACING } from '../theme/tokens';
 import { Sheet } from './Sheet';
+import { SheetMessage } from './SheetMessage';
 
 type ConfirmSheetProps = {
   title: string;
@@ -40,9 +39,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
-      <Text color="textSecondary" style={{ paddingHorizontal: SPACING.xs }}>
-        {message}
-      </Text>
+      <SheetMessage>{message}</SheetMessage>
       {children}
     </Sheet>
   );

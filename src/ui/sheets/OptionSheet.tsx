@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toggleElement } from '../../domain/collections';
 import { areNamesEqual, getNameKey, validateName } from '../../domain/names';
 import { ListRow } from '../content/ListRow';
 import { ListSection } from '../content/ListSection';
@@ -45,7 +46,7 @@ function OptionList<Value>({
   onCreate,
 }: OptionListProps<Value>) {
   const [searchText, setSearchText] = useState('');
-  const isLong = options.length > MAX_SHORT_LIST_LENGTH;
+  const isLongList = options.length > MAX_SHORT_LIST_LENGTH;
   const searchKey = getNameKey(searchText);
   const matches = options.filter((option) => getNameKey(option.label).includes(searchKey));
   const newName = validateName(searchText);
@@ -65,8 +66,8 @@ function OptionList<Value>({
   );
 
   return (
-    <View style={[styles.list, isLong && styles.longList]}>
-      {(isLong || onCreate) && (
+    <View style={[styles.list, isLongList && styles.longList]}>
+      {(isLongList || onCreate) && (
         <SearchField
           placeholder={onCreate ? 'Search or add a name' : 'Search'}
           value={searchText}
@@ -90,7 +91,7 @@ function OptionList<Value>({
           {searchText === '' ? 'Nothing to choose from yet' : 'No matches'}
         </Text>
       )}
-      {isLong ? (
+      {isLongList ? (
         <VirtualList
           data={matches}
           extraData={selectedValues}
@@ -165,9 +166,7 @@ export function MultiOptionSheet<Value>({
   const isAllSelected = values.length > 0 && enabledValues.every((value) => values.includes(value));
 
   function toggleValue(value: Value) {
-    onChange(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
+    onChange(toggleElement(values, value));
   }
 
   const footer = (

@@ -10,7 +10,7 @@ import {
   addToExperiment,
   confirmProduct,
   createExperiment,
-  describeBatch,
+  fillBatchForm,
   enterGenes,
   expectChart,
   importWells,
@@ -23,7 +23,7 @@ const REPEAT_PLATE = readPlate(4);
 
 /** Adds three animals per group, and concentrations for `measuredSampleNames`. */
 async function extractBatch(page, measuredSampleNames) {
-  await describeBatch(page, { 'Groups, separated by commas': 'WT Veh, WT Dex, KO Veh, KO Dex' });
+  await fillBatchForm(page, { 'Groups, separated by commas': 'WT Veh, WT Dex, KO Veh, KO Dex' });
   await tapButton(page, 'Add 12 samples');
   await pasteConcentrations(page, measuredSampleNames);
 }

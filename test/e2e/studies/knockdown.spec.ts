@@ -8,7 +8,7 @@ import {
   completePipettingGuide,
   confirmProduct,
   createExperiment,
-  describeBatch,
+  fillBatchForm,
   enterGenes,
   expectChart,
   expectHeading,
@@ -26,7 +26,7 @@ async function keepUndetectedWell(page) {
 test('a knockdown with 3 targets, 2 references and an undetected replicate', async ({ page }) => {
   const { geneNames, sampleNames, wells } = readSimulatedPlate('knockdown');
   await createExperiment(page, 'TP53 knockdown');
-  await describeBatch(page, { 'Groups, separated by commas': 'siCtrl, siTP53' });
+  await fillBatchForm(page, { 'Groups, separated by commas': 'siCtrl, siTP53' });
   await tapButton(page, 'Add 6 samples');
   await pasteConcentrations(page, sampleNames);
 

@@ -7,7 +7,7 @@ import {
 import {
   confirmProduct,
   createExperiment,
-  describeBatch,
+  fillBatchForm,
   enterGenes,
   expectChart,
   importWells,
@@ -17,7 +17,7 @@ import {
 test('a time course in four matched donors, in duplicate', async ({ page }) => {
   const { geneNames, sampleNames, wells } = readSimulatedPlate('time-course', { format: 384 });
   await createExperiment(page, 'LPS time course');
-  await describeBatch(page, {
+  await fillBatchForm(page, {
     'Time points (optional)': '0, 2, 6, 24',
     'Biological replicates': '4',
   });

@@ -12,24 +12,24 @@ import type { ManagedListState } from './useManagedList';
 
 type ManagedListFooterProps = { list: ManagedListState; onClearFilter?: () => void };
 
-/** Follows the rows: the match count or the empty search state, and the way into the archive. */
+/** Follows the rows: the match count or the empty search state, and the link to the archive. */
 export function ManagedListFooter({ list, onClearFilter }: ManagedListFooterProps) {
   const isSearching = list.searchTerms.length > 0;
-  const isNarrowed = isSearching || onClearFilter !== undefined;
+  const isFiltered = isSearching || onClearFilter !== undefined;
   const archiveText = list.isArchiveOpen ? 'Nothing is archived' : 'Everything is archived';
   return (
     <View style={styles.footer}>
       {list.entries.length === 0 && (
         <View style={styles.noRows}>
           <PlateIllustration width={160} isBlank />
-          <Text variant="sectionTitle">{isNarrowed ? 'No matches' : archiveText}</Text>
+          <Text variant="sectionTitle">{isFiltered ? 'No matches' : archiveText}</Text>
           {isSearching && (
             <TextButton label="Clear search" onPress={() => list.setSearchText('')} />
           )}
           {onClearFilter && <TextButton label="Clear filters" onPress={onClearFilter} />}
         </View>
       )}
-      {list.entries.length > 0 && isNarrowed && (
+      {list.entries.length > 0 && isFiltered && (
         <Text variant="subheadline" color="textSecondary" align="center" aria-live="polite">
           {formatCount(list.entries.length, 'match', 'matches')}
         </Text>

@@ -19,11 +19,11 @@ function getHeaderContent({ list, title, headerAction }: ManagedListHeaderProps)
   if (list.mode === 'reorder') return { title: 'Reorder', actions: doneButton };
   if (list.mode === 'select') {
     const isAllSelected = list.selectedEntries.length === list.entries.length;
-    const toggleAll = () =>
+    const toggleAllEntries = () =>
       list.setSelectedIds(new Set(isAllSelected ? [] : list.entries.map((entry) => entry.id)));
     const actions = (
       <>
-        <TextButton label={isAllSelected ? 'None' : 'All'} onPress={toggleAll} />
+        <TextButton label={isAllSelected ? 'None' : 'All'} onPress={toggleAllEntries} />
         {doneButton}
       </>
     );

@@ -9,11 +9,11 @@ type ItemFieldsProps = {
   itemName: string;
   nameField: ReactNode;
   children: ReactNode;
-  /** `null` for an item that has to stay. */
+  /** `null` for an item that cannot be removed. */
   onRemove: (() => void) | null;
 };
 
-/** Lays out a reagent or an incubation: on one line if there is room, and otherwise on two. */
+/** Lays out a reagent or an incubation: on one line if the width allows, and otherwise on two. */
 export function ItemFields({ itemName, nameField, children, onRemove }: ItemFieldsProps) {
   return (
     <Row isWrapping align="flex-start">

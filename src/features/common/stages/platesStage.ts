@@ -35,14 +35,14 @@ function listPlateSteps(reader: RecordReader, plate: Plate): NextStep[] {
 }
 
 function listShortageSteps(reader: RecordReader, experimentId: string): NextStep[] {
-  const shortCount = getCdnaDemand(reader, experimentId).balances.filter(
+  const shortageCount = getCdnaDemand(reader, experimentId).balances.filter(
     ({ status }) => status === 'short',
   ).length;
-  if (shortCount === 0) return [];
+  if (shortageCount === 0) return [];
   return [
     {
       title: 'Check the cDNA stock',
-      detail: `${formatCount(shortCount, 'sample')} short of cDNA`,
+      detail: `${formatCount(shortageCount, 'sample')} short of cDNA`,
       kind: 'shortage',
       isWarning: true,
       destination: { name: 'CdnaDemand', params: { experimentId } },
@@ -103,7 +103,7 @@ export function getPlatesStage(reader: RecordReader, experimentId: string): Stag
     headline: formatCount(plates.length, 'plate'),
     detail: `${formatCount(wellCount, 'well')}, ${formatPlatedCount(platedCount, plates.length)}`,
     warning: nextSteps.find((step) => step.isWarning)?.detail,
-    picture: layout && { kind: 'layout', layout },
+    thumbnail: layout && { kind: 'layout', layout },
     destination:
       plates.length > 1
         ? { name: 'ExperimentPlates', params: { experimentId } }

@@ -62,7 +62,7 @@ export function getResultsStage(reader: RecordReader, experimentId: string): Sta
     headline: `${imports.length} imported`,
     detail: 'No flags to review',
     warning: flaggedCount > 0 ? `${formatCount(flaggedCount, 'well')} flagged` : null,
-    picture: { kind: 'heatmap', resultImport: shownImport },
+    thumbnail: { kind: 'heatmap', resultImport: shownImport },
     destination:
       imports.length > 1
         ? { name: 'ExperimentRecords', params: { experimentId } }

@@ -57,6 +57,6 @@ export function getRnaStage(reader: RecordReader, experimentId: string): Stage {
     headline: formatCount(samples.length, 'sample'),
     detail: unmeasuredCount > 0 ? `${unmeasuredCount} not measured` : 'All good quality',
     warning: checkCount > 0 ? `${checkCount} to check` : null,
-    picture: yieldsNg.length > 0 ? { kind: 'yields', yieldsNg } : null,
+    thumbnail: yieldsNg.length > 0 ? { kind: 'yields', yieldsNg } : null,
   };
 }

@@ -97,7 +97,7 @@ export function getRtStage(reader: RecordReader, experimentId: string): Stage {
         ? `${formatCount(confirmedRuns.length, 'run')} confirmed`
         : 'Not confirmed yet',
     warning,
-    picture: { kind: 'program', program: newestRun.protocol.program },
+    thumbnail: { kind: 'program', program: newestRun.protocol.program },
     destination,
     nextSteps,
   };

@@ -26,7 +26,7 @@ export type NextStep = {
   destination: Destination;
 };
 
-export type StagePicture =
+export type ThumbnailContent =
   | { kind: 'yields'; yieldsNg: number[] }
   | { kind: 'program'; program: ProgramStep[] }
   | { kind: 'layout'; layout: PlateLayout }
@@ -40,7 +40,7 @@ export type Stage = {
   detail: string;
   /** Replaces `detail`, in amber. */
   warning?: string | null;
-  picture?: StagePicture | null;
+  thumbnail?: ThumbnailContent | null;
   destination: Destination;
   nextSteps: NextStep[];
 };

@@ -58,7 +58,7 @@ function PrimaryButton({ guide }: { guide: Guide }) {
 }
 
 export function GuideFooter({ guide }: { guide: Guide }) {
-  const { previousStep, showStep } = guide;
+  const { previousStep, setStepKey } = guide;
   return (
     <BottomActionBar>
       <Row align="stretch">
@@ -69,7 +69,7 @@ export function GuideFooter({ guide }: { guide: Guide }) {
             icon={ChevronLeft}
             label={<StepName step={previousStep} />}
             accessibilityLabel={`Previous: ${previousStep.name}`}
-            onPress={() => showStep(previousStep.key)}
+            onPress={() => setStepKey(previousStep.key)}
           />
         )}
         <PrimaryButton guide={guide} />

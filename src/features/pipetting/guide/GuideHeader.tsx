@@ -13,7 +13,7 @@ import { OptionSheet } from '../../../ui/sheets/OptionSheet';
 import { useStackNavigation } from '../../common/routes';
 import { SaveErrorBanner } from '../../common/SaveButton';
 import { usePlatingAction } from '../../common/usePlatingAction';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { StepName } from './GuideFooter';
 import type { Guide } from './useGuide';
 
@@ -28,7 +28,7 @@ function formatSubtitle({ plate, steps, step }: Guide): string {
 }
 
 function StepListSheet({
-  guide: { steps, step, pendingSteps, showStep },
+  guide: { steps, step, pendingSteps, setStepKey },
   onClose,
 }: GuideSheetProps) {
   return (
@@ -42,17 +42,17 @@ function StepListSheet({
         isGeneSymbol: listedStep.kind === 'mix',
       }))}
       value={step?.key ?? null}
-      onChange={showStep}
+      onChange={setStepKey}
       onClose={onClose}
     />
   );
 }
 
-function RestartSheet({ guide: { plate, steps, showStep }, onClose }: GuideSheetProps) {
+function RestartSheet({ guide: { plate, steps, setStepKey }, onClose }: GuideSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(() => {
+  const { saveError, closeAfterSave } = useCloseAfterSave(() => {
     onClose();
-    showStep(steps[0]?.key ?? null);
+    setStepKey(steps[0]?.key ?? null);
   });
   return (
     <ConfirmSheet

@@ -10,7 +10,7 @@ import type { Guide } from './useGuide';
 
 type GuidePlateProps = { guide: Guide; width: number; maxHeight: number };
 
-/** Lights the wells of the current step and dims the others. At the end it shows the whole layout. */
+/** Highlights the wells of the current step and dims the others. At the end it shows the whole layout. */
 export function GuidePlate({
   guide: { layout, samplesById, step },
   width,

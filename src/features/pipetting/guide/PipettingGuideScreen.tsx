@@ -26,7 +26,7 @@ import { StepTasks } from './StepTasks';
 import { type Guide, useGuide } from './useGuide';
 
 const MAX_PLATE_HEIGHT_FRACTION = 0.36;
-/** On a phone in landscape the plate stands beside the tasks. */
+/** On a phone in landscape the plate is laid out beside the tasks. */
 const SIDE_PLATE_FRACTIONS = { width: 0.53, height: 0.6 };
 
 function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
@@ -43,7 +43,7 @@ function GuideProgress({ guide: { steps, pendingSteps } }: { guide: Guide }) {
 }
 
 function GuideSummary({ guide }: { guide: Guide }) {
-  const { pendingSteps, showStep } = guide;
+  const { pendingSteps, setStepKey } = guide;
   const [firstPendingStep] = pendingSteps;
   return (
     <>
@@ -52,7 +52,7 @@ function GuideSummary({ guide }: { guide: Guide }) {
           tone="warning"
           title={`${formatCount(pendingSteps.length, 'step')} not ticked`}
           message={`The first is ${firstPendingStep.name}.`}
-          action={{ label: 'Show', onPress: () => showStep(firstPendingStep.key) }}
+          action={{ label: 'Show', onPress: () => setStepKey(firstPendingStep.key) }}
         />
       ) : (
         <Banner

@@ -21,7 +21,7 @@ export function useGuide(pipetting: PlatePipetting) {
   const query = useQuery(listTaskStates, plate.id, tasks);
   const stepStates = query.status === 'ready' ? query.value : [];
   const pendingSteps = steps.filter((_, index) => stepStates[index] !== 'added');
-  const [stepKey, showStep] = useState(pendingSteps[0]?.key ?? null);
+  const [stepKey, setStepKey] = useState(pendingSteps[0]?.key ?? null);
   const step = steps.find(({ key }) => key === stepKey) ?? null;
   const stepIndex = step ? steps.indexOf(step) : steps.length;
   const nextStep = steps[stepIndex + 1] ?? null;
@@ -39,7 +39,7 @@ export function useGuide(pipetting: PlatePipetting) {
   async function completeStep(): Promise<void> {
     if (step && isStepUnmarked && !(await markTask(step, true))) return;
     await new Promise((resolve) => setTimeout(resolve, NEXT_STEP_DELAY_MS));
-    showStep(nextStep?.key ?? null);
+    setStepKey(nextStep?.key ?? null);
   }
 
   const previousStep = steps[stepIndex - 1] ?? null;
@@ -50,7 +50,7 @@ export function useGuide(pipetting: PlatePipetting) {
     nextStep,
     pendingSteps,
     isStepUnmarked,
-    showStep,
+    setStepKey,
     markTask,
     completeStep,
   };

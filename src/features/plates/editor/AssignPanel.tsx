@@ -130,7 +130,7 @@ export function AssignPanel({
 export function BottomAssignPanel(props: AssignProps) {
   const { height } = useWindowDimensions();
   return (
-    <BottomActionBar isRaised>
+    <BottomActionBar isElevated>
       <AssignPanel {...props} maxFieldsHeight={height * MAX_FIELDS_HEIGHT_FRACTION} />
     </BottomActionBar>
   );

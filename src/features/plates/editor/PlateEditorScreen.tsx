@@ -29,7 +29,7 @@ type PanelPlacement = 'bottom' | 'wideBottom' | 'side';
 
 const SIDE_PANEL_WIDTH = 350;
 const MIN_PLATE_HEIGHT = 206;
-/** The height of the header, the legend, the toolbar and the panel, which the plate leaves free. */
+/** The height of the header, the legend, the toolbar and the panel, which is unavailable to the plate. */
 const RESERVED_HEIGHTS: Record<PanelPlacement, number> = {
   bottom: 480,
   wideBottom: 300,
@@ -84,7 +84,7 @@ function PlateEditor({ detail }: { detail: PlateDetail }) {
 
   const hasSidePanel = placement === 'side';
   const hasSelection = selection.positions.size > 0;
-  // Only a tablet in portrait has room for both the details and the assign panel.
+  // Only a tablet in portrait can fit both the details and the assign panel.
   const hasDetails = !hasSelection || (isTablet && placement === 'bottom');
   const assignProps = { selection, choices };
   const details = hasDetails && (

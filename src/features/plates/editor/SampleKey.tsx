@@ -17,7 +17,7 @@ type SampleKeyProps = {
 
 const MIN_COLUMN_WIDTH = 128;
 
-/** Says which sample each number on the plate is. */
+/** Maps the sample numbers on the plate to sample names. */
 export const SampleKey = memo(function SampleKey({
   wells,
   samplesById,

@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
-import { useQuery } from '../../../data/hooks';
+import { useLocalValue, useQuery } from '../../../data/hooks';
 import { getCheckThresholds } from '../../../data/queries/dataChecks';
 import { getExperiment } from '../../../data/queries/experiments';
 import type { Experiment } from '../../../data/records/experimentRecords';
@@ -11,9 +11,9 @@ import {
 } from '../../../domain/dataChecks/checkThresholds';
 import { formatThreshold } from '../../../domain/dataChecks/flagText';
 import { listThresholdTexts } from '../../../domain/dataChecks/thresholdText';
-import { Text } from '../../../ui/content/Text';
 import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
+import { FieldHint } from '../../../ui/fields/FieldHint';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { BottomActionBar } from '../../../ui/layout/BottomActionBar';
 import { Screen } from '../../../ui/layout/Screen';
@@ -23,7 +23,6 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { QueryScreen } from '../../common/QueryScreen';
 import type { ScreenProps } from '../../common/routes';
 import { SaveButton } from '../../common/SaveButton';
-import { useCqTerm } from '../useCqTerm';
 import { createThresholdRules, useThresholdsForm } from './useThresholdsForm';
 
 type ExperimentThresholds = { experiment: Experiment; thresholds: CheckThresholds };
@@ -39,7 +38,7 @@ function getExperimentThresholds(
 }
 
 function ThresholdsForm({ experiment, thresholds }: ExperimentThresholds) {
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const form = useThresholdsForm(experiment.id, thresholds);
   return (
     <Screen
@@ -67,9 +66,9 @@ function ThresholdsForm({ experiment, thresholds }: ExperimentThresholds) {
                 unit={unit}
                 variant="numberMedium"
               />
-              <Text variant="footnote" color="textSecondary" style={styles.description}>
+              <FieldHint>
                 {`${description} Default: ${formatThreshold(DEFAULT_CHECK_THRESHOLDS[name])}.`}
-              </Text>
+              </FieldHint>
             </View>
           ))}
         </View>
@@ -97,5 +96,4 @@ export function CheckThresholdsScreen({ route }: ScreenProps<'CheckThresholds'>)
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   field: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: SPACING.xs },
-  description: { paddingHorizontal: SPACING.xs },
 });

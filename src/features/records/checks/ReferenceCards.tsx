@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLocalValue } from '../../../data/hooks';
 import {
   formatFlag,
   formatStabilityM,
@@ -19,7 +20,6 @@ import { usePane } from '../../../ui/layout/pane';
 import { Row } from '../../../ui/layout/Row';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { DotPlot, type DotPlotRow } from '../DotPlot';
-import { useCqTerm } from '../useCqTerm';
 
 type CheckCardProps = {
   title: ReactNode;
@@ -68,7 +68,7 @@ export function DriftCard({
   thresholdCycles: number;
 }) {
   const { geneName, groups, driftCycles, isFlagged } = drift;
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const plotSize = usePlotSize();
   const limitText = formatThresholdCycles(thresholdCycles);
   const midpointCq = Math.min(...groups.map(({ meanCq }) => meanCq)) + driftCycles / 2;
@@ -113,11 +113,11 @@ function formatAgreementFinding({ agreements, completeSampleCount }: ReferenceCh
     .map(({ geneName }) => geneName);
   if (flaggedNames.length === 0)
     return `The reference genes keep a steady ratio across ${samplesText}.`;
-  const advice =
+  const recommendationText =
     agreements.length === 2
       ? 'Two genes always share one M, so it can’t tell which is unstable.'
       : 'The gene with the highest M is the least stable, and raises the M of the others.';
-  return `M is above the limit for ${formatNameList(flaggedNames)} across ${samplesText}. ${advice}`;
+  return `M is above the limit for ${formatNameList(flaggedNames)} across ${samplesText}. ${recommendationText}`;
 }
 
 export function AgreementCard({ checks }: { checks: ReferenceChecks }) {

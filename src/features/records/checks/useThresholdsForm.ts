@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveCheckThresholds } from '../../../data/commands/dataChecks';
 import { useRepository } from '../../../data/hooks';
-import type { StorageError } from '../../../data/storage/storageError';
 import {
   type CheckThresholds,
   checkThresholdsSchema,
@@ -11,6 +9,7 @@ import {
 import { formatFieldText } from '../../../domain/formatNumber';
 import { createNumberRules, readFieldNumber } from '../../common/numberRules';
 import { useStackNavigation } from '../../common/routes';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
 
 type ThresholdName = keyof CheckThresholds;
@@ -33,8 +32,11 @@ export function useThresholdsForm(experimentId: string, savedThresholds: CheckTh
       THRESHOLD_NAMES.map((name) => [name, formatFieldText(savedThresholds[name])]),
     ),
   });
-  const [saveError, setSaveError] = useState<StorageError | null>(null);
   const { discardSheet, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { saveError, closeAfterSave } = useCloseAfterSave(() => {
+    allowLeaving();
+    navigation.goBack();
+  });
 
   function resetToDefaults(): void {
     for (const name of THRESHOLD_NAMES) {
@@ -49,10 +51,7 @@ export function useThresholdsForm(experimentId: string, savedThresholds: CheckTh
     const thresholds = checkThresholdsSchema.parse(
       Object.fromEntries(THRESHOLD_NAMES.map((name) => [name, readFieldNumber(texts[name])])),
     );
-    const result = await saveCheckThresholds(repository, experimentId, thresholds);
-    if (!result.ok) return setSaveError(result.error);
-    allowLeaving();
-    navigation.goBack();
+    await closeAfterSave(saveCheckThresholds(repository, experimentId, thresholds));
   });
 
   return { control: form.control, resetToDefaults, submitForm, saveError, discardSheet };

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocalValue } from '../../../data/hooks';
 import type { ImportDetails } from '../../../data/queries/importDetails';
 import { groupBy } from '../../../domain/collections';
 import {
@@ -13,7 +14,6 @@ import { VirtualList } from '../../../ui/content/VirtualList';
 import { Chip } from '../../../ui/controls/Chip';
 import { usePane } from '../../../ui/layout/pane';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
-import { useCqTerm } from '../useCqTerm';
 import type { WellKey } from '../well/WellSheet';
 import { POSITION_BADGE_WIDTH } from '../well/WellText';
 import { RecordSummary } from './RecordSummary';
@@ -37,7 +37,7 @@ function listStatusFilters(values: ImportedValue[]) {
 export function ValueList({ details, onOpenWell }: ValueListProps) {
   const { rows, checks, samplesById } = details;
   const { margin } = usePane();
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const values = useMemo(() => listImportedValues(rows, checks.measurements), [rows, checks]);
   const [filterName, setFilterName] = useState<string | null>(null);
   const statusFilters = listStatusFilters(values);

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { useQuery } from '../../../data/hooks';
+import { useLocalValue, useQuery } from '../../../data/hooks';
 import { getReferenceChecks } from '../../../data/queries/dataChecks';
 import type { ImportDetails } from '../../../data/queries/importDetails';
 import {
@@ -17,7 +17,6 @@ import { Text } from '../../../ui/content/Text';
 import { createStylesHook } from '../../../ui/theme/theme';
 import { SIZE, SPACING } from '../../../ui/theme/tokens';
 import { useStackNavigation } from '../../common/routes';
-import { useCqTerm } from '../useCqTerm';
 
 const ICON_SIZE = 18;
 const STATUS_ICONS = {
@@ -70,7 +69,7 @@ function ReferenceRows({ experimentId }: { experimentId: string }) {
 export function CheckSummary({ details }: { details: ImportDetails }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const { experimentId } = details.resultImport;
   return (
     <View style={styles.summary}>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocalValue } from '../../../data/hooks';
 import type { ImportDetails } from '../../../data/queries/importDetails';
 import { getWellStatus } from '../../../domain/analysis/measurements';
 import type { ImportChecks } from '../../../domain/dataChecks/findWellFlags';
@@ -17,7 +18,6 @@ import { WellLegend } from '../../../ui/plate/RoleLegend';
 import type { PlateViewport } from '../../../ui/plate/usePlateViewport';
 import { useTheme } from '../../../ui/theme/theme';
 import { type Colors, SPACING } from '../../../ui/theme/tokens';
-import { useCqTerm } from '../useCqTerm';
 import type { WellKey } from '../well/WellSheet';
 import { createCqAppearance, getStatusAppearances } from './cqAppearances';
 import { GeneSwitch } from './GeneSwitch';
@@ -84,7 +84,7 @@ export function CqHeatmap({
 }: CqHeatmapProps) {
   const { layout, checks, samplesById } = details;
   const { colors } = useTheme();
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const showSnackbar = useSnackbar();
   const heatmap = useMemo(
     () => createHeatmap(layout, checks, geneName, colors),

@@ -25,7 +25,7 @@ import { PlateQcHeader } from './PlateQcHeader';
 import { ReviewList } from './ReviewList';
 
 const SIDE_LIST_WIDTH = 340;
-/** The heatmap's largest share of the window's height. */
+/** The heatmap's maximum height as a fraction of the window's. */
 const MAX_HEATMAP_HEIGHT_FRACTION = 0.55;
 
 function OtherPlateButton({ resultImport }: { resultImport: ResultImport }) {

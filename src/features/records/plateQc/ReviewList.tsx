@@ -17,7 +17,7 @@ type ReviewListProps = {
   details: ImportDetails;
   onOpenWell: (well: WellKey) => void;
   header?: ReactNode;
-  /** With a footer, a long list starts collapsed, so that the footer stays within reach. */
+  /** With a footer, a long list starts collapsed, so that little scrolling is needed to see the footer. */
   footer?: ReactNode;
 };
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLocalValue } from '../../../data/hooks';
 import type { ImportChecks, WellFlag } from '../../../domain/dataChecks/findWellFlags';
 import { formatFinding } from '../../../domain/dataChecks/flagText';
 import { formatCq } from '../../../domain/formatNumber';
@@ -8,7 +9,6 @@ import { ListRow } from '../../../ui/content/ListRow';
 import { Text } from '../../../ui/content/Text';
 import { TextButton } from '../../../ui/controls/TextButton';
 import { Row } from '../../../ui/layout/Row';
-import { useCqTerm } from '../useCqTerm';
 import { PositionBadge, WellName } from '../well/WellText';
 
 type FlagItem = WellFlag & { kind: 'open' | 'kept' };
@@ -54,7 +54,8 @@ export function getReviewItemKey(item: ReviewItem): string {
 }
 
 function FlagRow({ item, samplesById, onPress }: RowProps<FlagItem>) {
-  const { title, summary } = formatFinding(item.finding, useCqTerm());
+  const { cqTerm } = useLocalValue('units');
+  const { title, summary } = formatFinding(item.finding, cqTerm);
   const { well, cq } = item.measurement;
   const isOpen = item.kind === 'open';
   return (
@@ -74,7 +75,7 @@ function FlagRow({ item, samplesById, onPress }: RowProps<FlagItem>) {
 }
 
 function ExcludedRow({ item, samplesById, onPress, onRestore }: RowProps<ExcludedItem>) {
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const { well, cq } = item.measurement;
   const valueText = cq === null ? 'Not detected' : `Raw ${cqTerm} ${formatCq(cq)}`;
   return (

@@ -4,7 +4,7 @@ import type { WellMeasurement } from '../../../domain/resultImport/joinWellMeasu
 import { getCqColors } from '../../../ui/heatmap/cqColors';
 import type { Colors } from '../../../ui/theme/tokens';
 
-/** Returns the look of each state that has no color on the Cq scale. */
+/** Returns the appearance of each state that has no color on the Cq scale. */
 export function getStatusAppearances(colors: Colors) {
   return {
     notDetected: { shape: 'cell', fill: colors.controlFill, labelColor: colors.textSecondary },

@@ -27,7 +27,7 @@ export function useReviewActions({ resultImport: { id: importId }, checks }: Imp
     return result;
   }
 
-  function offerUndo(message: string, undoChange: () => Outcome): void {
+  function showUndoSnackbar(message: string, undoChange: () => Outcome): void {
     showSnackbar({
       message,
       action: { label: 'Undo', onPress: () => reportFailure(undoChange()) },
@@ -38,7 +38,7 @@ export function useReviewActions({ resultImport: { id: importId }, checks }: Imp
     const rowIndexes = [...new Set(checks.openFlags.map((flag) => flag.measurement.rowIndex))];
     const result = await reportFailure(keepWells(repository, importId, rowIndexes));
     if (!result.ok) return;
-    offerUndo(`${formatCount(rowIndexes.length, 'well')} kept`, () =>
+    showUndoSnackbar(`${formatCount(rowIndexes.length, 'well')} kept`, () =>
       reopenFlags(repository, importId, rowIndexes),
     );
   }
@@ -50,7 +50,7 @@ export function useReviewActions({ resultImport: { id: importId }, checks }: Imp
   }: ExcludedItem): Promise<void> {
     const result = await reportFailure(restoreWell(repository, { importId, rowIndex }));
     if (!result.ok) return;
-    offerUndo(`${measurement.well.position} restored`, () =>
+    showUndoSnackbar(`${measurement.well.position} restored`, () =>
       excludeWell(repository, { importId, rowIndex, reason }),
     );
   }

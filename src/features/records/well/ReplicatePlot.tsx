@@ -14,7 +14,7 @@ type ReplicatePlotProps = { details: ImportDetails; measurement: WellMeasurement
 /** In a larger replicate set, the other wells share one row. */
 const MAX_ROW_COUNT = 8;
 
-/** A pair is judged by its difference, so its band is `thresholdCycles` wide in total. */
+/** A pair is checked by its difference, so its band is `thresholdCycles` wide in total. */
 function createBand(cqValues: number[], thresholdCycles: number) {
   if (cqValues.length < 2) return null;
   const medianCq = calculateMedian(cqValues);

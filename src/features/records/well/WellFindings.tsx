@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useLocalValue } from '../../../data/hooks';
 import type { ImportDetails } from '../../../data/queries/importDetails';
 import type { Finding } from '../../../domain/dataChecks/flag';
 import { formatFinding } from '../../../domain/dataChecks/flagText';
@@ -11,7 +12,6 @@ import { Text } from '../../../ui/content/Text';
 import { Row } from '../../../ui/layout/Row';
 import { useSheetContentWidth } from '../../../ui/sheets/Sheet';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useCqTerm } from '../useCqTerm';
 import { ReplicatePlot } from './ReplicatePlot';
 import { RawCq } from './WellText';
 
@@ -29,7 +29,7 @@ export function WellFindings({
   openFindings,
   keptFindings,
 }: WellFindingsProps) {
-  const cqTerm = useCqTerm();
+  const { cqTerm } = useLocalValue('units');
   const width = useSheetContentWidth() - 2 * SPACING.xs;
   const isAbsent = measurement.rowIndex === null;
   const isExcluded = measurement.exclusionReason !== null;

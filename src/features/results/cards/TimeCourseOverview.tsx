@@ -23,7 +23,7 @@ function GeneRow({ gene, series }: { gene: GeneResult; series: Series }) {
   const { result } = useOpenResult();
   const openGene = useGeneNavigation();
   const summary = findLargestChange(result, gene);
-  const extremeName = (summary.log2FoldChange ?? 0) < 0 ? 'Lowest' : 'Highest';
+  const extremumLabel = (summary.log2FoldChange ?? 0) < 0 ? 'Lowest' : 'Highest';
   return (
     <ListRow
       leading={<SeriesMarker series={series} size={MARKER_SIZE} />}
@@ -36,7 +36,7 @@ function GeneRow({ gene, series }: { gene: GeneResult; series: Series }) {
           <FoldChangeValue summary={summary} />
           {summary.foldChange !== null && (
             <Text variant="footnote" color="textSecondary">
-              {`${extremeName} at ${getConditionLabel(result, summary.conditionIndex)}`}
+              {`${extremumLabel} at ${getConditionLabel(result, summary.conditionIndex)}`}
             </Text>
           )}
         </View>

@@ -17,7 +17,7 @@ import type { Figure } from './useFigure';
 export type ExportState =
   { status: 'idle' | 'working' | 'failed' } | { status: 'saved'; fileName: string };
 
-/** Leaves room in a file name for the date and the page number. */
+/** Reserves characters in a file name for the date and the page number. */
 const MAX_TITLE_LENGTH = 36;
 
 /** The caller renders `pngCanvas`. */

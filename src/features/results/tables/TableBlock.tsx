@@ -15,7 +15,7 @@ import { getCellVariant, type Table, type TableCell, type TableRow } from './tab
 type TableBlockProps = { table: Table; columns: SizedColumn[]; labelWidth: number };
 type TableTextProps = ComponentProps<typeof Text> & { text: string | TextRun | undefined };
 
-/** Each column gets an equal share of the width that is left over. */
+/** The remaining width is divided equally among the columns. */
 function getCellStyle(columns: SizedColumn[]) {
   return {
     flexBasis: sumWidths(columns),
@@ -25,7 +25,7 @@ function getCellStyle(columns: SizedColumn[]) {
   };
 }
 
-function TableText({ text, ...textProps }: TableTextProps) {
+function CellText({ text, ...textProps }: TableTextProps) {
   if (text === undefined) return null;
   return (
     <Text variant="caption" color="textSecondary" align="right" {...textProps}>
@@ -39,12 +39,12 @@ function GroupTitles({ table, columns, labelWidth }: TableBlockProps) {
   return (
     <Row gap={0} align="flex-end">
       <View style={{ width: labelWidth, paddingBottom: SPACING.xs }}>
-        <TableText text={table.title} variant="headline" color="textPrimary" align="left" />
+        <CellText text={table.title} variant="headline" color="textPrimary" align="left" />
       </View>
       {[...groupBy(columns, ({ groupTitle }) => groupTitle)].map(([title, members], index) => (
         <View key={index} style={getCellStyle(members)}>
           <View style={styles.groupTitle}>
-            <TableText text={title} variant="label" color="textPrimary" numberOfLines={2} />
+            <CellText text={title} variant="label" color="textPrimary" numberOfLines={2} />
           </View>
         </View>
       ))}
@@ -56,15 +56,10 @@ function ColumnTitles({ table, columns, labelWidth }: TableBlockProps) {
   const styles = useStyles();
   return (
     <Row gap={0} align="flex-end" style={styles.header}>
-      <TableText
-        text={table.labelTitle}
-        variant="unit"
-        align="left"
-        style={{ width: labelWidth }}
-      />
+      <CellText text={table.labelTitle} variant="unit" align="left" style={{ width: labelWidth }} />
       {columns.map((column) => (
         <Row key={column.index} gap={SPACING.xs} justify="flex-end" style={getCellStyle([column])}>
-          <TableText text={column.title} variant="unit" numberOfLines={3} style={styles.shrink} />
+          <CellText text={column.title} variant="unit" numberOfLines={3} style={styles.shrink} />
           {column.series && <SeriesMarker series={column.series} />}
         </Row>
       ))}
@@ -75,13 +70,13 @@ function ColumnTitles({ table, columns, labelWidth }: TableBlockProps) {
 function ValueCell({ cell, column }: { cell: TableCell; column: SizedColumn }) {
   return (
     <View style={getCellStyle([column])}>
-      <TableText
+      <CellText
         text={cell.text}
         variant={getCellVariant(cell)}
         weight={cell.emphasis === 'strong' ? '600' : undefined}
         color={cell.emphasis === 'muted' ? 'textSecondary' : 'textPrimary'}
       />
-      <TableText text={cell.detail} />
+      <CellText text={cell.detail} />
     </View>
   );
 }
@@ -94,20 +89,20 @@ function describeRow({ label, detail, cells }: TableRow, columns: SizedColumn[])
   return `${[label.text, detail].filter(Boolean).join(' ')}: ${values.join(', ')}`;
 }
 
-function ValueRow({ row, columns, labelWidth }: TableBlockProps & { row: TableRow }) {
+function TableBodyRow({ row, columns, labelWidth }: TableBlockProps & { row: TableRow }) {
   const styles = useStyles();
   const rowProps = { 'aria-label': describeRow(row, columns), style: styles.row };
   const content = (
     <>
       <View style={{ width: labelWidth }}>
-        <TableText
+        <CellText
           text={row.label}
           numberOfLines={4}
           variant="label"
           color="textPrimary"
           align="left"
         />
-        <TableText text={row.detail} numberOfLines={3} align="left" />
+        <CellText text={row.detail} numberOfLines={3} align="left" />
       </View>
       {columns.map((column) => (
         <ValueCell key={column.index} cell={getElement(row.cells, column.index)} column={column} />
@@ -134,7 +129,7 @@ export function TableBlock(props: TableBlockProps) {
       {props.columns.some(({ groupTitle }) => groupTitle) && <GroupTitles {...props} />}
       <ColumnTitles {...props} />
       {props.table.rows.map((row, index) => (
-        <ValueRow key={index} {...props} row={row} />
+        <TableBodyRow key={index} {...props} row={row} />
       ))}
     </View>
   );

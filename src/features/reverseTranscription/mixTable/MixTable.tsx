@@ -13,7 +13,7 @@ import { useRowWindow } from './useRowWindow';
 
 /**
  * One vertical scroll view holds the frozen column and the horizontal scroll view of the volumes,
- * so the two cannot drift apart. `children` scroll with the rows, above them.
+ * so the two stay aligned. `children` scroll with the rows, above them.
  */
 export function MixTable({
   calculation,

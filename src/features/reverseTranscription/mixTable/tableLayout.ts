@@ -9,12 +9,12 @@ export const MAX_TABLE_FONT_SCALE = 1.4;
 const MIN_COLUMN_WIDTH = 72;
 const MIN_FROZEN_WIDTH = 94;
 const MAX_FROZEN_WIDTH = 220;
-const MAX_FROZEN_SHARE = 0.42;
+const MAX_FROZEN_WIDTH_FRACTION = 0.42;
 const DIGIT_WIDTH = 12;
 const NAME_CHARACTER_WIDTH = 8.5;
 const CAPTION_CHARACTER_WIDTH = 6.5;
-/** Wrapping at word boundaries fills about this share of a line. */
-const WRAPPED_LINE_FILL = 0.85;
+/** Wrapping at word boundaries fills about this fraction of a line. */
+const WRAPPED_LINE_FILL_FRACTION = 0.85;
 
 export type PositionedRow = { row: CalculatedRow; top: number; height: number };
 
@@ -39,7 +39,7 @@ function estimateSampleCellWidth(row: CalculatedRow): number {
   return Math.max(nameWidth, formatRowCaption(row).length * CAPTION_CHARACTER_WIDTH) + SPACING.xxl;
 }
 
-/** A name wraps and is never truncated, because the omitted part could tell two tubes apart. */
+/** A name wraps and is never truncated, because the omitted part could distinguish two tubes. */
 function positionRows(rows: readonly CalculatedRow[], frozenWidth: number, scale: number) {
   const lineLength = (frozenWidth - SPACING.xl) / (NAME_CHARACTER_WIDTH * scale);
   const positionedRows: PositionedRow[] = [];
@@ -47,7 +47,7 @@ function positionRows(rows: readonly CalculatedRow[], frozenWidth: number, scale
   for (const row of rows) {
     const { length } = row.sampleName;
     const lineCount =
-      length <= lineLength ? 1 : Math.ceil(length / (lineLength * WRAPPED_LINE_FILL));
+      length <= lineLength ? 1 : Math.ceil(length / (lineLength * WRAPPED_LINE_FILL_FRACTION));
     const extraHeight = (lineCount - 1) * TEXT_STYLES.label.lineHeight;
     const height = Math.round((SIZE.mixTableRowHeight + extraHeight) * scale);
     positionedRows.push({ row, top, height });
@@ -68,7 +68,7 @@ export function calculateTableLayout({
   const minFrozenWidth = Math.min(
     sampleCellWidth * scale,
     MAX_FROZEN_WIDTH,
-    width * MAX_FROZEN_SHARE,
+    width * MAX_FROZEN_WIDTH_FRACTION,
   );
 
   const maxVolumeUl = Math.max(

@@ -11,7 +11,7 @@ import { ExperimentPickerRow } from '../../common/ExperimentPickerRow';
 import type { ScreenProps } from '../../common/routes';
 import { SaveButton } from '../../common/SaveButton';
 import { RNA_INPUT_RULES } from '../fields/fieldRules';
-import { TemplateRow } from '../fields/TemplateRow';
+import { TemplatePickerRow } from '../fields/TemplatePickerRow';
 import { SampleSelection } from './SampleSelection';
 import { useNewRunForm } from './useNewRunForm';
 
@@ -51,7 +51,7 @@ export function NewRtRunScreen({ route, navigation }: ScreenProps<'NewRtRun'>) {
         />
         <ListSection>
           <ExperimentPickerRow experimentId={experimentId} onChange={newRun.changeExperiment} />
-          <TemplateRow protocol={newRun.protocol} onChange={newRun.setProtocol} />
+          <TemplatePickerRow protocol={newRun.protocol} onChange={newRun.setProtocol} />
         </ListSection>
         {experimentId !== null && (
           <SampleSelection

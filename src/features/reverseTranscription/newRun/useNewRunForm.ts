@@ -11,7 +11,7 @@ import type { RtRun } from '../../../data/records/rtRecords';
 import type { RtProtocol } from '../../../domain/reverseTranscription/rtProtocol';
 import { formatError } from '../../common/formatError';
 import { type StackParams, useStackNavigation } from '../../common/routes';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
 import { formatRnaInputText, readRnaInputNg } from '../fields/fieldRules';
 
@@ -61,7 +61,7 @@ export function useNewRunForm(params: StackParams['NewRtRun']) {
     setSampleIds(null);
   }
 
-  const { saveError, closeAfterSave } = useSheetSave((run: RtRun) => {
+  const { saveError, closeAfterSave } = useCloseAfterSave((run: RtRun) => {
     allowLeaving();
     navigation.replace('RtRun', { runId: run.id });
   });

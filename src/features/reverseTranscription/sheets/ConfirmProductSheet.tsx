@@ -23,7 +23,7 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { FormSheet } from '../../common/FormSheet';
 import { readFieldNumber } from '../../common/numberRules';
 import { formatProductNames } from '../../common/stockProblems';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { DILUTION_FACTOR_RULES } from '../fields/fieldRules';
 import { formatRowError } from '../rowText';
 import type { RunSheetProps } from '../runSheet';
@@ -102,7 +102,7 @@ function LeftOutBanners({ calculation: { rows, confirmation } }: { calculation: 
 
 export function ConfirmProductSheet({ calculation, onClose }: RunSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const { run, rows, confirmation } = calculation;
   const validRows = rows.filter(isValidRow);
   const form = useForm<ProductFormValues>({

@@ -4,12 +4,12 @@ import { useRepository } from '../../../data/hooks';
 import { MAX_NAME_LENGTH } from '../../../domain/names';
 import { TextField } from '../../../ui/fields/TextField';
 import { FormSheet } from '../../common/FormSheet';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import type { RunSheetProps } from '../runSheet';
 
 export function KitSheet({ calculation: { run }, onClose }: RunSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const { kitName, lotNumber } = run.protocol;
   const form = useForm({ defaultValues: { kitName, lotNumber } });
   return (

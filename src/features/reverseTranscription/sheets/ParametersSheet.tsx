@@ -2,17 +2,17 @@ import { useController } from 'react-hook-form';
 import { useLocalValue } from '../../../data/hooks';
 import { ListSection } from '../../../ui/content/ListSection';
 import { SwitchRow } from '../../../ui/controls/SwitchRow';
+import { FieldHint } from '../../../ui/fields/FieldHint';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { Row } from '../../../ui/layout/Row';
 import { FormSheet } from '../../common/FormSheet';
 import { LOSS_PERCENT_RULES } from '../../common/numberRules';
-import { FieldHint } from '../fields/FieldHint';
 import {
   AUTOMATIC_PORTIONS_HINT,
   createPortionsRules,
   RNA_INPUT_RULES,
 } from '../fields/fieldRules';
-import { TemplateRow } from '../fields/TemplateRow';
+import { TemplatePickerRow } from '../fields/TemplatePickerRow';
 import type { RunSheetProps } from '../runSheet';
 import { useParametersForm } from './useParametersForm';
 
@@ -58,7 +58,7 @@ export function ParametersSheet(props: RunSheetProps) {
         />
       </Row>
       <ListSection>
-        <TemplateRow protocol={protocol} onChange={setProtocol} />
+        <TemplatePickerRow protocol={protocol} onChange={setProtocol} />
         <SwitchRow title="Fractional portions" value={isFractional} onChange={setIsFractional} />
         {hasMixedPortions && (
           <SwitchRow

@@ -2,13 +2,13 @@ import { applyPreDilutions } from '../../../data/commands/rtRows';
 import { useRepository } from '../../../data/hooks';
 import { suggestPreDilutions } from '../../../domain/reverseTranscription/remedies';
 import { FormSheet } from '../../common/FormSheet';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { PreDilutionList } from '../PreDilutionList';
 import type { RunSheetProps } from '../runSheet';
 
 export function PreDilutionSheet({ calculation: { run, rows }, onClose }: RunSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const preDilutions = suggestPreDilutions(rows);
   return (
     <FormSheet

@@ -7,12 +7,12 @@ import {
   getProtocolFormValues,
   readProtocolFormValues,
 } from '../../common/protocolForm/protocolFormValues';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import type { RunSheetProps } from '../runSheet';
 
 export function ProtocolSheet({ calculation: { run }, onClose }: RunSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const form = useForm({ defaultValues: getProtocolFormValues(run.protocol) });
   const submitForm = form.handleSubmit((values) =>
     closeAfterSave(

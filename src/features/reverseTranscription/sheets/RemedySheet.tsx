@@ -16,7 +16,7 @@ import { Banner } from '../../../ui/feedback/Banner';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { useStackNavigation } from '../../common/routes';
 import { SaveErrorBanner } from '../../common/SaveButton';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { formatMassWithUnit, formatPortionCount, formatRowError } from '../rowText';
 import type { OpenSheet, RunSheetProps } from '../runSheet';
 import { useMarkedRowCells } from '../useMarkedRowCells';
@@ -39,7 +39,7 @@ function useRemedies({
   const repository = useRepository();
   const navigation = useStackNavigation();
   const { massUnit } = useLocalValue('units');
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const rnaInputNg = findCommonRnaInputNg(rows, run.rnaInputNg ?? 0);
   const isTargetTooHigh =
     error.code === 'rnaVolumeExceedsSlot' ||

@@ -6,14 +6,14 @@ import { formatProductName, type RowInput } from '../../../domain/reverseTranscr
 import { ListRow } from '../../../ui/content/ListRow';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { SaveErrorBanner } from '../../common/SaveButton';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 
 type RemoveRowButtonProps = { runId: string; row: RowInput; onRemoved: () => void };
 
 export function RemoveRowButton({ runId, row, onRemoved }: RemoveRowButtonProps) {
   const repository = useRepository();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { saveError, closeAfterSave } = useSheetSave(onRemoved);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onRemoved);
   return (
     <>
       <ListRow

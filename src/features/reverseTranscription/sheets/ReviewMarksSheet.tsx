@@ -15,7 +15,7 @@ import { Row } from '../../../ui/layout/Row';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { formatVolumeChange } from '../../common/markAppearance';
 import { SaveErrorBanner } from '../../common/SaveButton';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import type { RunSheetProps } from '../runSheet';
 
 type ReviewMarksSheetProps = RunSheetProps & { columnId: string; rowId: string | null };
@@ -47,7 +47,7 @@ function listReviewedAdditions({
 export function ReviewMarksSheet(props: ReviewMarksSheetProps) {
   const repository = useRepository();
   const runId = props.calculation.run.id;
-  const { saveError, closeAfterSave } = useSheetSave(props.onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(props.onClose);
   const query = useQuery(listMarkedCells<LabeledAddition>, runId, listReviewedAdditions(props));
   const markedCells = query.status === 'ready' ? query.value : [];
   const cells = markedCells.filter(

@@ -4,12 +4,12 @@ import { useLocalValue, useRepository } from '../../../data/hooks';
 import { formatFieldText } from '../../../domain/formatNumber';
 import type { PortionsError } from '../../../domain/reverseTranscription/portions';
 import { type CalculatedRow, formatProductName } from '../../../domain/reverseTranscription/runRow';
+import { FieldHint } from '../../../ui/fields/FieldHint';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { Row } from '../../../ui/layout/Row';
 import { FormSheet } from '../../common/FormSheet';
 import { readFieldNumber } from '../../common/numberRules';
-import { useSheetSave } from '../../common/useSheetSave';
-import { FieldHint } from '../fields/FieldHint';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import {
   AUTOMATIC_PORTIONS_HINT,
   createPortionsRules,
@@ -26,7 +26,7 @@ export function RowSheet({
 }: RunSheetProps & { row: CalculatedRow }) {
   const repository = useRepository();
   const { concentrationUnit } = useLocalValue('units');
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const form = useForm({
     defaultValues: {
       portionsText: formatFieldText(row.portions),

@@ -2,12 +2,12 @@ import { undoRtConfirmation } from '../../../data/commands/rtConfirmations';
 import { useRepository } from '../../../data/hooks';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { SaveErrorBanner } from '../../common/SaveButton';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import type { RunSheetProps } from '../runSheet';
 
 export function UndoConfirmationSheet({ calculation: { run }, onClose }: RunSheetProps) {
   const repository = useRepository();
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   return (
     <ConfirmSheet
       title="Undo the confirmation?"

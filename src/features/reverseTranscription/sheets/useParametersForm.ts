@@ -9,7 +9,7 @@ import {
 } from '../../../domain/reverseTranscription/portions';
 import type { RtProtocol } from '../../../domain/reverseTranscription/rtProtocol';
 import { formatLossPercent, readFieldNumber, readLossFactor } from '../../common/numberRules';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { formatRnaInputText, readRnaInputNg } from '../fields/fieldRules';
 import { formatPortionsError } from '../rowText';
 import type { RunSheetProps } from '../runSheet';
@@ -17,7 +17,7 @@ import type { RunSheetProps } from '../runSheet';
 export function useParametersForm({ calculation: { run, rows }, onClose }: RunSheetProps) {
   const repository = useRepository();
   const { massUnit } = useLocalValue('units');
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const [chosenProtocol, setProtocol] = useState<RtProtocol | null>(null);
   const portions = findCommonPortions(rows);
   const form = useForm({

@@ -41,7 +41,7 @@ function useAddSamplesForm({ batch, samples, experimentSamples }: BatchDetail) {
   const usedKeys = collectNameKeys(experimentSamples);
 
   function createRules(field: keyof AddSamplesValues) {
-    function validate(_: string, values: AddSamplesValues): string | true {
+    function validate(_text: string, values: AddSamplesValues): string | true {
       const result = parseReplicateSamples(values, usedKeys);
       return result.ok || result.error.field !== field || result.error.message;
     }

@@ -6,12 +6,12 @@ import { ListSection } from '../../../ui/content/ListSection';
 import { DateRow } from '../../../ui/controls/DateRow';
 import { SwitchRow } from '../../../ui/controls/SwitchRow';
 import { FormSheet } from '../../common/FormSheet';
-import { useSheetSave } from '../../common/useSheetSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 
 export function BatchSettingsSheet({ batch, onClose }: { batch: RnaBatch; onClose: () => void }) {
   const repository = useRepository();
   const [changes, setChanges] = useState<BatchChanges>({});
-  const { saveError, closeAfterSave } = useSheetSave(onClose);
+  const { saveError, closeAfterSave } = useCloseAfterSave(onClose);
   const draft = { ...batch, ...changes };
 
   return (

@@ -51,15 +51,15 @@ function listSuggestedChoices({ column, samples, onChoose }: DesignValueSheetPro
 /** Offers values read from the names, the values in use and a new value. */
 export function DesignValueSheet(props: DesignValueSheetProps) {
   const { column, samples, experimentSamples, onChoose, onAddTimePoint, onClose } = props;
-  const chooseForAll = (value: DesignValue) => onChoose(samples.map(() => value));
+  const assignCommonValue = (value: DesignValue) => onChoose(samples.map(() => value));
   const choices: Choice[] = [
     ...listSuggestedChoices(props),
     ...listDesignLevels(experimentSamples, column).map(({ text, value }) => ({
       label: text,
-      onPress: () => chooseForAll(value),
+      onPress: () => assignCommonValue(value),
     })),
     ...(column.kind === 'time' ? [{ label: 'New time point…', onPress: onAddTimePoint }] : []),
-    { label: 'Not set', onPress: () => chooseForAll(null) },
+    { label: 'Not set', onPress: () => assignCommonValue(null) },
   ];
   return (
     <OptionSheet
@@ -72,7 +72,7 @@ export function DesignValueSheet(props: DesignValueSheetProps) {
       }))}
       value={null}
       onChange={(index) => choices[index]?.onPress?.()}
-      onCreate={column.kind === 'time' ? undefined : chooseForAll}
+      onCreate={column.kind === 'time' ? undefined : assignCommonValue}
       onClose={onClose}
     />
   );

@@ -11,6 +11,7 @@ import { ListSection } from '../../../ui/content/ListSection';
 import { MetricValue } from '../../../ui/content/MetricValue';
 import { Text } from '../../../ui/content/Text';
 import { FieldError } from '../../../ui/fields/FieldError';
+import { FieldHint } from '../../../ui/fields/FieldHint';
 import { TextField } from '../../../ui/fields/TextField';
 import { Row } from '../../../ui/layout/Row';
 import { SPACING } from '../../../ui/theme/tokens';
@@ -113,9 +114,9 @@ export function SampleFormFields({ entry, controller }: SampleFormFieldsProps) {
         </MeasurementFields>
       </View>
       {consumedVolumeUl > 0 && (
-        <Text variant="footnote" color="textSecondary" style={styles.note}>
+        <FieldHint>
           Confirmed RT runs have used {formatTrimmed(consumedVolumeUl)} µL of the usable volume.
-        </Text>
+        </FieldHint>
       )}
       <ListSection>
         <NamePickerRow field="tissueSource" samples={experimentSamples} />
@@ -133,5 +134,4 @@ const styles = StyleSheet.create({
     gap: SPACING.xxs,
     paddingLeft: SPACING.md + SPACING.xxs,
   },
-  note: { paddingHorizontal: SPACING.xs },
 });

@@ -40,7 +40,7 @@ export function useSampleEntry(entry: SampleEntry, setSampleId: (sampleId: strin
     AccessibilityInfo.announceForAccessibility(texts.name);
   }
 
-  async function goToNext(): Promise<void> {
+  async function focusNextField(): Promise<void> {
     const nextField = MEASUREMENT_FIELDS[fieldIndex + 1];
     if (nextField) return focusField(nextField);
     if (!(await saveForm())) return;
@@ -52,7 +52,7 @@ export function useSampleEntry(entry: SampleEntry, setSampleId: (sampleId: strin
     openSample(nextSample?.id ?? null, texts, firstField);
   }
 
-  async function goToPrevious(): Promise<void> {
+  async function focusPreviousField(): Promise<void> {
     if (previousField) return focusField(previousField);
     if (previousSample && (isUnusedDraft || (await saveForm()))) {
       openSample(previousSample.id, formatSampleTexts(previousSample, concentrationUnit), 'rin');
@@ -75,8 +75,8 @@ export function useSampleEntry(entry: SampleEntry, setSampleId: (sampleId: strin
   }
 
   const toolbarActions = {
-    onPrevious: previousField || previousSample ? goToPrevious : null,
-    onNext: goToNext,
+    onPrevious: previousField || previousSample ? focusPreviousField : null,
+    onNext: focusNextField,
     onClear: activeField && (() => clearField(activeField)),
     onDone: finishEntry,
   };

@@ -98,7 +98,7 @@ export function ImportPreview({ detail, readings, header }: ImportPreviewProps) 
         <RowChoiceSheet
           row={openRow}
           samples={detail.samples}
-          onChoose={(choice) => plan.chooseForRow(openRow.reading.rowNumber, choice)}
+          onChoose={(choice) => plan.setRowChoice(openRow.reading.rowNumber, choice)}
           onClose={() => setOpenRow(null)}
         />
       )}

@@ -44,7 +44,7 @@ export function useImportPlan(
   }
 
   /** Choosing a sample for one row withdraws the choice of that sample for any other row. */
-  function chooseForRow(rowNumber: number, choice: RowChoice): void {
+  function setRowChoice(rowNumber: number, choice: RowChoice): void {
     const otherChoices = [...choicesByRowNumber].filter(
       ([, other]) => !isSameSample(other, choice),
     );
@@ -56,7 +56,7 @@ export function useImportPlan(
     rows,
     rules,
     changeRules,
-    chooseForRow,
+    setRowChoice,
     hasRowChoices: choicesByRowNumber.size > 0,
     groupNamesBySampleName,
     isGroupingByName,

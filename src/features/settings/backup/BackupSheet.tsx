@@ -5,13 +5,13 @@ import { Button } from '../../../ui/controls/Button';
 import { Banner } from '../../../ui/feedback/Banner';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { Sheet } from '../../../ui/sheets/Sheet';
-import { SheetMessage } from '../SheetMessage';
+import { SheetMessage } from '../../../ui/sheets/SheetMessage';
 import { useBackupExport } from './useBackupExport';
 
 export function BackupSheet({ onClose }: { onClose: () => void }) {
   const { exportBackup, recordBackup, sharedBackupAt, progress, hasFailed } =
     useBackupExport(onClose);
-  const isWorking = progress !== null;
+  const isExporting = progress !== null;
   if (sharedBackupAt !== null) {
     return (
       <ConfirmSheet
@@ -34,13 +34,13 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
             variant="secondary"
             icon={FolderDown}
             label="Save to a folder"
-            isDisabled={isWorking}
+            isDisabled={isExporting}
             onPress={() => exportBackup('saveFile')}
           />
           <Button
             icon={Share}
             label="Share backup"
-            isDisabled={isWorking}
+            isDisabled={isExporting}
             onPress={() => exportBackup('shareFile')}
           />
         </>
@@ -50,7 +50,7 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
         One file holds all your experiments, results and templates, and the trash. It isn’t
         encrypted, so keep it somewhere you trust, away from this device.
       </SheetMessage>
-      {isWorking && <ProgressBar accessibilityLabel="Backup progress" fraction={progress} />}
+      {isExporting && <ProgressBar accessibilityLabel="Backup progress" fraction={progress} />}
       {hasFailed && (
         <Banner
           tone="error"

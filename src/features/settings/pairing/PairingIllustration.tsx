@@ -5,7 +5,7 @@ import { useTheme } from '../../../ui/theme/theme';
 import { SPACING } from '../../../ui/theme/tokens';
 
 const DOT_OPACITIES = [1, 1, 1, 0.3, 0.3];
-/** A lower window needs the room for the code. */
+/** Below this window height, the illustration is hidden so that the code fits. */
 const MIN_WINDOW_HEIGHT = 700;
 
 /** A phone and a tablet, of which this device is the darker one. */

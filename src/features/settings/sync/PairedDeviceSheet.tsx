@@ -52,7 +52,7 @@ export function PairedDeviceSheet({ onPair, onClose }: PairedDeviceSheetProps) {
   const addressText = useLocalAddressText();
   const [action, setAction] = useState<'rename' | 'unpair' | null>(null);
 
-  function pairAgain(): void {
+  function restartPairing(): void {
     onClose();
     onPair();
   }
@@ -79,7 +79,7 @@ export function PairedDeviceSheet({ onPair, onClose }: PairedDeviceSheetProps) {
       <ListSection leadingWidth={SIZE.icon}>
         <ListRow icon={Network} title="This device’s address" subtitle={addressText} />
         <ListRow icon={Pencil} title="Rename" onPress={() => setAction('rename')} />
-        <ListRow icon={Link} title="Pair again" onPress={pairAgain} />
+        <ListRow icon={Link} title="Pair again" onPress={restartPairing} />
         <ListRow
           icon={Unlink}
           title="Unpair"

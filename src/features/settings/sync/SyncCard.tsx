@@ -27,8 +27,11 @@ function PairedDeviceRows({ peerName, onPair }: { peerName: string; onPair: () =
 
   function getMainAction() {
     if (isPermissionDenied) {
-      const onPress = () => device.openAppSettings();
-      return { icon: Settings, title: 'Open system settings', onPress };
+      return {
+        icon: Settings,
+        title: 'Open system settings',
+        onPress: () => device.openAppSettings(),
+      };
     }
     if (errorCode === 'pairingKeyMissing') {
       return { icon: TabletSmartphone, title: 'Pair again', onPress: onPair };

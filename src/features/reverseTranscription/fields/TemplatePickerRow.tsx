@@ -5,14 +5,14 @@ import { calculateSlotVolumeUl } from '../../../domain/reverseTranscription/vali
 import { ListRow } from '../../../ui/content/ListRow';
 import { TemplatePickerSheet } from '../../common/TemplatePickerSheet';
 
-type TemplateRowProps = { protocol: RtProtocol; onChange: (protocol: RtProtocol) => void };
+type TemplatePickerRowProps = { protocol: RtProtocol; onChange: (protocol: RtProtocol) => void };
 
 function describeProtocol(protocol: RtProtocol): string {
   const slotText = formatTrimmed(calculateSlotVolumeUl(protocol));
   return `${formatTrimmed(protocol.reactionVolumeUl)} µL reaction, up to ${slotText} µL RNA`;
 }
 
-export function TemplateRow({ protocol, onChange }: TemplateRowProps) {
+export function TemplatePickerRow({ protocol, onChange }: TemplatePickerRowProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

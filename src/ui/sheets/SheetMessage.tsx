@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../ui/content/Text';
-import { SPACING } from '../../ui/theme/tokens';
+import { Text } from '../content/Text';
+import { SPACING } from '../theme/tokens';
 
 /** A paragraph that lines up with its sheet's title. */
-export function SheetMessage({ children }: { children: string }) {
+export function SheetMessage({ children }: { children: ReactNode }) {
   return (
     <Text color="textSecondary" style={styles.message}>
       {children}

@@ -7,7 +7,7 @@ function isStorageError(error: { code: string }): error is StorageError {
 }
 
 /** Closes a sheet or a form after a successful save. After a failure it stays open with its values. */
-export function useSheetSave<Value = unknown>(onClose: (savedValue: Value) => void) {
+export function useCloseAfterSave<Value = unknown>(onClose: (savedValue: Value) => void) {
   const [saveError, setSaveError] = useState<StorageError | null>(null);
 
   async function closeAfterSave<Failure extends { code: string } = never>(
