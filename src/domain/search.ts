@@ -9,9 +9,11 @@ export function parseSearchTerms(searchText: string): string[] {
     .filter((term) => term !== '');
 }
 
-/** Splits `text` into alternating segments that are inside and outside an occurrence of a term. */
-export function splitAtMatches(text: string, searchTerms: readonly string[]): TextSegment[] {
-  const characters = [...text.normalize('NFC')];
+/** Returns the indexes of the `characters` that are inside an occurrence of a term. */
+function findMatchedIndexes(
+  characters: readonly string[],
+  searchTerms: readonly string[],
+): Set<number> {
   // Folding can change a character's length, so each code unit remembers its character.
   const foldedCharacters = characters.map((character) => getNameKey(character) || ' ');
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>
@@ -30,7 +32,13 @@ export function splitAtMatches(text: string, searchTerms: readonly string[]): Te
         matchedIndexes.add(index);
     }
   }
+  return matchedIndexes;
+}
 
+/** Splits `text` into alternating segments that are inside and outside an occurrence of a term. */
+export function splitAtMatches(text: string, searchTerms: readonly string[]): TextSegment[] {
+  const characters = [...text.normalize('NFC')];
+  const matchedIndexes = findMatchedIndexes(characters, searchTerms);
   const segments: TextSegment[] = [];
   characters.forEach((character, index) => {
     const isMatch = matchedIndexes.has(index);

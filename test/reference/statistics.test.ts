@@ -25,9 +25,14 @@ function convertTTest(tTest) {
 }
 
 function convertPostHocComparison(comparison) {
-  const p = comparison.adjustedPValue;
-  const q = Math.SQRT2 * Math.abs(comparison.tStatistic);
-  return { ...convertTTest(comparison), q, p, pMultcomp: p, pQuadrature: p };
+  const { adjustedPValue, tStatistic } = comparison;
+  return {
+    ...convertTTest(comparison),
+    q: Math.SQRT2 * Math.abs(tStatistic),
+    p: adjustedPValue,
+    pMultcomp: adjustedPValue,
+    pQuadrature: adjustedPValue,
+  };
 }
 
 function runPostHocTest(calculateComparisons, groups, { residual }) {

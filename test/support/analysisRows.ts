@@ -1,5 +1,6 @@
 import { analyseExperiment } from '../../src/domain/analysis/analyseExperiment';
-import { applyQuestion, createDefaultPlanSettings } from '../../src/domain/analysis/planDefaults';
+import { createDefaultPlanSettings } from '../../src/domain/analysis/planDefaults';
+import { applyQuestion } from '../../src/domain/analysis/planFactors';
 import { listPlanProblems } from '../../src/domain/analysis/planProblems';
 import { createWellIndex } from '../../src/domain/analysis/wellIndex';
 import { groupBy } from '../../src/domain/collections';

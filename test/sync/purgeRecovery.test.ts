@@ -1,7 +1,8 @@
 import { excludeWell, restoreWell } from '../../src/data/commands/dataChecks';
 import { renameItem } from '../../src/data/commands/listItems';
+import { purgeItems } from '../../src/data/commands/purgeItems';
 import { saveSamples } from '../../src/data/commands/saveSamples';
-import { purgeItems, restoreItems, trashItems } from '../../src/data/commands/trash';
+import { restoreItems, trashItems } from '../../src/data/commands/trash';
 import { applyChangePage } from '../../src/data/sync/applyChangePage';
 import { removePairedDevice } from '../../src/data/sync/pairedDevice';
 import { readChangePage } from '../../src/data/sync/readChangePage';

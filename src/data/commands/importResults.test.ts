@@ -11,8 +11,8 @@ import {
 } from '../../../test/support/testRepository';
 import { listBatches, listImports } from '../queries/catalog';
 import { getActiveImport, listWellMeasurements } from '../queries/importMeasurements';
-import { suggestDestination } from '../queries/importTarget';
 import { listSamples } from '../queries/samples';
+import { suggestDestination } from '../queries/suggestDestination';
 import { excludeWell } from './dataChecks';
 
 const ROWS = [

@@ -88,15 +88,14 @@ function preparePlate(
   { newLayout, format }: ImportPlan,
   newNames: ImportRequest['newNames'],
 ) {
-  const experimentId = (
-    target.experiment ?? insertExperiment(transaction, { name: newNames.experiment })
-  ).id;
+  const { id: experimentId } =
+    target.experiment ?? insertExperiment(transaction, { name: newNames.experiment });
   const name = target.plate?.name ?? newNames.plate;
   const wells = newLayout
     ? createDraftWells(transaction, { experimentId, name }, newLayout)
     : [...target.wells];
-  const plateId = (target.plate ?? insertPlate(transaction, { experimentId, name, format, wells }))
-    .id;
+  const { id: plateId } =
+    target.plate ?? insertPlate(transaction, { experimentId, name, format, wells });
   if (target.plate && newLayout)
     transaction.putRecord('plateLayout', { id: plateId, format, wells });
   return { experimentId, plateId, wells };

@@ -4,11 +4,12 @@ import { addRun, seedBatch } from '../../../test/support/rtRecords';
 import { readQuery } from '../../../test/support/testRepository';
 import { updateBatch } from './batches';
 import { duplicateItems } from './duplicateItems';
+import { purgeItems } from './purgeItems';
 import { confirmRtRun, undoRtConfirmation } from './rtConfirmations';
 import { removeRtRow, setRunSamples, updateRtRow } from './rtRows';
 import { updateRunParameters } from './rtRuns';
 import { saveSamples } from './saveSamples';
-import { purgeItems, restoreItems, trashItems } from './trash';
+import { restoreItems, trashItems } from './trash';
 
 function editSample({ repository, batch, sample }, changes) {
   return saveSamples(repository, batch, { updates: [{ sampleId: sample.id, changes }] });

@@ -9,11 +9,12 @@ import { getConsumedRnaVolumesUl } from '../queries/rnaStock';
 import { getRunCalculation } from '../queries/runCalculation';
 import { getRunSummary } from '../queries/runSummary';
 import { SHIPPED_RT_TEMPLATES } from '../records/shippedTemplates';
+import { purgeItems } from './purgeItems';
 import { confirmRtRun, undoRtConfirmation } from './rtConfirmations';
 import { removeRtRow, setRunSamples, updateRtRow } from './rtRows';
 import { updateRunKit, updateRunParameters } from './rtRuns';
 import { saveSamples } from './saveSamples';
-import { purgeItems, trashItems } from './trash';
+import { trashItems } from './trash';
 
 /** Two samples of 40 µL, each with 4 µL consumed and 20 µL of product. */
 function seedConfirmedRun() {

@@ -9,8 +9,9 @@ import { listTrashEntries } from '../queries/trash';
 import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
 import { insertSamples } from './insertSamples';
 import { renameItem } from './listItems';
+import { purgeExpiredItems, purgeItems } from './purgeItems';
 import { saveTemplate } from './templates';
-import { purgeExpiredItems, purgeItems, restoreItems, trashItems, undoDeletion } from './trash';
+import { restoreItems, trashItems, undoDeletion } from './trash';
 
 async function trashAndPurge(repository, itemType, items) {
   await trashItems(repository, itemType, items);

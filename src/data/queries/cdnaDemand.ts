@@ -1,9 +1,9 @@
+import { multiplyDecimals } from '../../domain/decimalArithmetic';
 import {
   calculateCdnaBalances,
   type CdnaBalance,
   type ProductVolume,
 } from '../../domain/pipetting/cdnaBalance';
-import { multiplyDecimals } from '../../domain/volumes';
 import type { Plate } from '../records/plateRecords';
 import type { RtConfirmation, RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';

@@ -1,5 +1,6 @@
+import { sumDecimals } from '../../domain/decimalArithmetic';
+import { combineMarkStates, getMarkState, type MarkState } from '../../domain/markState';
 import type { Addition } from '../../domain/reverseTranscription/mixTable';
-import { combineMarkStates, getMarkState, type MarkState, sumDecimals } from '../../domain/volumes';
 import type { RecordReader } from '../storage/recordReader';
 
 /** Returns `null` for an unmarked cell. */

@@ -1,3 +1,4 @@
+import type { MarkState } from '../../domain/markState';
 import {
   getTaskState,
   type GuideMark,
@@ -10,7 +11,6 @@ import { calculateQpcrMixes, type QpcrMix } from '../../domain/pipetting/qpcrMix
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Layout } from '../../domain/plates/well';
 import type { PlateSamplesById } from '../../domain/plates/wellText';
-import type { MarkState } from '../../domain/volumes';
 import type { Plate } from '../records/plateRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getVisibleItem } from './catalog';

@@ -1,7 +1,7 @@
 import { createGroupRows } from '../../../test/support/analysisRows';
 import { insertSimulatedAnalysis } from '../../../test/support/simulatedAnalysis';
 import { openTestRepository, readQuery, seedRecords } from '../../../test/support/testRepository';
-import { formatInputChange } from '../../domain/analysis/inputDigest';
+import { formatInputChange } from '../../domain/analysis/inputChangeText';
 import { getResultStaleness } from './resultStaleness';
 
 // The plan has Il6 as its only target. Rows 0–23 of the plate are Il6 and rows 24–47 are Tnf.

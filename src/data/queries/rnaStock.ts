@@ -1,6 +1,6 @@
 import { groupBy } from '../../domain/collections';
+import { subtractDecimals, sumDecimals } from '../../domain/decimalArithmetic';
 import { getOrCreate } from '../../domain/memoize';
-import { subtractDecimals, sumDecimals } from '../../domain/volumes';
 import type { RnaSample } from '../records/rnaRecords';
 import type { RtConfirmation } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';

@@ -1,3 +1,4 @@
+import { multiplyDecimals, sumDecimals } from '../../domain/decimalArithmetic';
 import { listRunAdditions } from '../../domain/reverseTranscription/mixTable';
 import type { RunChange } from '../../domain/reverseTranscription/runChanges';
 import {
@@ -5,7 +6,6 @@ import {
   isValidRow,
   listBatchNames,
 } from '../../domain/reverseTranscription/runRow';
-import { multiplyDecimals, sumDecimals } from '../../domain/volumes';
 import type { RtConfirmation, RtRun } from '../records/rtRecords';
 import type { RecordReader } from '../storage/recordReader';
 import { getAdditionState } from './mixCellMarks';

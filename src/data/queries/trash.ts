@@ -7,6 +7,7 @@ import { listAncestorIds } from './catalog';
 
 export const TRASH_RETENTION_DAYS = 30;
 
+export type TrashableItem = { id: string; experimentId?: string };
 type TypedRecord = { type: RecordType; record: RecordOf<RecordType> };
 
 const CHILD_ITEM_TYPES = [
@@ -76,4 +77,23 @@ export function getPurgeTimeMs(reader: RecordReader, entry: TrashEntry): number 
     entry.deletedAt,
   );
   return startTimeMs + TRASH_RETENTION_DAYS * MS_PER_DAY;
+}
+
+/** Returns the confirmations or platings through which `items` have consumed RNA or cDNA. */
+export function listConsumptionRecords(
+  reader: RecordReader,
+  itemType: ItemType,
+  items: readonly TrashableItem[],
+) {
+  if (itemType !== 'rtRun' && itemType !== 'plate') return [];
+  const type = itemType === 'rtRun' ? ('rtConfirmation' as const) : ('plating' as const);
+  reader.requireScopes(items.flatMap((item) => item.experimentId ?? []));
+  return items.flatMap(({ id, experimentId }) => {
+    const record = experimentId ? reader.getScopedRecord(type, experimentId, id) : null;
+    return record ? [{ type, record }] : [];
+  });
+}
+
+export function findTrashEntries(reader: RecordReader, itemIds: readonly string[]): TrashEntry[] {
+  return itemIds.flatMap((itemId) => reader.getRecord('trashEntry', itemId) ?? []);
 }

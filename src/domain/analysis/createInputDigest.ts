@@ -71,9 +71,8 @@ function createGeneLayouts(wells: readonly Well[]): Map<string, GeneLayout> {
   const getWellKey = ({ position }: Well) =>
     wellsByPosition.get(position)?.length === 1 ? position : `${position}+`;
   const geneLayouts = new Map<string, GeneLayout>();
-  for (const [geneKey, geneWells] of groupBy(wells.filter(isSampleWell), (well) =>
-    getGeneKey(well.geneName),
-  )) {
+  const wellsByGeneKey = groupBy(wells.filter(isSampleWell), (well) => getGeneKey(well.geneName));
+  for (const [geneKey, geneWells] of wellsByGeneKey) {
     const wellsBySampleId = groupBy(geneWells, (well) => well.sampleId);
     const lines = [...wellsBySampleId].map(
       ([sampleId, sampleWells]) => `${sampleId}:${sampleWells.map(getWellKey).sort().join('')}`,

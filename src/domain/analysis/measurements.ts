@@ -95,7 +95,8 @@ export function createMeasurementTable(
       meanCq: calculateMeanCq(wells),
       isSuperseded: false,
     };
-    return { index: measurements.push(measurement) - 1, measurement };
+    measurements.push(measurement);
+    return { index: measurements.length - 1, measurement };
   }
 
   function addGene(geneName: string, gene: IndexedGene | undefined): GeneMeasurements {

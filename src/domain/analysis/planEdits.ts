@@ -2,7 +2,7 @@ import { getElement } from '../collections';
 import { areNamesEqual } from '../names';
 import { areVariablesEqual, getLevelName, includesName } from './designVariables';
 import type { SampleDesign } from './experimentData';
-import { applyFactors, createFactor } from './planDefaults';
+import { applyFactors, createFactor } from './planFactors';
 import type { DesignVariable, PlanFactor, PlanSettings } from './planSettings';
 import type { RepeatedMeasurement } from './planReview';
 import { isTwoLevelQuestion } from './testMethod';

@@ -29,8 +29,13 @@ function joinGlyphs(glyphs: Glyph[]): RichText {
 
 function countFittingGlyphs(glyphs: Glyph[], maxWidth: number): number {
   let width = 0;
-  const overflowIndex = glyphs.findIndex((glyph) => (width += glyph.width) > maxWidth);
-  return overflowIndex === -1 ? glyphs.length : overflowIndex;
+  let glyphCount = 0;
+  for (const glyph of glyphs) {
+    width += glyph.width;
+    if (width > maxWidth) break;
+    glyphCount += 1;
+  }
+  return glyphCount;
 }
 
 /** A word that is wider than `maxWidth` is split. */

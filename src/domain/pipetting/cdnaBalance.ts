@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
+import { multiplyDecimals, subtractDecimals, sumDecimals } from '../decimalArithmetic';
 import { createInputCache } from '../memoize';
 import type { Well } from '../plates/well';
 import { getProductKey, type RowType } from '../reverseTranscription/runRow';
-import { multiplyDecimals, subtractDecimals, sumDecimals } from '../volumes';
 import { groupWellsByProduct, listReactionWells } from './reactionWells';
 
 export type ProductVolume = { sampleId: string; rowType: RowType; volumeUl: number };

@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
+import { getMarkState, type MarkState } from '../markState';
 import type { Well } from '../plates/well';
 import { formatQuantity, type PlateSamplesById } from '../plates/wellText';
 import { formatProductName, getProductKey } from '../reverseTranscription/runRow';
-import { getMarkState, type MarkState } from '../volumes';
 import {
   formatMixName,
   type QpcrMix,

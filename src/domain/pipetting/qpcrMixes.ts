@@ -1,9 +1,10 @@
+import { subtractDecimals } from '../decimalArithmetic';
 import { getOrCreate, memoize } from '../memoize';
 import { getNameKey } from '../names';
 import type { QpcrRecipe } from '../plates/qpcrRecipe';
 import type { Well } from '../plates/well';
 import type { Result } from '../result';
-import { calculateMixVolumeUl, subtractDecimals } from '../volumes';
+import { calculateMixVolumeUl } from '../volumes';
 import { listReactionWells } from './reactionWells';
 import { type QpcrRecipeError, validateQpcrRecipe } from './validateQpcrRecipe';
 

@@ -1,6 +1,6 @@
+import { multiplyDecimals, subtractDecimals, sumDecimals } from '../decimalArithmetic';
 import type { QpcrRecipe } from '../plates/qpcrRecipe';
 import type { Result } from '../result';
-import { multiplyDecimals, subtractDecimals, sumDecimals } from '../volumes';
 
 export type QpcrRecipeError = {
   code: 'componentsExceedReaction';

@@ -1,13 +1,8 @@
 import { groupBy } from '../collections';
 import type { Well, WellRole } from './well';
+import { ROLE_COLORS, type PlateColorScheme, type WellColors } from './wellColors';
 import type { WellAppearance } from './wellPaths';
-import {
-  isMeasurementRole,
-  type PlateColorScheme,
-  ROLE_COLORS,
-  ROLE_SHAPES,
-  type WellColors,
-} from './wellRoles';
+import { isMeasurementRole, ROLE_SHAPES } from './wellRoles';
 
 type AppearanceOptions = {
   scheme: PlateColorScheme;

@@ -99,10 +99,13 @@ export function matchRows(
     allQuestions.push(...questions);
     for (const well of positionWells) {
       const row = rowsByWell.get(well);
-      if (well.skipNote !== null)
-        positionRows.forEach((skippedRow) => surplusRows.delete(skippedRow));
-      else if (!row) missingWells.push(well);
-      else assignments.push({ well, row, hasNameConflict: hasNameConflict(well, row, sampleKeys) });
+      if (well.skipNote !== null) {
+        for (const skippedRow of positionRows) surplusRows.delete(skippedRow);
+      } else if (row) {
+        assignments.push({ well, row, hasNameConflict: hasNameConflict(well, row, sampleKeys) });
+      } else {
+        missingWells.push(well);
+      }
     }
   }
   for (const { row } of assignments) surplusRows.delete(row);

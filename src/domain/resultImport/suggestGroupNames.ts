@@ -26,9 +26,8 @@ function getStem(sampleName: string): string {
 function groupReplicates(sampleNames: readonly string[]): Map<string, string> {
   const groupNamesBySampleName = new Map<string, string>();
   const usedKeys = new Set<string>();
-  for (const [stemKey, names] of groupBy(new Set(sampleNames), (name) =>
-    getNameKey(getStem(name)),
-  )) {
+  const namesByStemKey = groupBy(new Set(sampleNames), (name) => getNameKey(getStem(name)));
+  for (const [stemKey, names] of namesByStemKey) {
     if (stemKey === '' || names.some((name) => ZERO_SUFFIX_PATTERN.test(name))) continue;
     // `AA 1` beside `aa 1` is another genotype, whereas `Ctrl 1` beside `ctrl 2` is a typing slip.
     const isCaseSignificant = new Set(names.map(getNameKey)).size < names.length;

@@ -3,7 +3,8 @@ import { calculateTestRows } from '../../../test/support/rtRows';
 import { formatPipettedVolume } from '../formatNumber';
 import { listRunAdditions } from './mixTable';
 import { validatePortions } from './portions';
-import { findCommonRnaInputNg, suggestPreDilutions } from './remedies';
+import { suggestPreDilutions } from './preDilution';
+import { findCommonRnaInputNg } from './rnaInputLimits';
 import { calculateSlotVolumeUl, validateRtProtocol } from './validateRtProtocol';
 
 function calculateResult(fields, settings) {

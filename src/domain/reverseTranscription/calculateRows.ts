@@ -1,9 +1,11 @@
 import Big from 'big.js';
+import { multiplyDecimals, subtractDecimals, sumDecimals } from '../decimalArithmetic';
 import { getOrCreate, memoize } from '../memoize';
 import type { Result } from '../result';
-import { multiplyDecimals, roundPipettedVolumeUl, subtractDecimals, sumDecimals } from '../volumes';
+import { roundPipettedVolumeUl } from '../volumes';
 import { calculateAutomaticPortions, scaleVolumeUl, validatePortions } from './portions';
-import { calculateMaxRnaInputNg, MIN_PRE_DILUTION_STOCK_VOLUME_UL } from './remedies';
+import { MIN_PRE_DILUTION_STOCK_VOLUME_UL } from './preDilution';
+import { calculateMaxRnaInputNg } from './rnaInputLimits';
 import type { RtProtocol } from './rtProtocol';
 import type { CalculatedRow, RowError, RowInput, RowVolumes, RunSettings } from './runRow';
 import { calculateSlotVolumeUl } from './validateRtProtocol';

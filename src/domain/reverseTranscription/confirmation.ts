@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { multiplyDecimals } from '../volumes';
+import { multiplyDecimals } from '../decimalArithmetic';
 import type { RtProtocol } from './rtProtocol';
 import {
   type CalculatedRow,

@@ -1,5 +1,6 @@
 import { groupBy } from '../collections';
-import { calculateMixVolumeUl, roundPipettedVolumeUl, sumDecimals } from '../volumes';
+import { sumDecimals } from '../decimalArithmetic';
+import { calculateMixVolumeUl, roundPipettedVolumeUl } from '../volumes';
 import type { ReagentComponent, RtProtocol } from './rtProtocol';
 import { type CalculatedRow, isValidRow, type RowType } from './runRow';
 import { sumComponentVolumesUl } from './validateRtProtocol';

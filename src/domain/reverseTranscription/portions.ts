@@ -1,6 +1,7 @@
 import Big from 'big.js';
+import { multiplyDecimals } from '../decimalArithmetic';
 import { type Result, SUCCESS } from '../result';
-import { multiplyDecimals, roundPipettedVolumeUl } from '../volumes';
+import { roundPipettedVolumeUl } from '../volumes';
 
 const MAX_TYPED_DECIMAL_COUNT = 2;
 

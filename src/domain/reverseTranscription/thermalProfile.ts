@@ -27,6 +27,17 @@ export function sumDurationSeconds(program: readonly ProgramStep[]): number {
   return program.reduce((sum, step) => sum + (step.durationSeconds ?? 0), 0);
 }
 
+function createLinePath(segments: readonly ProfileSegment[], frame: ProfileFrame): string {
+  const rampWidth = Math.min(...segments.map((segment) => segment.width)) * RAMP_FRACTION;
+  const commands = segments.map((segment, index) => {
+    const start = index === 0 ? 'M0' : `L${segment.left + rampWidth}`;
+    const endX =
+      index === segments.length - 1 ? frame.width : segment.left + segment.width - rampWidth;
+    return `${start} ${segment.y}H${endX}`;
+  });
+  return commands.join('');
+}
+
 /**
  * Lays out `program` between the `top` (hottest) and `bottom` (coldest) of `frame`. Longer steps
  * get more of the width that remains after every step has its `getMinWidth`.
@@ -54,12 +65,5 @@ export function layOutThermalProfile(
     left += width;
   }
 
-  const rampWidth = Math.min(...segments.map((segment) => segment.width)) * RAMP_FRACTION;
-  const commands = segments.map((segment, index) => {
-    const start = index === 0 ? 'M0' : `L${segment.left + rampWidth}`;
-    const endX =
-      index === segments.length - 1 ? frame.width : segment.left + segment.width - rampWidth;
-    return `${start} ${segment.y}H${endX}`;
-  });
-  return { segments, linePath: commands.join('') };
+  return { segments, linePath: createLinePath(segments, frame) };
 }

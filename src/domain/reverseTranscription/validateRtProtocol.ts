@@ -1,5 +1,5 @@
+import { subtractDecimals, sumDecimals } from '../decimalArithmetic';
 import { type Result, SUCCESS } from '../result';
-import { subtractDecimals, sumDecimals } from '../volumes';
 
 type ProtocolVolumes = {
   reactionVolumeUl: number;

@@ -1,4 +1,4 @@
-import { multiplyDecimals } from '../volumes';
+import { multiplyDecimals } from '../decimalArithmetic';
 
 /** In the order in which they are entered. */
 export const MEASUREMENT_FIELDS = [

@@ -1,4 +1,4 @@
-import { sumDecimals } from '../volumes';
+import { sumDecimals } from '../decimalArithmetic';
 import { calculateYieldNg, type RnaMeasurements } from './measurements';
 
 export type QualityRating = 'good' | 'check' | 'notMeasured';

@@ -1,6 +1,6 @@
 import { formatSkipReason } from '../../domain/analysis/analysisText';
 import { includesName } from '../../domain/analysis/designVariables';
-import { applyQuestion } from '../../domain/analysis/planDefaults';
+import { applyQuestion } from '../../domain/analysis/planFactors';
 import { listPlanGeneNames } from '../../domain/analysis/planGenes';
 import { hasRepeatedSources } from '../../domain/analysis/planProblems';
 import { listUnassignedSamples } from '../../domain/analysis/planReview';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatQuestionName } from '../../domain/analysis/analysisText';
-import { applyQuestion } from '../../domain/analysis/planDefaults';
+import { applyQuestion } from '../../domain/analysis/planFactors';
 import { planSettingsSchema } from '../../domain/analysis/planSettings';
 import { formatPlannedTest } from '../../domain/analysis/planText';
 import { RichSpans } from '../../ui/charts/RichSpans';

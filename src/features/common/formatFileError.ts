@@ -1,5 +1,6 @@
 import { formatCount } from '../../domain/formatNumber';
-import { BYTES_PER_MB, type FileError, type TableKind } from '../../formats/fileError';
+import type { FileError, TableKind } from '../../formats/fileError';
+import { BYTES_PER_MB } from '../../formats/fileLimits';
 import type { FileAccessError } from '../../services/Files';
 
 export type FileReadError = FileError | FileAccessError;

@@ -1,5 +1,6 @@
+import { subtractDecimals } from '../../domain/decimalArithmetic';
 import { formatPipettedVolume } from '../../domain/formatNumber';
-import { type MarkState, subtractDecimals } from '../../domain/volumes';
+import type { MarkState } from '../../domain/markState';
 import type { ColorName } from '../../ui/theme/tokens';
 
 export const MARK_COLORS: Record<MarkState, ColorName> = {

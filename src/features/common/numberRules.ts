@@ -1,6 +1,6 @@
+import { multiplyDecimals } from '../../domain/decimalArithmetic';
 import { formatFieldText } from '../../domain/formatNumber';
 import { parseDecimal } from '../../domain/parseDecimal';
-import { multiplyDecimals } from '../../domain/volumes';
 import { formatError } from './formatError';
 
 const MAX_LOSS_PERCENT = 50;

@@ -1,5 +1,5 @@
 import type { Result } from '../../domain/result';
-import { MAX_FILE_SIZE_BYTES } from '../../formats/fileError';
+import { MAX_FILE_SIZE_BYTES } from '../../formats/fileLimits';
 import type { FileReference, Files } from '../../services/Files';
 import type { FileReadError } from './formatFileError';
 

@@ -1,12 +1,7 @@
 import { useState } from 'react';
-import {
-  listConsumptionRecords,
-  trashItems,
-  undoDeletion,
-  type Deletion,
-  type TrashableItem,
-} from '../../data/commands/trash';
+import { trashItems, undoDeletion, type Deletion } from '../../data/commands/trash';
 import { useRepository } from '../../data/hooks';
+import { listConsumptionRecords, type TrashableItem } from '../../data/queries/trash';
 import type { ItemType } from '../../data/records/listRecords';
 import { ChoiceRow } from '../../ui/controls/ChoiceRow';
 import { useSnackbar } from '../../ui/feedback/Snackbar';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useRepository } from '../../data/hooks';
-import { suggestDestination } from '../../data/queries/importTarget';
+import { suggestDestination } from '../../data/queries/suggestDestination';
 import { getCalendarDate } from '../../domain/dates';
 import type { PlateFormat } from '../../domain/plates/positions';
 import {

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import type { QueryState } from '../../data/storage/queryObserver';
-import { formatInputChange, type InputChange } from '../../domain/analysis/inputDigest';
+import { formatInputChange } from '../../domain/analysis/inputChangeText';
+import type { InputChange } from '../../domain/analysis/inputDigest';
 import { formatCount } from '../../domain/formatNumber';
 import { Banner } from '../../ui/feedback/Banner';
 import { ListBlock } from './ElementList';

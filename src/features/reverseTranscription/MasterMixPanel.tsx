@@ -4,7 +4,7 @@ import {
   calculateMasterMixes,
   type MasterMix,
 } from '../../domain/reverseTranscription/masterMixes';
-import { listAppliedPreDilutions } from '../../domain/reverseTranscription/remedies';
+import { listAppliedPreDilutions } from '../../domain/reverseTranscription/preDilution';
 import {
   formatDuration,
   sumDurationSeconds,

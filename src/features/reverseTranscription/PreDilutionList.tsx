@@ -1,5 +1,5 @@
 import { formatPipettedVolume, formatTrimmed } from '../../domain/formatNumber';
-import type { PreDilution } from '../../domain/reverseTranscription/remedies';
+import type { PreDilution } from '../../domain/reverseTranscription/preDilution';
 import { formatProductName } from '../../domain/reverseTranscription/runRow';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { suggestPreDilutions } from '../../domain/reverseTranscription/remedies';
+import { suggestPreDilutions } from '../../domain/reverseTranscription/preDilution';
 import { formatRunChanges } from '../../domain/reverseTranscription/runChanges';
 import { isOverdrawnRow } from '../../domain/reverseTranscription/runRow';
 import { MIN_PIPETTED_VOLUME_UL } from '../../domain/volumes';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { purgeItems, restoreItems } from '../../data/commands/trash';
+import { purgeItems } from '../../data/commands/purgeItems';
+import { restoreItems } from '../../data/commands/trash';
 import { useCatalogQuery, useRepository } from '../../data/hooks';
 import { listTrashEntries } from '../../data/queries/trash';
 import type { TrashEntry } from '../../data/records/listRecords';

@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { checkPartSize, FileReadException, MAX_FILE_SIZE_BYTES } from '../fileError';
+import { FileReadException } from '../fileError';
+import { checkPartSize, MAX_FILE_SIZE_BYTES } from '../fileLimits';
 import { reportProgress, type FileContent, type ReadOptions } from '../runReader';
 import { openSheetJsWorkbook } from './openSheetJsWorkbook';
 import { openTextWorkbook } from './openTextWorkbook';

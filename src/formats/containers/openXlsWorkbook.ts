@@ -1,7 +1,8 @@
 import { CFB } from '@e965/xlsx';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { getElement } from '../../domain/collections';
-import { BYTES_PER_MB, FileReadException } from '../fileError';
+import { FileReadException } from '../fileError';
+import { BYTES_PER_MB } from '../fileLimits';
 import { openSheetJsWorkbook, parseOnlySheet } from './openSheetJsWorkbook';
 import type { Workbook } from './workbook';
 

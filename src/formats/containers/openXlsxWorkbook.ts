@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { strToU8, zipSync } from 'fflate';
-import { checkRowCount, MAX_TABLE_ROW_COUNT, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileError';
+import { checkRowCount, MAX_TABLE_ROW_COUNT, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileLimits';
 import { parseOnlySheet } from './openSheetJsWorkbook';
 import { normalizeZipPath, type ZipArchive } from './openZipArchive';
 import {

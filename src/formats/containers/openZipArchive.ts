@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzip, UnzipInflate, unzipSync, type UnzipFile } from 'fflate';
-import { checkPartSize, FileReadException } from '../fileError';
+import { FileReadException } from '../fileError';
+import { checkPartSize } from '../fileLimits';
 
 /** Deflate expands at most 1,032 times, so one chunk exceeds a size limit by about 8 MB at most. */
 const CHUNK_SIZE_BYTES = 8192;

@@ -1,4 +1,4 @@
-import { MAX_TABLE_ROW_COUNT } from '../fileError';
+import { MAX_TABLE_ROW_COUNT } from '../fileLimits';
 
 /** Leaves room for metadata above a table of the maximum length. */
 export const MAX_SHEET_ROW_COUNT = MAX_TABLE_ROW_COUNT + 1000;

@@ -1,5 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
-import { BYTES_PER_MB, checkPartSize } from '../fileError';
+import { BYTES_PER_MB, checkPartSize } from '../fileLimits';
 
 /** A parsed tree takes many times the memory of its text. 10,000 RDML reactions take 2 MB. */
 const MAX_XML_LENGTH = 4 * BYTES_PER_MB;

@@ -106,9 +106,8 @@ export function parseLayoutTable({ rows, columns }: Table<LayoutField>): LayoutF
   );
   const layout: LayoutFile = { rows: [], rejectedRows: [] };
   const wellKeys = new Set<string>();
-  for (const row of rows.flatMap(
-    (tableRow) => parseRow(tableRow, columns, decimalSeparator) ?? [],
-  )) {
+  const parsedRows = rows.flatMap((row) => parseRow(row, columns, decimalSeparator) ?? []);
+  for (const row of parsedRows) {
     if ('cause' in row) {
       layout.rejectedRows.push(row);
       continue;

@@ -1,10 +1,10 @@
+import { subtractDecimals } from '../../domain/decimalArithmetic';
 import { formatPipettedVolume, formatTrimmed } from '../../domain/formatNumber';
 import type { QpcrRecipe } from '../../domain/plates/qpcrRecipe';
 import type { Layout } from '../../domain/plates/well';
 import { listUsedRoles, ROLE_NAMES } from '../../domain/plates/wellRoles';
 import { formatWellUsage, type PlateSamplesById } from '../../domain/plates/wellText';
 import { calculateSum } from '../../domain/statistics/descriptive';
-import { subtractDecimals } from '../../domain/volumes';
 import { escapeMarkup } from '../escapeMarkup';
 import { createMixTable, type KeyEntry, listKeyEntries } from './plateMapSections';
 import { writePlateSvg, writeRoleSwatchSvg } from './writePlateSvg';

@@ -7,7 +7,8 @@ import {
   parseXml,
   type XmlElement,
 } from '../containers/xmlElements';
-import { checkRowCount, FileReadException, MAX_TABLE_ROW_COUNT } from '../fileError';
+import { FileReadException } from '../fileError';
+import { checkRowCount, MAX_TABLE_ROW_COUNT } from '../fileLimits';
 import { parseName, parseNumber } from '../tables/cellValues';
 import { assignPlateNames } from './assignPlateNames';
 import { parseDate } from './findRunDate';

@@ -1,5 +1,6 @@
 import { MAX_SHEET_ROW_COUNT, type Cells, type Sheet, type Workbook } from '../containers/workbook';
-import { checkRowCount, FileReadException, type TableKind } from '../fileError';
+import { FileReadException, type TableKind } from '../fileError';
+import { checkRowCount } from '../fileLimits';
 import { reportProgress, type ReadOptions } from '../runReader';
 import type { ColumnAliases } from './columnAliases';
 import { findColumn, findColumns, getHeaderKey, type Columns } from './findColumns';

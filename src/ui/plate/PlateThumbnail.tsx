@@ -4,8 +4,9 @@ import Svg from 'react-native-svg';
 import { memoize } from '../../domain/memoize';
 import { PLATE_DIMENSIONS, type PlateFormat } from '../../domain/plates/positions';
 import type { Well, WellRole } from '../../domain/plates/well';
+import { ROLE_COLORS } from '../../domain/plates/wellColors';
 import { createWellLayers, WELL_PITCH, type WellAppearances } from '../../domain/plates/wellPaths';
-import { ROLE_COLORS, ROLE_SHAPES } from '../../domain/plates/wellRoles';
+import { ROLE_SHAPES } from '../../domain/plates/wellRoles';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { WellPath } from './WellLayers';
 

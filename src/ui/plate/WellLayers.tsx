@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { getRoleAppearance } from '../../domain/plates/layoutAppearances';
 import type { PlateFormat } from '../../domain/plates/positions';
+import { createOutlinePath } from '../../domain/plates/selectionOutline';
 import {
   createBadgePath,
   createMarkPath,
-  createOutlinePath,
   createWellLayers,
   type WellAppearance,
   type WellAppearances,

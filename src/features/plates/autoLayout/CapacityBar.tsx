@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount, formatFixed } from '../../../domain/formatNumber';
 import type { countRequiredWells } from '../../../domain/plates/autoLayout';
-import { ROLE_COLORS } from '../../../domain/plates/wellRoles';
+import { ROLE_COLORS } from '../../../domain/plates/wellColors';
 import { MetricValue } from '../../../ui/content/MetricValue';
 import { Text } from '../../../ui/content/Text';
 import { Row } from '../../../ui/layout/Row';

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { getCategoryColors } from '../../../domain/plates/categoryColors';
 import type { Well } from '../../../domain/plates/well';
-import { ROLE_COLORS } from '../../../domain/plates/wellRoles';
+import { getCategoryColors, ROLE_COLORS } from '../../../domain/plates/wellColors';
 import { listUsedSamples, type PlateSamplesById } from '../../../domain/plates/wellText';
 import { useTheme } from '../../../ui/theme/theme';
 

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useQuery } from '../../../data/hooks';
 import { sumAddedVolumesUl } from '../../../data/queries/mixCellMarks';
+import { sumDecimals } from '../../../domain/decimalArithmetic';
 import { formatPipettedVolume, formatTrimmed } from '../../../domain/formatNumber';
 import {
   type Addition,
@@ -11,9 +12,8 @@ import {
   listAdditions,
   type MixColumn,
 } from '../../../domain/reverseTranscription/mixTable';
-import { hasLowRnaVolume } from '../../../domain/reverseTranscription/remedies';
+import { hasLowRnaVolume } from '../../../domain/reverseTranscription/preDilution';
 import { type CalculatedRow, formatProductName } from '../../../domain/reverseTranscription/runRow';
-import { sumDecimals } from '../../../domain/volumes';
 import { Icon } from '../../../ui/content/Icon';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { createStylesHook } from '../../../ui/theme/theme';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { confirmRtRun } from '../../../data/commands/rtConfirmations';
 import { useLocalValue, useRepository } from '../../../data/hooks';
 import type { RunCalculation } from '../../../data/queries/runCalculation';
+import { multiplyDecimals, sumDecimals } from '../../../domain/decimalArithmetic';
 import { formatCount, formatTrimmed } from '../../../domain/formatNumber';
 import {
   calculateRnaEquivalentNgPerUl,
@@ -11,7 +12,6 @@ import {
 } from '../../../domain/reverseTranscription/confirmation';
 import { isValidRow } from '../../../domain/reverseTranscription/runRow';
 import { formatConcentration } from '../../../domain/units';
-import { multiplyDecimals, sumDecimals } from '../../../domain/volumes';
 import { ListSection } from '../../../ui/content/ListSection';
 import { MetricValue } from '../../../ui/content/MetricValue';
 import { Text } from '../../../ui/content/Text';

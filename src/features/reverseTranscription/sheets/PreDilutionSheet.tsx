@@ -1,6 +1,6 @@
 import { applyPreDilutions } from '../../../data/commands/rtRows';
 import { useRepository } from '../../../data/hooks';
-import { suggestPreDilutions } from '../../../domain/reverseTranscription/remedies';
+import { suggestPreDilutions } from '../../../domain/reverseTranscription/preDilution';
 import { FormSheet } from '../../common/FormSheet';
 import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 import { PreDilutionList } from '../PreDilutionList';

@@ -3,7 +3,7 @@ import { updateRunParameters } from '../../../data/commands/rtRuns';
 import { useLocalValue, useRepository } from '../../../data/hooks';
 import { formatPipettedVolume } from '../../../domain/formatNumber';
 import { listMixColumns } from '../../../domain/reverseTranscription/mixTable';
-import { findCommonRnaInputNg } from '../../../domain/reverseTranscription/remedies';
+import { findCommonRnaInputNg } from '../../../domain/reverseTranscription/rnaInputLimits';
 import {
   type CalculatedRow,
   formatProductName,

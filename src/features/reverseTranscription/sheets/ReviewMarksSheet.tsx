@@ -1,13 +1,13 @@
 import { setMixCellMarks } from '../../../data/commands/mixCellMarks';
 import { useQuery, useRepository } from '../../../data/hooks';
 import { listMarkedCells } from '../../../data/queries/mixCellMarks';
+import { getMarkState } from '../../../domain/markState';
 import {
   type Addition,
   listAdditions,
   listMixColumns,
 } from '../../../domain/reverseTranscription/mixTable';
 import { formatProductName } from '../../../domain/reverseTranscription/runRow';
-import { getMarkState } from '../../../domain/volumes';
 import { ListSection } from '../../../ui/content/ListSection';
 import { VolumeRow } from '../../../ui/content/VolumeRow';
 import { Button } from '../../../ui/controls/Button';

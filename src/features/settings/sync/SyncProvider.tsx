@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { purgeExpiredItems } from '../../../data/commands/trash';
+import { purgeExpiredItems } from '../../../data/commands/purgeItems';
 import { useRepository } from '../../../data/hooks';
 import { purgeExpiredEdits } from '../../../data/sync/overwrittenEditRows';
 import { useServices } from '../../../services/Services';
