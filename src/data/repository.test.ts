@@ -43,9 +43,9 @@ describe('after a restart', () => {
     const { repository, database } = await openTestRepository();
     const experiment = await seedRecords(repository, insertStudy);
 
-    const restarted = await openTestRepository({ database });
+    const restartedApp = await openTestRepository({ database });
 
-    expect(await readQuery(restarted.repository, listSamples, experiment.id)).toMatchObject([
+    expect(await readQuery(restartedApp.repository, listSamples, experiment.id)).toMatchObject([
       { name: 'S1' },
     ]);
   });
@@ -54,9 +54,9 @@ describe('after a restart', () => {
     const { repository, database } = await openTestRepository();
     await saveLocalValue(repository, 'appearance', 'dark');
 
-    const restarted = await openTestRepository({ database });
+    const restartedApp = await openTestRepository({ database });
 
-    expect(restarted.repository.store.getLocalValue('appearance')).toBe('dark');
+    expect(restartedApp.repository.store.getLocalValue('appearance')).toBe('dark');
   });
 });
 

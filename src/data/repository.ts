@@ -40,7 +40,7 @@ export interface Repository {
   readDatabase<Value>(task: (database: SqlDatabase) => Promise<Value>): StorageResult<Value>;
 }
 
-export type OpenError = StorageError | NewerDatabaseError;
+export type DatabaseOpenError = StorageError | NewerDatabaseError;
 type RepositoryServices = Pick<Services, 'openDatabase' | 'clock' | 'random'>;
 
 type LoadBatch = { scopeIds: Set<string>; result: StorageResult<void> };
@@ -138,7 +138,7 @@ function createRepository(
   };
 }
 
-async function loadStore(database: SqlDatabase): Promise<Result<RecordStore, OpenError>> {
+async function loadStore(database: SqlDatabase): Promise<Result<RecordStore, DatabaseOpenError>> {
   try {
     const migrationResult = await migrateDatabase(database);
     if (!migrationResult.ok) return migrationResult;
@@ -151,10 +151,10 @@ async function loadStore(database: SqlDatabase): Promise<Result<RecordStore, Ope
   }
 }
 
-/** Opens and migrates the database and loads the catalog. On failure the file is left untouched. */
+/** Opens and migrates the database and loads the catalog. On failure the file is not modified. */
 export async function openRepository(
   services: RepositoryServices,
-): Promise<Result<Repository, OpenError>> {
+): Promise<Result<Repository, DatabaseOpenError>> {
   const databaseResult = await catchStorageError(services.openDatabase);
   if (!databaseResult.ok) return databaseResult;
   const database = databaseResult.value;

@@ -15,7 +15,7 @@ test.each([
   expect(areNamesEqual(first, second)).toBe(true);
 });
 
-test('keeps names with different leading zeros apart', () => {
+test('distinguishes names with different leading zeros', () => {
   expect(areNamesEqual('007', '7')).toBe(false);
 });
 

@@ -14,7 +14,7 @@ function findMatchedIndexes(
   characters: readonly string[],
   searchTerms: readonly string[],
 ): Set<number> {
-  // Folding can change a character's length, so each code unit remembers its character.
+  // Folding can change a character's length, so each code unit maps to its character index.
   const foldedCharacters = characters.map((character) => getNameKey(character) || ' ');
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>
     Array<number>(folded.length).fill(index),

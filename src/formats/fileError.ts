@@ -7,7 +7,7 @@ export type FileError =
   | { code: 'tooManyRows'; maxRowCount: number }
   | { code: 'passwordProtectedFile' }
   /** Truncated or corrupt. */
-  | { code: 'damagedFile' }
+  | { code: 'corruptFile' }
   /** Neither a workbook, nor text, nor RDML. */
   | { code: 'unsupportedFile' }
   | { code: 'tableNotFound'; tableKind: TableKind }

@@ -28,6 +28,6 @@ export async function runReader<Value>(
     return { ok: true, value: await read() };
   } catch (error) {
     if (error instanceof FileReadException) return { ok: false, error: error.fileError };
-    return { ok: false, error: { code: 'damagedFile' } };
+    return { ok: false, error: { code: 'corruptFile' } };
   }
 }

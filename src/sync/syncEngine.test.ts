@@ -52,7 +52,7 @@ test('merges two devices and empties both queues', async () => {
   }
 });
 
-test('an edited shipped template replaces the untouched one without a copy or a conflict', async () => {
+test('an edited shipped template replaces the unedited one without a copy or a conflict', async () => {
   await putRecord(tablet, 'rtTemplate', { ...DEFAULT_RT_TEMPLATE, name: 'Our kit' });
 
   await syncReplicas(phone, tablet);
@@ -62,7 +62,7 @@ test('an edited shipped template replaces the untouched one without a copy or a 
   expect(await listEdits(phone)).toEqual([]);
 });
 
-test('an edit of a synced record wins on a device whose clock is a day slow', async () => {
+test('an edit of a synced record wins on a device whose clock is one day behind', async () => {
   await putPrimer(phone, 'a', 'First');
   await syncReplicas(phone, tablet);
   tablet.clock.advanceTime(-MS_PER_DAY);
@@ -122,7 +122,7 @@ test('a database that was rolled back gets its own lost records again', async ()
   expect(await dumpRecords(tablet)).toEqual(await dumpRecords(phone));
 });
 
-test('a write failure at any statement of a page leaves the old state whole', async () => {
+test('a write failure at any statement of a page rolls back every write', async () => {
   await createConflict();
   const page = unwrapResult(await readChangePage(tablet.repository, tablet.random, 'initial'));
 
@@ -138,7 +138,7 @@ test('a write failure at any statement of a page leaves the old state whole', as
 
 describe('conflicts', () => {
   test.each(['older', 'newer'])(
-    'the receiver keeps the loser if its own edit is %s',
+    'the receiver keeps the losing version if its own edit is %s',
     async (age) => {
       await createConflict();
       const [receiver, sender] = age === 'older' ? [phone, tablet] : [tablet, phone];

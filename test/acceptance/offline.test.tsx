@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryNetwork } from '../../dev/fakes/memoryNetwork';
-import { listResults, listRuns } from '../../src/data/queries/catalog';
+import { listResults, listRtRuns } from '../../src/data/queries/catalog';
 import { importRows } from '../support/importedPlate';
 import { flushPendingWork, pressButton, renderApp } from '../support/renderApp';
 import { seedBatch } from '../support/rtRecords';
@@ -75,6 +75,6 @@ test('offline, an RT calculation and an analysis succeed and are queued for sync
   await act(async () => network.setConditions({ isOffline: false }));
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
-  expect(await readQuery(tablet.repository, listRuns, experiment.id)).toHaveLength(1);
+  expect(await readQuery(tablet.repository, listRtRuns, experiment.id)).toHaveLength(1);
   expect(await readQuery(tablet.repository, listResults, experiment.id)).toHaveLength(1);
 });

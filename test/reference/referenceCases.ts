@@ -23,18 +23,18 @@ function getAllowedError(fieldPath, parent, tolerance) {
   const field = fieldPath.at(-1);
   const magnitude = Math.abs(parent[field]);
   const isPValue = fieldPath.some((name) => P_VALUE_FIELDS.includes(name));
-  const isLimit = field === 'ciLower' || field === 'ciUpper';
+  const isConfidenceLimit = field === 'ciLower' || field === 'ciUpper';
   const intervalWidth = parent.ciUpper - parent.ciLower;
   const quadratureTolerance = Math.max(QUADRATURE_TOLERANCE, tolerance.relative);
   if (field === 'pMultcomp') return MULTCOMP_P_TOLERANCE;
   if (field === 'pQuadrature') return quadratureTolerance * magnitude;
   if (fieldPath.includes('tukey')) {
     if (isPValue) return TUKEY_P_TOLERANCE;
-    if (isLimit) return TUKEY_INTERVAL_TOLERANCE * intervalWidth;
+    if (isConfidenceLimit) return TUKEY_INTERVAL_TOLERANCE * intervalWidth;
   }
   if (fieldPath.includes('dunnett')) {
     if (isPValue || field === 'criticalValue') return quadratureTolerance * magnitude;
-    if (isLimit) return quadratureTolerance * intervalWidth;
+    if (isConfidenceLimit) return quadratureTolerance * intervalWidth;
   }
   return isPValue
     ? tolerance.pRelative * magnitude

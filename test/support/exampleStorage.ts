@@ -4,7 +4,7 @@ import {
   listImports,
   listPlates,
   listResults,
-  listRuns,
+  listRtRuns,
 } from '../../src/data/queries/catalog';
 import { listSamples } from '../../src/data/queries/samples';
 import { openTestRepository, readQuery, unwrapResult } from './testRepository';
@@ -16,7 +16,7 @@ export async function addExample(repository) {
     experiment,
     batch: listBatches(reader, experiment.id)[0],
     samples: listSamples(reader, experiment.id),
-    run: listRuns(reader, experiment.id)[0],
+    run: listRtRuns(reader, experiment.id)[0],
     plates: listPlates(reader, experiment.id),
     imports: listImports(reader, experiment.id),
     result: listResults(reader, experiment.id)[0],

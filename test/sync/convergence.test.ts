@@ -73,7 +73,7 @@ async function runHistory(steps) {
     await stepRunners[step.type]({ ...step, history, device, peer, text: `Edit ${stepIndex}` });
   }
   const [phone, tablet] = devices;
-  // Items that the responder recovers at the end of the first sync travel in the second.
+  // Items that the responder recovers at the end of the first sync are sent in the second.
   await syncReplicas(phone, tablet);
   await syncReplicas(phone, tablet);
   expect(await dumpRecords(tablet)).toEqual(await dumpRecords(phone));

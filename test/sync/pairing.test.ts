@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('the network is untouched until the user pairs, and again after cancelling', async () => {
+test('the network is unused until the user pairs, and again after cancelling', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
   expect(network.listStartedHosts()).toEqual([]);
 
@@ -61,7 +61,7 @@ test('a wrong code changes nothing', async () => {
 test.each([
   [2, undefined],
   [3, 'tooManyAttempts'],
-])('after %d wrong codes, the right one gives the error code %s', async (count, expectedCode) => {
+])('after %d wrong codes, the correct one gives the error code %s', async (count, expectedCode) => {
   const code = await showCode(phone);
   for (let index = 0; index < count; index += 1) await enterCode(tablet, WRONG_CODE);
 
@@ -85,7 +85,7 @@ test('a code works once', async () => {
   expect(await listPrimerNames(thirdDevice)).toEqual([]);
 });
 
-test('finds the right device while a colleague also shows a code', async () => {
+test('finds the matching host while a colleague also shows a code', async () => {
   await showCode(await openDevice(network, 'Colleague', '192.0.2.3'));
 
   await enterCode(tablet, await showCode(phone));

@@ -46,7 +46,7 @@ async function purgeItem({ repository }, type, item) {
   unwrapResult(await purgeItems(repository, [item.id]));
 }
 
-/** A responder recovers items after the last page, so they travel in a second sync. */
+/** A responder recovers items after the last page, so they are sent in a second sync. */
 async function syncTwice(initiator, responder) {
   await syncReplicas(initiator, responder);
   await syncReplicas(responder, initiator);
@@ -143,7 +143,7 @@ test('only the purged plate goes to the trash, and the device reports it', async
   expect(recoveredNames).toEqual(['Plate 1']);
 });
 
-test('a restore from the trash outlasts a purge on the other device', async () => {
+test('a restore from the trash takes precedence over a purge on the other device', async () => {
   await trashItems(phone.repository, 'plate', [plate]);
   await syncReplicas(phone, tablet);
   await restoreItems(phone.repository, [plate.id]);
@@ -155,7 +155,7 @@ test('a restore from the trash outlasts a purge on the other device', async () =
   expect(await listRecords(tablet, 'plate')).toEqual([plate]);
 });
 
-test('a move to the trash does not outlast a purge on the other device', async () => {
+test('a move to the trash does not take precedence over a purge on the other device', async () => {
   await trashItems(phone.repository, 'plate', [plate]);
   await purgeItem(tablet, 'experiment', experiment);
 

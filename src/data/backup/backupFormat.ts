@@ -10,7 +10,7 @@ const FORMAT_NAME = 'qpcrbackup';
 const FORMAT_VERSION = 1;
 
 export type BackupFileErrorCode =
-  'fileAccessDenied' | 'notABackup' | 'damagedBackup' | 'newerBackup' | 'oversizedBackup';
+  'fileAccessDenied' | 'notABackup' | 'corruptBackup' | 'newerBackup' | 'oversizedBackup';
 
 /** Aborts reading a backup. `openBackup` turns it into a `Result`. */
 export class BackupFileError extends Error {
@@ -84,7 +84,7 @@ export function encodeScope(scopeId: string, entryIndex: number, rows: readonly 
 
 /** Verifies the checksum of `bytes` and parses them. The records' `data` is not validated. */
 export function decodeScope(entry: ScopeEntry, bytes: Uint8Array) {
-  if (crc32(bytes) !== entry.crc32) throw new BackupFileError('damagedBackup');
+  if (crc32(bytes) !== entry.crc32) throw new BackupFileError('corruptBackup');
   const records = recordListSchema.parse(JSON.parse(utf8toString(bytes)));
   return records.map((record) => ({ ...record, scopeId: entry.scopeId }));
 }

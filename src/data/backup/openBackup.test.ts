@@ -29,13 +29,13 @@ test('a backup holds a manifest and one entry per scope, and nothing about the p
 });
 
 test('refuses a truncated backup', async () => {
-  expect(await getErrorCode(bytes.subarray(0, bytes.length / 2))).toBe('damagedBackup');
+  expect(await getErrorCode(bytes.subarray(0, bytes.length / 2))).toBe('corruptBackup');
 });
 
 test('refuses an entry that does not match its checksum', async () => {
   const file = zipSync({ ...entries, 'scope-0.json': editCatalog('"Il7"') });
 
-  expect(await getErrorCode(file)).toBe('damagedBackup');
+  expect(await getErrorCode(file)).toBe('corruptBackup');
 });
 
 test('refuses a backup with a missing entry', async () => {
@@ -44,12 +44,12 @@ test('refuses a backup with a missing entry', async () => {
     'scope-0.json': entries['scope-0.json'],
   });
 
-  expect(await getErrorCode(file)).toBe('damagedBackup');
+  expect(await getErrorCode(file)).toBe('corruptBackup');
 });
 
 test.each([
   ['"Il7"', undefined],
-  ['12345', 'damagedBackup'],
+  ['12345', 'corruptBackup'],
 ])('with a matching checksum, the name %s gives the error code %s', async (name, expectedCode) => {
   const catalog = editCatalog(name);
   const catalogEntry = { ...manifest.entries[0], crc32: crc32(catalog) };
@@ -68,7 +68,7 @@ test('refuses an entry name that is a path', async () => {
     [name]: entries['scope-0.json'],
   });
 
-  expect(await getErrorCode(file)).toBe('damagedBackup');
+  expect(await getErrorCode(file)).toBe('corruptBackup');
 });
 
 test.each(['manifest.json/../../a', 'scope-0.json/../../a', 'scope-9.json'])(
@@ -83,7 +83,7 @@ test.each(['manifest.json/../../a', 'scope-0.json/../../a', 'scope-9.json'])(
 
     const result = await openBackup({ openReader: async () => reader }, file);
 
-    expect(result.error).toEqual({ code: 'damagedBackup' });
+    expect(result.error).toEqual({ code: 'corruptBackup' });
     expect(extractEntries.mock.calls.flat(2)).not.toContain(name.split('/')[0]);
   },
 );
@@ -94,7 +94,7 @@ test('refuses an entry whose size differs from the manifest', async () => {
     sizeBytes: entry.sizeBytes + 1,
   }));
 
-  expect(await getErrorCode(changeManifest({ entries: changedEntries }))).toBe('damagedBackup');
+  expect(await getErrorCode(changeManifest({ entries: changedEntries }))).toBe('corruptBackup');
 });
 
 test.each([{ formatVersion: 2 }, { schemaVersion: 99 }])(
@@ -108,7 +108,7 @@ test.each([
   ['a text file', strToU8('Well,Cq')],
   ['another zip file', zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
   ["another app's manifest", zipSync({ 'manifest.json': strToU8('{"name":"Other"}') })],
-])('refuses %s as foreign', async (_, file) => {
+])('refuses %s as not a backup', async (_, file) => {
   expect(await getErrorCode(file, 'Results.xlsx')).toBe('notABackup');
 });
 

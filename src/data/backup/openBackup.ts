@@ -36,8 +36,8 @@ function formatEntryList(entries: readonly ArchiveEntry[]): string {
 /** Returns the manifest if the zip file has exactly the entries that it lists. */
 async function readManifest(reader: ArchiveReader, file: FileReference): Promise<Manifest> {
   const zipEntries = await reader.listEntries().catch((error: unknown) => {
-    // A truncated zip file has lost its directory, so only its name tells it from a foreign file.
-    throw new BackupFileError(isBackupFileName(file.name) ? 'damagedBackup' : 'notABackup', error);
+    // A truncated zip file has no central directory, so only its name identifies it as a backup.
+    throw new BackupFileError(isBackupFileName(file.name) ? 'corruptBackup' : 'notABackup', error);
   });
   if (!zipEntries.some(({ name }) => name === MANIFEST_ENTRY_NAME)) {
     throw new BackupFileError('notABackup');
@@ -49,7 +49,7 @@ async function readManifest(reader: ArchiveReader, file: FileReference): Promise
   }
   // The zip library treats a name as a directory too, and extracts every path below it.
   if (zipEntries.some(({ name }) => /^manifest\.json[/\\]/.test(name))) {
-    throw new BackupFileError('damagedBackup');
+    throw new BackupFileError('corruptBackup');
   }
   await reader.extractEntries([MANIFEST_ENTRY_NAME]);
   const manifest = decodeManifest(
@@ -57,7 +57,7 @@ async function readManifest(reader: ArchiveReader, file: FileReference): Promise
   );
   const scopeEntries = zipEntries.filter(({ name }) => name !== MANIFEST_ENTRY_NAME);
   if (formatEntryList(scopeEntries) !== formatEntryList(manifest.entries)) {
-    throw new BackupFileError('damagedBackup');
+    throw new BackupFileError('corruptBackup');
   }
   return manifest;
 }
@@ -73,12 +73,12 @@ async function readBackup(
 ): Promise<Backup> {
   const { createdAt, entries } = await readManifest(reader, file);
   const catalogEntry = entries.find(({ scopeId }) => scopeId === CATALOG_SCOPE_ID);
-  if (!catalogEntry) throw new BackupFileError('damagedBackup');
+  if (!catalogEntry) throw new BackupFileError('corruptBackup');
   await reader.extractEntries(entries.map(({ name }) => name));
   for (const [entryIndex, entry] of entries.entries()) {
     const records = await readRecords(reader, entry);
     if (!records.every((record) => isValidRecord(record, record.data))) {
-      throw new BackupFileError('damagedBackup');
+      throw new BackupFileError('corruptBackup');
     }
     reportProgress(onProgress, entryIndex, entries.length);
   }
@@ -106,7 +106,7 @@ export async function openBackup(
     return { ok: true, value: await readBackup(reader, file, onProgress) };
   } catch (error) {
     reader.dispose();
-    const code = error instanceof BackupFileError ? error.code : 'damagedBackup';
+    const code = error instanceof BackupFileError ? error.code : 'corruptBackup';
     return { ok: false, error: { code } };
   }
 }

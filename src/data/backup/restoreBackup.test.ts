@@ -101,7 +101,7 @@ describe.each([
   ['trashed', trashPrimer],
   ['purged', purgePrimer],
 ])('an item that is %s', (_, deletePrimer) => {
-  test('on the device comes back on both devices', async () => {
+  test('on the device is restored on both devices', async () => {
     const backup = await createOpenBackup(phone);
     await deletePrimer(phone, 'a');
     await syncReplicas(phone, tablet);
@@ -157,7 +157,7 @@ test("an undone plating stays undone unless the user prefers the backup's versio
   expect(await listPlatings(phone)).toEqual([PLATING]);
 });
 
-test('a plating comes back with its purged plate', async () => {
+test('a plating is restored with its purged plate', async () => {
   const backup = await backUpPlatedPlate();
   await removeRecord(phone, 'plating', PLATING);
   await removeRecord(phone, 'plate', PLATE);
@@ -186,7 +186,7 @@ test('the preview lists what is added, taken out of the trash and newer on the d
   });
 });
 
-test('a write failure at any statement leaves the old state whole', async () => {
+test('a write failure at any statement rolls back every write', async () => {
   await putPrimer(phone, 'a', 'Renamed');
   const backup = await backUpPlatedPlate();
 

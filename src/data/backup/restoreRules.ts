@@ -13,7 +13,7 @@ export type RestoreCase = 'unchanged' | 'missingOnDevice' | 'olderOnDevice' | 'n
 
 /**
  * Types whose tombstone is an edit of a live item, such as an undone exclusion or confirmation, with
- * the field that holds that item's id. Bringing one back unasked would change results or stock.
+ * the field that holds that item's id. Restoring one by default would change results or stock.
  */
 const UNDOABLE_TYPE_OWNERS: Partial<Record<RecordType, 'id' | 'scopeId'>> = {
   flagReview: 'scopeId',
@@ -33,7 +33,7 @@ export function classifyBackupRow(
   deviceRow: RecordRow | undefined,
   deviceItemIds: ReadonlySet<string>,
 ): RestoreCase {
-  // A trash entry is a deletion, so it comes back only together with its item.
+  // A trash entry is a deletion, so it is restored only together with its item.
   if (row.type === 'trashEntry') return deviceItemIds.has(row.id) ? 'unchanged' : 'missingOnDevice';
   if (!deviceRow) return 'missingOnDevice';
   if (deviceRow.json === null) {

@@ -33,10 +33,10 @@ test('a result is unchanged after a restart', async () => {
   const result = unwrapResult(await runAnalysis(repository, draft));
   const content = await readQuery(repository, getContent, result.id);
 
-  const restarted = await openTestRepository({ database });
+  const restartedApp = await openTestRepository({ database });
 
   expect(content.genes).toHaveLength(4);
-  expect(await readQuery(restarted.repository, getContent, result.id)).toEqual(content);
+  expect(await readQuery(restartedApp.repository, getContent, result.id)).toEqual(content);
 });
 
 test('reports progress after each gene', async () => {

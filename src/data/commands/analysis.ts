@@ -43,7 +43,7 @@ type ProgressListener = (progress: AnalysisProgress) => void;
 
 /** The input as it was read at one instant. A later edit makes the saved result stale. */
 type InputSnapshot = {
-  data: ExperimentData;
+  experimentData: ExperimentData;
   inputDigest: InputDigest;
   wellFlags: OpenWellFlag[];
   context: Pick<ResultContent, 'experimentName' | 'isSimulated' | 'thresholds'>;
@@ -57,10 +57,10 @@ function readInputSnapshot(
 ): Result<InputSnapshot, AnalysisError> {
   const experiment = getExperiment(reader, experimentId);
   if (!experiment) return PLAN_NOT_FOUND;
-  const data = getExperimentData(reader, experimentId);
+  const experimentData = getExperimentData(reader, experimentId);
   const problems = listPlanProblems(
-    data,
-    createWellIndex(data.runs, settings.leftOutPlateIds),
+    experimentData,
+    createWellIndex(experimentData.runs, settings.leftOutPlateIds),
     settings,
   );
   if (problems.length > 0) return { ok: false, error: { code: 'incompletePlan', problems } };
@@ -72,7 +72,7 @@ function readInputSnapshot(
   return {
     ok: true,
     value: {
-      data,
+      experimentData,
       context,
       wellFlags: listOpenFlags(reader, experimentId),
       inputDigest: getInputDigest(reader, experimentId, settings),
@@ -129,13 +129,13 @@ function putPlanAndResult(
   return { ok: true, value: result };
 }
 
-/** Returns to the event loop after each gene, so that the screen can draw and take touches. */
+/** Returns to the event loop after each gene, so that the screen can render and handle input. */
 async function analyseWithProgress(
-  data: ExperimentData,
+  experimentData: ExperimentData,
   settings: PlanSettings,
   onProgress?: ProgressListener,
 ): Promise<Analysis> {
-  const steps = analyseExperimentByGene(data, settings);
+  const steps = analyseExperimentByGene(experimentData, settings);
   let step = steps.next();
   while (!step.done) {
     onProgress?.(step.value);
@@ -164,7 +164,7 @@ export function insertAnalysis(
     transaction,
     draft,
     snapshot.value,
-    analyseExperiment(snapshot.value.data, draft.settings),
+    analyseExperiment(snapshot.value.experimentData, draft.settings),
   );
 }
 
@@ -178,7 +178,11 @@ export async function runAnalysis(
   if (!queryResult.ok) return queryResult;
   const snapshot = queryResult.value;
   if (!snapshot.ok) return snapshot;
-  const analysis = await analyseWithProgress(snapshot.value.data, draft.settings, onProgress);
+  const analysis = await analyseWithProgress(
+    snapshot.value.experimentData,
+    draft.settings,
+    onProgress,
+  );
   return repository.runTransaction((transaction) =>
     putPlanAndResult(transaction, draft, snapshot.value, analysis),
   );

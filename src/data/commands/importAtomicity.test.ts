@@ -2,7 +2,7 @@ import { importRows } from '../../../test/support/importedPlate';
 import { createSimulatedWells } from '../../../test/support/simulatedExports';
 import { failEachStatement, listRecords, openReplica } from '../../../test/support/syncRecords';
 
-test('a write failure at any statement of an import leaves the old state whole', async () => {
+test('a write failure at any statement of an import rolls back every write', async () => {
   const device = await openReplica();
   // 120 new samples need more than one INSERT statement.
   const meanCqs = Object.fromEntries(Array.from({ length: 120 }, (_, index) => [`S${index}`, 20]));

@@ -3,7 +3,7 @@ import { createUniqueName } from '../../domain/names';
 import type { Well } from '../../domain/plates/well';
 import type { Result } from '../../domain/result';
 import { createCqRows } from '../../domain/resultImport/createCqRows';
-import type { DraftSample, LayoutDraft } from '../../domain/resultImport/draftLayout';
+import type { DraftSample, ImportLayoutDraft } from '../../domain/resultImport/draftLayout';
 import type { ImportChoices } from '../../domain/resultImport/importChoices';
 import type { ImportDestination, ImportTarget } from '../../domain/resultImport/importTarget';
 import {
@@ -72,7 +72,7 @@ function putDraftSamples(
 function createDraftWells(
   transaction: Transaction,
   batchFields: BatchFields,
-  newLayout: LayoutDraft,
+  newLayout: ImportLayoutDraft,
 ): Well[] {
   const sampleIdsByName = putDraftSamples(transaction, batchFields, newLayout.samples);
   return newLayout.assignments.map(({ well: { sampleName, ...well } }) => ({

@@ -83,7 +83,7 @@ export function listBatches(reader: RecordReader, experimentId: string): RnaBatc
   return listExperimentItems(reader, 'rnaBatch', experimentId);
 }
 
-export function listRuns(reader: RecordReader, experimentId: string): RtRun[] {
+export function listRtRuns(reader: RecordReader, experimentId: string): RtRun[] {
   return listExperimentItems(reader, 'rtRun', experimentId);
 }
 

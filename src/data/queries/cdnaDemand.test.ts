@@ -45,7 +45,7 @@ test('a multiplex well counts once and a skipped well not at all', async () => {
   expect(await listBalances(fixture)).toMatchObject([{ demandUl: 2, status: 'sufficient' }]);
 });
 
-test('no-RT wells draw on the no-RT product', async () => {
+test('no-RT wells consume the no-RT product', async () => {
   const fixture = await seedRun({ isConfirmed: true });
   const sampleId = fixture.samples[0].id;
   await addRun(fixture, { noRtSampleIds: [sampleId], isConfirmed: true });

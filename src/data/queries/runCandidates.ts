@@ -3,7 +3,7 @@ import type { RtProtocol } from '../../domain/reverseTranscription/rtProtocol';
 import type { RnaSample } from '../records/rnaRecords';
 import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
 import type { RecordReader } from '../storage/recordReader';
-import { listRuns, listVisibleItems } from './catalog';
+import { listRtRuns, listVisibleItems } from './catalog';
 import { findDefaultExperimentId } from './experiments';
 import { getConsumedRnaVolumesUl, getRemainingRnaVolumeUl } from './rnaStock';
 import { listSamples } from './samples';
@@ -53,7 +53,7 @@ export function getNewRunDefaults(
     origin.experimentId ??
     reader.getRecord('rnaBatch', origin.batchId ?? '')?.experimentId ??
     findDefaultExperimentId(reader);
-  const runs = listRuns(reader, experimentId ?? '');
+  const runs = listRtRuns(reader, experimentId ?? '');
   const previousRun = runs.at(-1);
   const templateName = (previousRun?.protocol ?? DEFAULT_RT_TEMPLATE).name;
   const templates = listVisibleItems(reader, 'rtTemplate');

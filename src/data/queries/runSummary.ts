@@ -28,7 +28,7 @@ export type RunSummary = {
   cdnaVolumeUl: number | null;
 };
 
-export function sumConfirmedCdnaUl({ rows, dilutionFactor }: RtConfirmation): number {
+export function sumConfirmedCdnaVolumeUl({ rows, dilutionFactor }: RtConfirmation): number {
   const volumesUl = rows.filter((row) => row.rowType === 'rt').map((row) => row.productVolumeUl);
   return multiplyDecimals(sumDecimals(volumesUl), dilutionFactor);
 }
@@ -49,6 +49,6 @@ export function getRunSummary(reader: RecordReader, runId: string): RunSummary |
     isOverdrawn: rows.some(isOverdrawnRow),
     addedCellCount: states.filter((state) => state === 'added').length,
     cellCount: additions.length,
-    cdnaVolumeUl: confirmation && sumConfirmedCdnaUl(confirmation),
+    cdnaVolumeUl: confirmation && sumConfirmedCdnaVolumeUl(confirmation),
   };
 }

@@ -64,7 +64,7 @@ const MIGRATIONS = [migrateToVersion1];
 /** Stored as `PRAGMA user_version`. The backup file and the sync handshake carry it too. */
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** Runs all pending migrations in one transaction. A newer database is left untouched. */
+/** Runs all pending migrations in one transaction. A newer database is not modified. */
 export async function migrateDatabase(
   database: SqlDatabase,
 ): Promise<Result<void, NewerDatabaseError>> {

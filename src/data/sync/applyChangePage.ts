@@ -38,16 +38,16 @@ function getVersionKey({ type, id, modifiedAt }: RecordVersion): string {
 }
 
 /**
- * The newer version wins. If that is an edit of a purged item, the item would come back without its
- * content, so a new tombstone wins instead and `recoverEditedItems` brings back the whole item.
+ * The newer version wins. If that is an edit of a purged item, the item would be restored without
+ * its content, so a new tombstone wins instead and `recoverEditedItems` restores the whole item.
  */
 function resolveVersions(row: RecordRow, localRow: RecordRow, isPending: boolean, nowMs: number) {
   const [newerRow, olderRow] = isNewerVersion(row, localRow) ? [row, localRow] : [localRow, row];
   const isEditOfPurgedItem =
     isPending && isItemType(row.type) && olderRow.json === null && newerRow.json !== null;
   return isEditOfPurgedItem
-    ? { winner: createTombstone(newerRow, nowMs), loser: newerRow }
-    : { winner: newerRow, loser: olderRow };
+    ? { winningRow: createTombstone(newerRow, nowMs), losingRow: newerRow }
+    : { winningRow: newerRow, losingRow: olderRow };
 }
 
 async function mergeRows(
@@ -66,13 +66,14 @@ async function mergeRows(
     const localRow = getLocalRow(row);
     if (!localRow) continue;
     const isPending = localRow.origin === 'local' && localRow.sequence > acknowledgedSequence;
-    const { winner, loser } = resolveVersions(row, localRow, isPending, nowMs);
-    const isConflict = isPending || loser === row || overwrittenKeys.has(getVersionKey(localRow));
-    if (isConflict && loser.json !== winner.json) overwrittenRows.push(loser);
-    if (winner === localRow) continue;
-    if (winner.json === null) deletedRows.push(localRow);
-    if (winner === row) acceptedRows.push(row);
-    else newTombstones.push(winner);
+    const { winningRow, losingRow } = resolveVersions(row, localRow, isPending, nowMs);
+    const isConflict =
+      isPending || losingRow === row || overwrittenKeys.has(getVersionKey(localRow));
+    if (isConflict && losingRow.json !== winningRow.json) overwrittenRows.push(losingRow);
+    if (winningRow === localRow) continue;
+    if (winningRow.json === null) deletedRows.push(localRow);
+    if (winningRow === row) acceptedRows.push(row);
+    else newTombstones.push(winningRow);
   }
   await insertOverwrittenEdits(session.database, overwrittenRows, 'sync', nowMs);
   await copyDeletedRows(session.database, deletedRows);

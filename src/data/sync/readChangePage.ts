@@ -68,11 +68,11 @@ export function readChangePage(
     const newToken = { changeToken: random.createUuid(), sequence: endSequence };
     // The presented token stays valid, because this page may never arrive.
     const validTokens = knownToken ? [knownToken, newToken] : [newToken];
-    const needsNewToken = content.rows.length > 0 || !knownToken;
-    if (needsNewToken) await session.writeLocalValue('issuedChangeTokens', validTokens);
+    const isNewTokenRequired = content.rows.length > 0 || !knownToken;
+    if (isNewTokenRequired) await session.writeLocalValue('issuedChangeTokens', validTokens);
     return {
       ...content,
-      changeToken: needsNewToken ? newToken.changeToken : presentedToken,
+      changeToken: isNewTokenRequired ? newToken.changeToken : presentedToken,
       acknowledgedToken: store.getLocalValue('peerChangeToken'),
       isRestart: !knownToken,
     };

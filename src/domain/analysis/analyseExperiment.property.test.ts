@@ -81,14 +81,14 @@ test('swapping two groups inverts the fold change and keeps p', () => {
   fc.assert(
     fc.property(fc.constantFrom('twoGroups', 'paired'), seedArbitrary, (question, seed) => {
       const rows = createSimulatedRows({ question, seed });
-      const original = analyseRows(rows, { question });
-      const factors = [{ ...original.settings.factors[0], controlLevelName: 'LPS' }];
+      const originalAnalysis = analyseRows(rows, { question });
+      const factors = [{ ...originalAnalysis.settings.factors[0], controlLevelName: 'LPS' }];
 
-      const swapped = analyseRows(rows, { question, factors });
+      const swappedAnalysis = analyseRows(rows, { question, factors });
 
-      original.genes.forEach((gene, index) => {
+      originalAnalysis.genes.forEach((gene, index) => {
         const [comparison] = gene.test.comparisons;
-        const [swappedComparison] = swapped.genes[index].test.comparisons;
+        const [swappedComparison] = swappedAnalysis.genes[index].test.comparisons;
         expect(swappedComparison.foldChange * comparison.foldChange).toBeCloseTo(1, 10);
         expect(swappedComparison.pValue / comparison.pValue).toBeCloseTo(1, 10);
       });

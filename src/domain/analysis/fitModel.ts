@@ -132,7 +132,7 @@ function createComparison(
 }
 
 /** Gives every condition of a complete matched design the same order of sources. */
-function sortBySource(observations: Observation[]): Observation[] {
+function sortObservationsBySource(observations: Observation[]): Observation[] {
   return [...observations].sort((first, second) =>
     (first.sourceName ?? '') < (second.sourceName ?? '') ? -1 : 1,
   );
@@ -146,7 +146,7 @@ export function fitModel(
   distributions: DistributionCache,
 ): GeneTest {
   const orderedObservations = settings.isMatchedBySource
-    ? observations.map(sortBySource)
+    ? observations.map(sortObservationsBySource)
     : observations;
   const cells = layout.conditionIndexes.map((row) =>
     row.map((index) => listLog2Expressions(getElement(orderedObservations, index))),

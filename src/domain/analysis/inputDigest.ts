@@ -38,7 +38,7 @@ function countExtraExclusions(run: RunDigest, otherRun: RunDigest): number {
   ).length;
 }
 
-function listRunChanges(saved: RunDigest | undefined, current: RunDigest): InputChange[] {
+function listRunDigestChanges(saved: RunDigest | undefined, current: RunDigest): InputChange[] {
   const { plateName } = current;
   if (!saved) return [{ code: 'plateAdded', plateName }];
   if (saved.importId !== current.importId) return [{ code: 'importReplaced', plateName }];
@@ -60,7 +60,9 @@ function getSharedPlateOrder(digest: InputDigest, otherDigest: InputDigest): str
 
 /** Returns what differs between the input of a saved result and the current input. */
 export function listInputChanges(saved: InputDigest, current: InputDigest): InputChange[] {
-  const changes = current.runs.flatMap((run) => listRunChanges(findRun(saved, run.plateId), run));
+  const changes = current.runs.flatMap((run) =>
+    listRunDigestChanges(findRun(saved, run.plateId), run),
+  );
   if (saved.settingsHash !== current.settingsHash) {
     // Other settings select other plates, wells and samples without those having been edited.
     const dataChanges = changes.filter(
@@ -74,7 +76,7 @@ export function listInputChanges(saved: InputDigest, current: InputDigest): Inpu
   if (getSharedPlateOrder(saved, current) !== getSharedPlateOrder(current, saved)) {
     changes.push({ code: 'runOrderChanged' });
   }
-  // Samples come and go with their plates, which needs no second message.
+  // Adding or removing a plate also changes `samplesHash`, which is not reported separately.
   const hasOtherPlates = changes.some(
     ({ code }) => code === 'plateAdded' || code === 'plateRemoved',
   );

@@ -33,7 +33,7 @@ test('describes a plain two-group analysis with the chosen term', () => {
   ]);
 });
 
-test('starts by saying that data are simulated', () => {
+test('first states that data are simulated', () => {
   expect(createText()).toMatch(/^These data are simulated\./);
 });
 
@@ -139,7 +139,7 @@ describe('runs', () => {
     expect(createText({ settings: { hasComparableRuns: true } })).not.toContain('comparable');
   });
 
-  test('does not call a reference on each target’s plate a repeat', () => {
+  test('does not describe a reference on each target’s plate as repeated', () => {
     const rows = createSimulatedRows(STUDY);
     const secondPlateRows = rows.map((row) => ({
       ...row,

@@ -108,7 +108,7 @@ function normaliseSample(
     weightedCqSum += cq * reference.log2AmplificationFactor;
   }
 
-  // The references are checked first: if they failed, a non-detect says nothing about the target.
+  // The references are checked first: if they failed, a non-detect of the target is uninformative.
   const targetCq = getCalibratedCq(target, targetEntry);
   if (targetCq === null) return createLeftOutSample(sampleIndex, target, false);
   return {

@@ -1,7 +1,7 @@
 import { createExperimentData, createGroupRows } from '../../../test/support/analysisRows';
 import { createSimulatedRows } from '../../../test/support/simulatedAnalysis';
 import { TIME_VARIABLE } from './designVariables';
-import { guessControlLevel } from './guessControlLevel';
+import { inferControlLevel } from './inferControlLevel';
 import { createDefaultPlanSettings } from './planDefaults';
 import { setSampleFilter } from './planEdits';
 import { listPlanProblems } from './planProblems';
@@ -65,8 +65,8 @@ describe('prefill', () => {
     [['WT drug', 'KO DMSO', 'WT DMSO'], 'WT DMSO'],
     [['Untreated', 'Vehicle', 'Drug'], null],
     [['Liver', 'Growth factor'], null],
-  ])('guesses the control of %j as %s', (levelNames, expectedName) => {
-    expect(guessControlLevel(levelNames)).toBe(expectedName);
+  ])('infers the control of %j as %s', (levelNames, expectedName) => {
+    expect(inferControlLevel(levelNames)).toBe(expectedName);
   });
 });
 

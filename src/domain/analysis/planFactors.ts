@@ -9,13 +9,13 @@ import {
   TIME_VARIABLE,
 } from './designVariables';
 import type { SampleDesign } from './experimentData';
-import { guessControlLevel } from './guessControlLevel';
+import { inferControlLevel } from './inferControlLevel';
 import { hasRepeatedSources } from './planProblems';
 import type { DesignVariable, PlanFactor, PlanSettings, Question } from './planSettings';
 import { isTwoLevelQuestion } from './testMethod';
 
 /** True if at least two levels of `first` each occur with several levels of `second`. */
-function variesWithinLevels(
+function isVaryingWithinLevels(
   design: SampleDesign,
   first: DesignVariable,
   second: DesignVariable,
@@ -41,7 +41,8 @@ function findCrossedVariables(design: SampleDesign): DesignVariable[] {
     )
     .find(
       ({ first, second }) =>
-        variesWithinLevels(design, first, second) && variesWithinLevels(design, second, first),
+        isVaryingWithinLevels(design, first, second) &&
+        isVaryingWithinLevels(design, second, first),
     );
   return crossedPair ? [crossedPair.first, crossedPair.second] : [];
 }
@@ -78,7 +79,7 @@ export function createFactor(
   const levelNames = listLevelNames(design, variable);
   const previousControlKey = getNameKey(previousFactor?.controlLevelName ?? '');
   const defaultControlName =
-    variable.kind === 'time' ? levelNames[0] : guessControlLevel(levelNames);
+    variable.kind === 'time' ? levelNames[0] : inferControlLevel(levelNames);
   const controlLevelName =
     levelNames.find((name) => getNameKey(name) === previousControlKey) ??
     defaultControlName ??

@@ -74,9 +74,9 @@ export function listRepeatedMeasurements(
     return samples.flatMap((sample) => {
       const replicateSets = gene.replicateSetsBySampleId.get(sample.id) ?? [];
       const runs = listSampleRuns(gene, sample);
-      const isBesideTarget = (target: IndexedGene) =>
+      const isInEveryTargetRun = (target: IndexedGene) =>
         listSampleRuns(target, sample).every((run) => runs.includes(run));
-      if (runs.length < 2 || (isReference && targets.every(isBesideTarget))) return [];
+      if (runs.length < 2 || (isReference && targets.every(isInEveryTargetRun))) return [];
       const chosenRun = getElement(
         runs,
         chooseReplicateSetIndex(replicateSets, chosenPlateIds.get(sample.id)),

@@ -51,7 +51,7 @@ function formatOneFactorTest(settings: PlanSettings, factor: PlanFactor): string
   }
 }
 
-/** Says in one sentence which test the plan runs. */
+/** States in one sentence which test the plan runs. */
 export function formatPlannedTest(settings: PlanSettings): string {
   const first = getElement(settings.factors, 0);
   const second = settings.factors[1];

@@ -18,7 +18,7 @@ type LabelStyle = ChartStyle & { maxWidth: number };
 const TEXT_HEIGHT_EM = 1.05;
 const STAR_PITCH_EM = 0.7;
 const STAR_RADIUS_EM = 0.28;
-const STAR_ARM_ANGLES = [Math.PI / 2, Math.PI / 6, -Math.PI / 6];
+const STAR_ARM_ANGLES_RADIANS = [Math.PI / 2, Math.PI / 6, -Math.PI / 6];
 
 export function createTextLabel(content: string, style: LabelStyle): AnnotationLabel {
   const text = createRichText(content);
@@ -42,7 +42,7 @@ export function createTextLabel(content: string, style: LabelStyle): AnnotationL
 }
 
 function formatStar(x: number, y: number, radius: number): string {
-  return STAR_ARM_ANGLES.map((angle) => {
+  return STAR_ARM_ANGLES_RADIANS.map((angle) => {
     const offsetX = radius * Math.cos(angle);
     const offsetY = radius * Math.sin(angle);
     return formatLine(x - offsetX, y - offsetY, x + offsetX, y + offsetY);

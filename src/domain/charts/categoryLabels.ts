@@ -29,7 +29,7 @@ function wrapLabel({ run, x, width }: CategoryLabel, gapEm: number, style: Chart
 }
 
 /**
- * A long word may use the room beside a short neighbor. Returns `null` if two labels touch, or if
+ * A long word may use the space beside a short neighbor. Returns `null` if two labels touch, or if
  * one crosses an edge or needs more than `MAX_LINE_COUNT` lines.
  */
 function layoutHorizontal(

@@ -21,11 +21,11 @@ const ROW_GAP_PT = 11;
 /** The panels of one page fit a journal page. This also bounds the size of its bitmap. */
 const MAX_PANELS_HEIGHT_PT = 235 * PT_PER_MM;
 /** A panel is at most this multiple of its preferred width, however wide the figure is. */
-const MAX_PANEL_STRETCH = 2.5;
+const MAX_PANEL_WIDTH_FACTOR = 2.5;
 const LEGEND_STYLE = { ...FIGURE_STYLE, textColor: '#222222' };
 const LEGEND_LINE_HEIGHT_PT = 9.8;
 /** The parts of `* p < 0.05`, `n = 4` and `24 h` that contain a space and must stay on one line. */
-const UNBREAKABLE_TEXT_PATTERN = /\* | [<=≥] |\d h\b/g;
+const NON_BREAKING_TEXT_PATTERN = /\* | [<=≥] |\d h\b/g;
 
 function getColumnContentWidth(columnWidth: FigureOptions['columnWidth']): number {
   return COLUMN_WIDTHS_MM[columnWidth] * PT_PER_MM - 2 * MARGIN_PT;
@@ -49,7 +49,7 @@ function layoutPanelRows(input: ChartInput, panels: Panel[], contentWidth: numbe
   const gapWidth = (panelsPerRow - 1) * PANEL_GAP_PT;
   const panelWidth = Math.min(
     (contentWidth - gapWidth) / panelsPerRow,
-    MAX_PANEL_STRETCH * getWidestPanelWidth(panels, 'preferred'),
+    MAX_PANEL_WIDTH_FACTOR * getWidestPanelWidth(panels, 'preferred'),
   );
   const left = (contentWidth - gapWidth - panelsPerRow * panelWidth) / 2;
   return splitIntoChunks(panels, panelsPerRow).map((rowPanels, rowIndex) => {
@@ -63,7 +63,7 @@ function layoutPanelRows(input: ChartInput, panels: Panel[], contentWidth: numbe
 function layoutLegend(input: ChartInput, maxWidth: number): FigureRow {
   const legend = createFigureLegend(input).map((run) => ({
     ...run,
-    text: run.text.replace(UNBREAKABLE_TEXT_PATTERN, (text) => text.replace(/ /g, '\u00a0')),
+    text: run.text.replace(NON_BREAKING_TEXT_PATTERN, (text) => text.replace(/ /g, '\u00a0')),
   }));
   const lines = wrapText(legend, { maxWidth }, LEGEND_STYLE);
   const shapes = lines.map((line, index) => {

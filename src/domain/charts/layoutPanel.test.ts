@@ -106,7 +106,7 @@ test('equal replicates of a time point are drawn beside their mean and each othe
   expect(Math.min(...gaps)).toBeGreaterThan(FIGURE_STYLE.markerRadius);
 });
 
-test('a label that is wider than its bar stays level beside short labels', () => {
+test('a label that is wider than its bar stays horizontal beside short labels', () => {
   const shapes = layoutFirstPanel({ groupNames: ['Untreated', ...'ABCDEFGHIJK'] });
 
   expect(findLabel(shapes, 'Untreated').rotationDegrees).toBe(0);

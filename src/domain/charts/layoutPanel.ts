@@ -24,7 +24,7 @@ const PANEL_WIDTHS_EM = {
   min: { axis: 6.5, band: 1.25, categoryPanel: 11, timePanel: 16 },
   preferred: { axis: 4, band: 2.3, categoryPanel: 12, timePanel: 22 },
 };
-/** Room for one bracket, so that most panels have the same height. */
+/** The height of one bracket, so that most panels have the same height. */
 const MIN_TOP_MARGIN_EM = 1.6;
 
 export function getPanelWidth(

@@ -12,7 +12,7 @@ const POLYGONS = {
 };
 
 /** No marker extends further from its center than this multiple of its radius. */
-export const MAX_MARKER_EXTENT = 1.3;
+export const MAX_MARKER_EXTENT_RADII = 1.3;
 
 function formatMarker(marker: Series['marker'], { x, y }: Point, radius: number): string {
   if (marker === 'circle') {

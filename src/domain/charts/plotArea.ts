@@ -1,5 +1,5 @@
 import { type ChartStyle, createStroke } from './chartStyle';
-import { MAX_MARKER_EXTENT } from './markers';
+import { MAX_MARKER_EXTENT_RADII } from './markers';
 import type { Column } from './panel';
 import { listExtentValues } from './plottedValues';
 import { createPath, formatLine, type Shape } from './shapes';
@@ -49,7 +49,7 @@ export function createColumnObstacle(
   area: PlotArea,
   style: ChartStyle,
 ): Obstacle {
-  const markerExtent = style.markerRadius * MAX_MARKER_EXTENT;
+  const markerExtent = style.markerRadius * MAX_MARKER_EXTENT_RADII;
   const tops = listExtentValues(column).map((value) => area.getY(value) - markerExtent);
   return {
     left: column.x - halfWidth,

@@ -38,15 +38,15 @@ function formatTime(timeHours: number): RichText {
   return [{ text: formatTrimmed(timeHours, 3) }];
 }
 
-/** Keeps the first and the last label, then every other one that has room. */
+/** Keeps the first and the last label, then every other one that does not overlap. */
 function selectLabelledTicks(ticks: Tick[], style: ChartStyle): Tick[] {
   const selectedTicks: Tick[] = [];
   for (const tick of [...ticks.slice(-1), ...ticks.slice(0, -1)]) {
-    const hasRoom = selectedTicks.every(({ x, label }) => {
+    const canFitLabel = selectedTicks.every(({ x, label }) => {
       const minDistance = measureText([...label, ...tick.label], style) / 2;
       return Math.abs(x - tick.x) >= minDistance + TICK_LABEL_GAP_EM * style.fontSize;
     });
-    if (hasRoom) selectedTicks.push(tick);
+    if (canFitLabel) selectedTicks.push(tick);
   }
   return selectedTicks;
 }
@@ -116,14 +116,17 @@ function layoutReplicates(
 
 /** Lays out lines through the means on an axis that is proportional to time. */
 export function layoutTimePlot(panel: Panel, area: PlotArea, style: ChartStyle): PlotLayout {
-  const times = [...new Set(panel.columns.map(getTimeHours))];
-  const labelWidth = measureWidestText(times.map(formatTime), style);
+  const timesHours = [...new Set(panel.columns.map(getTimeHours))];
+  const labelWidth = measureWidestText(timesHours.map(formatTime), style);
   const edgeGap = Math.max(MIN_EDGE_GAP_EM * style.fontSize, labelWidth / 2);
   const getX = scaleLinear(
-    [Math.min(...times), Math.max(...times)],
+    [Math.min(...timesHours), Math.max(...timesHours)],
     [area.left + edgeGap, area.right - edgeGap],
   );
-  const ticks = times.map((time) => ({ x: getX(time), label: formatTime(time) }));
+  const ticks = timesHours.map((timeHours) => ({
+    x: getX(timeHours),
+    label: formatTime(timeHours),
+  }));
   const columnSpacing = Math.min(
     ...ticks.map(({ x }, index) => (ticks[index + 1]?.x ?? Infinity) - x),
   );

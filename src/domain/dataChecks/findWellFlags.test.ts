@@ -60,7 +60,7 @@ describe('replicates', () => {
     ]);
   });
 
-  test('judges the remaining pair after an exclusion', () => {
+  test('compares the remaining pair after an exclusion', () => {
     const rows = [
       ...createReplicates([24.0, 24.9]),
       ...createReplicates([24.45], { exclusionReason: 'Bubble' }),

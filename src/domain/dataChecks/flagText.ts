@@ -58,11 +58,11 @@ export function formatFinding(finding: Finding, cqTerm: CqTerm): FindingText {
       };
     }
     case 'replicateOutlier': {
-      const distance = formatCq(Math.abs(finding.deviationCycles));
+      const deviationText = formatCq(Math.abs(finding.deviationCycles));
       return {
         title: 'Replicate outlier',
-        summary: `${distance} from the median`,
-        description: `The ${cqTerm} is ${distance} cycles ${finding.deviationCycles > 0 ? 'above' : 'below'} the median of its technical replicates. The limit is ${formatThresholdCycles(finding.thresholdCycles)}.`,
+        summary: `${deviationText} from the median`,
+        description: `The ${cqTerm} is ${deviationText} cycles ${finding.deviationCycles > 0 ? 'above' : 'below'} the median of its technical replicates. The limit is ${formatThresholdCycles(finding.thresholdCycles)}.`,
       };
     }
     case 'divergentPair':

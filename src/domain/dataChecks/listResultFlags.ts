@@ -6,14 +6,14 @@ import type { CheckThresholds } from './checkThresholds';
 import { isControlFinding, type OpenFlag, type OpenWellFlag } from './flag';
 import { checkReferences, listReferenceFlags, type ReferenceSample } from './referenceChecks';
 
-type AnalysedData = Pick<
+type AnalysisContent = Pick<
   ResultContent,
   'settings' | 'runs' | 'conditions' | 'samples' | 'measurements' | 'calibrations'
 >;
 
 /** Keeps the flags of the wells in `measurements` and of the negative controls of their genes. */
 function filterWellFlags(
-  { runs }: AnalysedData,
+  { runs }: AnalysisContent,
   measurements: Measurement[],
   wellFlags: readonly OpenWellFlag[],
 ): OpenWellFlag[] {
@@ -38,7 +38,7 @@ function filterWellFlags(
 }
 
 function getCalibratedCq(
-  { calibrations }: AnalysedData,
+  { calibrations }: AnalysisContent,
   measurement: Measurement | undefined,
 ): number | null {
   if (!measurement || measurement.meanCq === null) return null;
@@ -50,21 +50,24 @@ function getCalibratedCq(
 }
 
 /** A reference that is used from several runs contributes its latest Cq. */
-function listReferenceSamples(data: AnalysedData, measurements: Measurement[]): ReferenceSample[] {
+function listReferenceSamples(
+  analysis: AnalysisContent,
+  measurements: Measurement[],
+): ReferenceSample[] {
   const measurementsBySample = groupBy(
     measurements.filter(({ meanCq }) => meanCq !== null).reverse(),
     ({ sampleIndex }) => sampleIndex,
   );
-  return data.samples.flatMap(({ conditionIndex }, sampleIndex) => {
+  return analysis.samples.flatMap(({ conditionIndex }, sampleIndex) => {
     if (conditionIndex === null) return [];
     const sampleMeasurements = measurementsBySample.get(sampleIndex) ?? [];
-    const cqValues = data.settings.referenceGeneNames.map((name) =>
+    const cqValues = analysis.settings.referenceGeneNames.map((name) =>
       getCalibratedCq(
-        data,
+        analysis,
         sampleMeasurements.find(({ geneName }) => geneName === name),
       ),
     );
-    return [{ groupLabel: getElement(data.conditions, conditionIndex).label, cqValues }];
+    return [{ groupLabel: getElement(analysis.conditions, conditionIndex).label, cqValues }];
   });
 }
 
@@ -73,23 +76,23 @@ function listReferenceSamples(data: AnalysedData, measurements: Measurement[]): 
  * conditions and efficiencies, then those of `wellFlags` that concern a value that the result uses.
  */
 export function listResultFlags(
-  data: AnalysedData,
+  analysis: AnalysisContent,
   wellFlags: readonly OpenWellFlag[],
   thresholds: CheckThresholds,
 ): OpenFlag[] {
-  const { referenceGeneNames, efficiencies } = data.settings;
-  const measurements = data.measurements.filter(({ isSuperseded }) => !isSuperseded);
+  const { referenceGeneNames, efficiencies } = analysis.settings;
+  const measurements = analysis.measurements.filter(({ isSuperseded }) => !isSuperseded);
   const genes = referenceGeneNames.map((geneName) => ({
     geneName,
     amplificationFactor: getAmplificationFactor(efficiencies, geneName),
   }));
   const referenceChecks = checkReferences(
     genes,
-    listReferenceSamples(data, measurements),
+    listReferenceSamples(analysis, measurements),
     thresholds,
   );
   return [
     ...listReferenceFlags(referenceChecks),
-    ...filterWellFlags(data, measurements, wellFlags),
+    ...filterWellFlags(analysis, measurements, wellFlags),
   ];
 }

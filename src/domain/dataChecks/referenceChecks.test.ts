@@ -115,7 +115,7 @@ describe('flags of a result', () => {
   const targetRows = ['Il6', 'Tnf'].flatMap((gene) =>
     createGeneRows(gene, { Control: [27, 28], LPS: [22, 23] }, { role: 'target' }),
   );
-  const steadyRows = createGeneRows('Gapdh', { Control: [18, 18], LPS: [18, 18] });
+  const stableRows = createGeneRows('Gapdh', { Control: [18, 18], LPS: [18, 18] });
   const driftingRows = createGeneRows('Actb', { Control: [17, 17], LPS: [19, 19] });
 
   function createWellFlag(position, geneName, code = 'highCq') {
@@ -123,7 +123,7 @@ describe('flags of a result', () => {
   }
 
   test('keeps only the wells and controls of the planned genes and samples', () => {
-    const analysis = analyseRows([...targetRows, ...steadyRows], {
+    const analysis = analyseRows([...targetRows, ...stableRows], {
       targetGeneNames: ['Il6'],
       leftOutSampleIds: ['Control 1'],
     });
@@ -144,7 +144,7 @@ describe('flags of a result', () => {
     ['Gapdh', []],
     ['Actb', [{ kind: 'referenceDrift', geneName: 'Actb', driftCycles: 2, thresholdCycles: 1 }]],
   ])('checks only the planned reference %s', (geneName, expectedFlags) => {
-    const analysis = analyseRows([...targetRows, ...steadyRows, ...driftingRows], {
+    const analysis = analyseRows([...targetRows, ...stableRows, ...driftingRows], {
       referenceGeneNames: [geneName],
     });
 

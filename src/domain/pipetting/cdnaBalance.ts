@@ -27,7 +27,10 @@ export type CdnaBalance = {
   status: StockStatus;
 };
 
-type CdnaLedger = Record<'confirmed' | 'unconfirmed' | 'used' | 'demand', readonly ProductVolume[]>;
+type CdnaVolumes = Record<
+  'confirmed' | 'unconfirmed' | 'used' | 'demand',
+  readonly ProductVolume[]
+>;
 
 const ROW_TYPES: RowType[] = ['rt', 'noRt'];
 const getCachedDemand = createInputCache<ProductVolume[]>();
@@ -46,7 +49,7 @@ export function calculatePlateDemand(
   );
 }
 
-function sumByProduct(volumes: readonly ProductVolume[]): Map<string, number> {
+function sumVolumesByProduct(volumes: readonly ProductVolume[]): Map<string, number> {
   return new Map(
     [...groupBy(volumes, getProductKey)].map(([key, group]) => [
       key,
@@ -59,14 +62,14 @@ export function areProductVolumesEqual(
   first: readonly ProductVolume[],
   second: readonly ProductVolume[],
 ): boolean {
-  const volumesUl = sumByProduct(first);
+  const volumesUl = sumVolumesByProduct(first);
   return (
     first.length === second.length &&
     second.every((product) => volumesUl.get(getProductKey(product)) === product.volumeUl)
   );
 }
 
-function subtractToZero(minuend: number, subtrahend: number): number {
+function subtractSaturating(minuend: number, subtrahend: number): number {
   return Math.max(subtractDecimals(minuend, subtrahend), 0);
 }
 
@@ -78,12 +81,15 @@ function getRecordedStockStatus(shortageUl: number, unconfirmedStockUl: number):
 /** Returns a balance for each product of `samples` that has a demand or a recorded stock. */
 export function calculateCdnaBalances(
   samples: readonly { id: string; name: string }[],
-  ledger: CdnaLedger,
+  cdnaVolumes: CdnaVolumes,
 ): CdnaBalance[] {
-  const confirmedVolumesUl = sumByProduct(ledger.confirmed);
-  const recordedVolumesUl = sumByProduct([...ledger.confirmed, ...ledger.unconfirmed]);
-  const usedVolumesUl = sumByProduct(ledger.used);
-  const demandsUl = sumByProduct(ledger.demand);
+  const confirmedVolumesUl = sumVolumesByProduct(cdnaVolumes.confirmed);
+  const recordedVolumesUl = sumVolumesByProduct([
+    ...cdnaVolumes.confirmed,
+    ...cdnaVolumes.unconfirmed,
+  ]);
+  const usedVolumesUl = sumVolumesByProduct(cdnaVolumes.used);
+  const demandsUl = sumVolumesByProduct(cdnaVolumes.demand);
   const products = samples.flatMap(({ id, name }) =>
     ROW_TYPES.map((rowType) => ({ sampleId: id, sampleName: name, rowType })),
   );
@@ -93,10 +99,10 @@ export function calculateCdnaBalances(
     if (!isRecorded && !demandsUl.has(key)) return [];
     const demandUl = demandsUl.get(key) ?? 0;
     const usedUl = usedVolumesUl.get(key) ?? 0;
-    const stockUl = subtractToZero(confirmedVolumesUl.get(key) ?? 0, usedUl);
-    const recordedStockUl = subtractToZero(recordedVolumesUl.get(key) ?? 0, usedUl);
+    const stockUl = subtractSaturating(confirmedVolumesUl.get(key) ?? 0, usedUl);
+    const recordedStockUl = subtractSaturating(recordedVolumesUl.get(key) ?? 0, usedUl);
     const unconfirmedStockUl = subtractDecimals(recordedStockUl, stockUl);
-    const shortageUl = subtractToZero(demandUl, stockUl);
+    const shortageUl = subtractSaturating(demandUl, stockUl);
     const status = isRecorded ? getRecordedStockStatus(shortageUl, unconfirmedStockUl) : 'noStock';
     return { ...product, demandUl, stockUl, unconfirmedStockUl, shortageUl, status };
   });

@@ -26,7 +26,7 @@ export type GuideStep = GuideTask & { name: string } & (
 
 export type GuideMark = { addedVolumeUl: number | null; positions: string[] };
 
-function listPositions(wells: readonly ReactionWell[]): string[] {
+function listWellPositions(wells: readonly ReactionWell[]): string[] {
   return wells.map((well) => well.position);
 }
 
@@ -71,7 +71,7 @@ function listStandardSteps(wells: readonly ReactionWell[]) {
       kind: 'standard' as const,
       key: `standard:${quantity}`,
       name: quantity === null ? 'Standard' : `Standard ${formatQuantity(quantity)}`,
-      positions: listPositions(group),
+      positions: listWellPositions(group),
     }));
 }
 
@@ -90,10 +90,10 @@ export function listCdnaSteps(
       kind: 'unassigned' as const,
       key: 'unassigned',
       name: 'Unnamed samples',
-      positions: listPositions(unassignedWells),
+      positions: listWellPositions(unassignedWells),
     },
     ...listStandardSteps(reactionWells),
-    { kind: 'ntc' as const, key: 'ntc', name: 'NTC', positions: listPositions(ntcWells) },
+    { kind: 'ntc' as const, key: 'ntc', name: 'NTC', positions: listWellPositions(ntcWells) },
   ]
     .filter((step) => step.positions.length > 0)
     .map((step) => ({ ...step, volumeUl: cdnaVolumeUl }));

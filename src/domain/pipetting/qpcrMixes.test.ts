@@ -85,7 +85,7 @@ test('a multiplex mix fails when its primers overfill the well', () => {
   });
 });
 
-test('a recipe without room for water is valid', () => {
+test('a recipe with a water volume of 0 is valid', () => {
   expect(validateQpcrRecipe({ ...RECIPE, cdnaVolumeUl: 4.2 })).toEqual({
     ok: true,
     value: { waterVolumeUl: 0 },

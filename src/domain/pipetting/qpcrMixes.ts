@@ -61,7 +61,7 @@ function calculateVolumes(
 ): QpcrMix['result'] {
   const validation = validateQpcrRecipe(recipe, geneNames.length);
   if (!validation.ok) return validation;
-  const calculateTotalUl = (volumePerWellUl: number) =>
+  const calculateTotalVolumeUl = (volumePerWellUl: number) =>
     calculateMixVolumeUl(volumePerWellUl, positions.length, recipe.lossFactor);
   const components = [
     {
@@ -81,12 +81,12 @@ function calculateVolumes(
     .filter((component) => component.volumePerWellUl > 0)
     .map((component) => ({
       ...component,
-      totalVolumeUl: calculateTotalUl(component.volumePerWellUl),
+      totalVolumeUl: calculateTotalVolumeUl(component.volumePerWellUl),
     }));
   const volumePerWellUl = subtractDecimals(recipe.reactionVolumeUl, recipe.cdnaVolumeUl);
   return {
     ok: true,
-    value: { components, volumePerWellUl, totalVolumeUl: calculateTotalUl(volumePerWellUl) },
+    value: { components, volumePerWellUl, totalVolumeUl: calculateTotalVolumeUl(volumePerWellUl) },
   };
 }
 

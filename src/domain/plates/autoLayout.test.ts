@@ -193,7 +193,7 @@ describe('every split layout', () => {
 });
 
 describe('a single gene beside another plate', () => {
-  function layOutGene({ isReference }, otherWellFields) {
+  function layoutGene({ isReference }, otherWellFields) {
     const otherWell = createWell('A01', { geneName: 'g2', sampleId: 's1', ...otherWellFields });
     const genes = [{ name: 'g1', isReference }];
     return createAutoLayout(
@@ -202,11 +202,11 @@ describe('a single gene beside another plate', () => {
   }
 
   test('a target is accepted if the other plate has a reference', () => {
-    expect(layOutGene({ isReference: false }, { role: 'reference' }).value[0]).toHaveLength(6);
+    expect(layoutGene({ isReference: false }, { role: 'reference' }).value[0]).toHaveLength(6);
   });
 
   test('a reference is accepted if the other plate has a target', () => {
-    expect(layOutGene({ isReference: true }, { role: 'target' }).value[0]).toHaveLength(6);
+    expect(layoutGene({ isReference: true }, { role: 'target' }).value[0]).toHaveLength(6);
   });
 
   test.each([
@@ -214,7 +214,7 @@ describe('a single gene beside another plate', () => {
     ['only a skipped reference', { role: 'reference', skipNote: 'Dry' }],
     ['a reference only for other samples', { role: 'reference', sampleId: 's9' }],
   ])('a target is blocked if the other plate has %s', (_, otherWellFields) => {
-    expect(layOutGene({ isReference: false }, otherWellFields).error).toEqual({
+    expect(layoutGene({ isReference: false }, otherWellFields).error).toEqual({
       code: 'missingReferenceGene',
     });
   });

@@ -49,8 +49,8 @@ function* generateSampleWells(
 ): Generator<Partial<Well>> {
   const geneFields = { geneName: gene.name, role: getGeneRole(gene) };
   for (const { id, biologicalReplicate } of options.samples) {
-    for (let number = 1; number <= options.technicalReplicateCount; number += 1) {
-      yield { ...geneFields, sampleId: id, biologicalReplicate, technicalReplicate: number };
+    for (let index = 0; index < options.technicalReplicateCount; index += 1) {
+      yield { ...geneFields, sampleId: id, biologicalReplicate, technicalReplicate: index + 1 };
     }
   }
 }
@@ -61,8 +61,8 @@ function* generateWells(
 ): Generator<Partial<Well>> {
   for (const gene of genes) yield* generateSampleWells(options, gene);
   for (const gene of genes) {
-    for (let number = 1; number <= options.ntcCountPerGene; number += 1) {
-      yield { geneName: gene.name, role: 'ntc', technicalReplicate: number };
+    for (let index = 0; index < options.ntcCountPerGene; index += 1) {
+      yield { geneName: gene.name, role: 'ntc', technicalReplicate: index + 1 };
     }
   }
   for (const gene of genes) {

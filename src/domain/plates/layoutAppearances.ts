@@ -8,7 +8,7 @@ type AppearanceOptions = {
   scheme: PlateColorScheme;
   /** Keyed by sample id. Without it, wells have no labels. */
   samplesById?: ReadonlyMap<string, { number: number }>;
-  /** Selected or lit wells, which get a saturated fill. */
+  /** Selected or highlighted wells, which get a saturated fill. */
   activePositions?: ReadonlySet<string>;
   /** Replaces the colors of the well's role. */
   getColors?: (well: Well) => WellColors;

@@ -4,7 +4,7 @@ import { getWellCenter, WELL_PITCH } from './wellPaths';
 
 const OUTLINE_DISTANCE = 47;
 const OUTLINE_CORNER_START = 17;
-/** Unit vectors to the four neighbours of a well, clockwise from the top. */
+/** Unit vectors to the four neighbors of a well, clockwise from the top. */
 const SIDES = [
   { x: 0, y: -1 },
   { x: 1, y: 0 },

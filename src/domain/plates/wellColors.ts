@@ -2,7 +2,7 @@ import type { WellRole } from './well';
 
 export type PlateColorScheme = 'light' | 'dark';
 
-/** `activeFill` and `activeLabel` replace `fill` and `label` in a selected or lit well. */
+/** `activeFill` and `activeLabel` replace `fill` and `label` in a selected or highlighted well. */
 export type WellColors = {
   fill: string;
   stroke: string;
@@ -41,12 +41,13 @@ export const ROLE_COLORS: Record<PlateColorScheme, Record<WellRole, WellColors>>
 };
 
 /** Consecutive hues are far apart, because consecutive genes and samples are adjacent on a plate. */
-const HUES = [168, 28, 228, 52, 292, 100, 350, 198, 258, 76, 322, 136];
+const HUES_DEGREES = [168, 28, 228, 52, 292, 100, 350, 198, 258, 76, 322, 136];
 
 /** Returns the colors of the gene or sample at `index`. They repeat after 12 entries. */
 export function getCategoryColors(index: number, scheme: PlateColorScheme): WellColors {
-  const getColor = (lightness: number) => `hsl(${HUES[index % HUES.length]}, 68%, ${lightness}%)`;
-  // Alternating lightness separates neighbours for users with a color vision deficiency.
+  const getColor = (lightness: number) =>
+    `hsl(${HUES_DEGREES[index % HUES_DEGREES.length]}, 68%, ${lightness}%)`;
+  // Alternating lightness separates neighbors for users with a color vision deficiency.
   const lightnessOffset = (index % 2) * 9;
   return scheme === 'light'
     ? createWellColors(getColor(84 - lightnessOffset), getColor(27), getColor(12), '#FFFFFF')

@@ -4,12 +4,12 @@ import { getWellCoordinates, listPositions, PLATE_DIMENSIONS, type PlateFormat }
 /** The distance between adjacent wells in the coordinates of every path in this module. */
 export const WELL_PITCH = 100;
 
-const CIRCLE = 'm-41 0a41 41 0 1 0 82 0a41 41 0 1 0-82 0z';
+const CIRCLE_PATH = 'm-41 0a41 41 0 1 0 82 0a41 41 0 1 0-82 0z';
 
 /** SVG path data relative to the center of a well. */
 const SHAPE_PATHS = {
-  circle: CIRCLE,
-  slashedCircle: `${CIRCLE}m12 29l58-58`,
+  circle: CIRCLE_PATH,
+  slashedCircle: `${CIRCLE_PATH}m12 29l58-58`,
   smallCircle: 'm-18 0a18 18 0 1 0 36 0a18 18 0 1 0-36 0z',
   roundedSquare: 'm-19-39h38q20 0 20 20v38q0 20-20 20h-38q-20 0-20-20v-38q0-20 20-20z',
   diamond: 'm-7-39q7-7 14 0l32 32q7 7 0 14l-32 32q-7 7-14 0l-32-32q-7-7 0-14z',

@@ -65,25 +65,27 @@ function isNextInRow(position: string, nextPosition: string): boolean {
   return nextWell.rowIndex === well.rowIndex && nextWell.columnIndex === well.columnIndex + 1;
 }
 
-/** Returns the first and last position of each run of horizontally adjacent wells. */
-export function listRowRuns(sortedPositions: readonly string[]): { start: string; end: string }[] {
-  const runs: { start: string; end: string }[] = [];
+/** Returns the first and last position of each range of horizontally adjacent wells. */
+export function listAdjacentRanges(
+  sortedPositions: readonly string[],
+): { start: string; end: string }[] {
+  const ranges: { start: string; end: string }[] = [];
   for (const position of sortedPositions) {
-    const run = runs.at(-1);
-    if (run && isNextInRow(run.end, position)) run.end = position;
-    else runs.push({ start: position, end: position });
+    const range = ranges.at(-1);
+    if (range && isNextInRow(range.end, position)) range.end = position;
+    else ranges.push({ start: position, end: position });
   }
-  return runs;
+  return ranges;
 }
 
-/** Formats a rectangle by its corners (`A01–B03`), and other sets as runs (`A01–A03, B07`). */
+/** Formats a rectangle by its corners (`A01–B03`), and other sets as ranges (`A01–A03, B07`). */
 export function formatPositionRanges(positions: Iterable<string>): string {
   const distinctPositions = new Set(positions);
   const sortedPositions = [...distinctPositions].sort();
   if (distinctPositions.size > 1 && findFilledRange(distinctPositions)) {
     return `${sortedPositions[0]}–${sortedPositions.at(-1)}`;
   }
-  return listRowRuns(sortedPositions)
+  return listAdjacentRanges(sortedPositions)
     .map(({ start, end }) => (start === end ? start : `${start}–${end}`))
     .join(', ');
 }

@@ -6,7 +6,7 @@ import { comparePositions } from '../plates/positions';
 import type { ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
 import { listFileWells, type FileWell } from './listFileWells';
-import type { Assignment } from './matchRows';
+import type { RowAssignment } from './matchRows';
 import type { IndexedResultRow } from './prepareRows';
 import { suggestGroupNames } from './suggestGroupNames';
 import { isCommonReferenceGene } from './suggestRoles';
@@ -21,8 +21,8 @@ export type DraftSample = {
 };
 
 /** The layout, samples and genes of a plate that is built from a result file. */
-export type LayoutDraft = {
-  assignments: Assignment[];
+export type ImportLayoutDraft = {
+  assignments: RowAssignment[];
   samples: DraftSample[];
   genes: LayoutGene[];
   /** Sets of sample names that differ only by case. */
@@ -94,7 +94,7 @@ function draftGenes(
   }));
 }
 
-function numberWithinGroups<Item>(items: readonly Item[], getKey: (item: Item) => string) {
+function numberItemsWithinGroups<Item>(items: readonly Item[], getKey: (item: Item) => string) {
   const groups = [...groupBy(items, getKey).values()];
   return new Map(groups.flatMap((group) => group.map((item, index) => [item, index + 1] as const)));
 }
@@ -103,14 +103,14 @@ function createAssignments(
   wells: readonly FileWell[],
   samples: DraftSample[],
   genes: LayoutGene[],
-): Assignment[] {
+): RowAssignment[] {
   const referenceNames = new Set(genes.filter((gene) => gene.isReference).map((gene) => gene.name));
   const samplesByName = new Map(samples.map((sample) => [sample.name, sample]));
-  const biologicalReplicates = numberWithinGroups(
+  const biologicalReplicates = numberItemsWithinGroups(
     sortByName(samples, (sample) => sample.name),
     (sample) => getNameKey(sample.groupName),
   );
-  const technicalReplicates = numberWithinGroups(
+  const technicalReplicates = numberItemsWithinGroups(
     wells,
     ({ row, sampleName, geneName, controlRole }) =>
       JSON.stringify([sampleName, geneName, controlRole, row.quantity]),
@@ -140,7 +140,7 @@ export function draftLayout(
   rows: readonly IndexedResultRow[],
   target: ImportTarget,
   choices: ImportChoices,
-): LayoutDraft {
+): ImportLayoutDraft {
   const fileWells = listFileWells(rows).sort((first, second) =>
     comparePositions(first.row, second.row),
   );

@@ -1,11 +1,11 @@
-export type Confirmation = 'wellOnly' | 'partialImport' | 'replacement';
+export type ImportConfirmation = 'wellOnly' | 'partialImport' | 'replacement';
 
 /** A blank `oldName` stands for the rows without a gene. */
 export type NameCorrection = { field: 'sampleName' | 'geneName'; oldName: string; newName: string };
 
 /** What the user has decided in the preview. Maps hold only explicit decisions. */
 export type ImportChoices = {
-  confirmations: readonly Confirmation[];
+  confirmations: readonly ImportConfirmation[];
   rowIndexesByDuplicateKey: ReadonlyMap<string, number>;
   /** The file's name for a layout gene. `null` means that the file lacks the gene. */
   channelNamesByGeneKey: ReadonlyMap<string, string | null>;

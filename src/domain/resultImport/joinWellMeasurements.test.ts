@@ -16,7 +16,7 @@ function joinCqs(geneNames, rows) {
 const MULTIPLEX = { isMultiplex: true };
 const DUPLEX_ROWS = [createRow('IL6', 28, MULTIPLEX), createRow('ACTB', 17, MULTIPLEX)];
 
-test('tells not detected, absent and excluded apart', () => {
+test('distinguishes not detected, absent and excluded', () => {
   const wells = ['A01', 'A02', 'A03'].map((position) => createWell('IL6', { position }));
   const rows = [createRow('IL6', null), createRow('IL6', 25, { position: 'A03' })];
 
@@ -68,11 +68,11 @@ test('gives no value to a gene that is added to a singleplex well', () => {
   expect(joinCqs(['TNF', 'IL6'], [createRow('IL6', 28)])).toEqual([null, 28]);
 });
 
-test('does not pass on the only value of a multiplex well when its gene is removed', () => {
+test('does not reassign the only value of a multiplex well when its gene is removed', () => {
   expect(joinCqs(['IL6'], [createRow('ACTB', 17, MULTIPLEX)])).toEqual([null]);
 });
 
-test('does not guess between two unassigned dyes', () => {
+test('assigns no value if a well has two unassigned dyes', () => {
   const rows = [createRow(null, 28, { dyeName: 'FAM' }), createRow(null, 17, { dyeName: 'HEX' })];
 
   expect(joinCqs(['IL6'], rows)).toEqual([null]);

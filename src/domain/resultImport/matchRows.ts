@@ -10,7 +10,7 @@ const DEFAULT_DYE_PATTERN = /^(sybr( ?green)?( ?[i1])?|evagreen|fam)$/i;
 
 export type NamedWell = Omit<Well, 'sampleId'> & { sampleName: string | null };
 
-export type Assignment = { well: NamedWell; row: IndexedResultRow; hasNameConflict: boolean };
+export type RowAssignment = { well: NamedWell; row: IndexedResultRow; hasNameConflict: boolean };
 
 /** A layout gene that several rows of its well could belong to. */
 export type ChannelQuestion = {
@@ -21,7 +21,7 @@ export type ChannelQuestion = {
 };
 
 export type RowMatch = {
-  assignments: Assignment[];
+  assignments: RowAssignment[];
   missingWells: NamedWell[];
   /** Rows with a Cq for an empty well, or for a gene that their well lacks. */
   surplusRows: IndexedResultRow[];
@@ -48,19 +48,19 @@ function hasNameConflict(well: NamedWell, row: IndexedResultRow, sampleKeys: Set
 /** Pairs the wells and rows of one position. Each row is used at most once. */
 function pairRows(wells: NamedWell[], rows: IndexedResultRow[], choices: ImportChoices) {
   const rowsByWell = new Map<NamedWell, IndexedResultRow>();
-  const freeRows = new Set(rows);
+  const unassignedRows = new Set(rows);
   function assignRow(well: NamedWell, isMatch: (channelName: string) => boolean): void {
-    const row = [...freeRows].find((candidate) => isMatch(getChannelName(candidate)));
+    const row = [...unassignedRows].find((candidate) => isMatch(getChannelName(candidate)));
     if (!row) return;
     rowsByWell.set(well, row);
-    freeRows.delete(row);
+    unassignedRows.delete(row);
   }
 
   const isSingleplex = wells.length === 1 && rows.length === 1;
   for (const well of wells)
     assignRow(well, (name) => isSingleplex || areNamesEqual(name, well.geneName));
 
-  const channelNames = [...freeRows].map(getChannelName);
+  const channelNames = [...unassignedRows].map(getChannelName);
   const questions: ChannelQuestion[] = [];
   for (const well of wells) {
     if (rowsByWell.has(well) || well.skipNote !== null || channelNames.length === 0) continue;
@@ -89,7 +89,7 @@ export function matchRows(
   );
   const rowsByPosition = groupBy(rows, (row) => row.position);
   const surplusRows = new Set(rows.filter((row) => row.cq !== null));
-  const assignments: Assignment[] = [];
+  const assignments: RowAssignment[] = [];
   const missingWells: NamedWell[] = [];
   const allQuestions: ChannelQuestion[] = [];
 

@@ -1,14 +1,14 @@
 import { getNameKey } from '../names';
 import { isPositionInFormat, type PlateFormat } from '../plates/positions';
 import { listAnalysedRows } from './cqRow';
-import { draftLayout, type LayoutDraft } from './draftLayout';
-import type { Confirmation, ImportChoices } from './importChoices';
+import { draftLayout, type ImportLayoutDraft } from './draftLayout';
+import type { ImportConfirmation, ImportChoices } from './importChoices';
 import type { ImportTarget } from './importTarget';
 import { applyPageNames } from './instrumentNames';
 import {
   getGivenGeneName,
   matchRows,
-  type Assignment,
+  type RowAssignment,
   type NamedWell,
   type RowMatch,
 } from './matchRows';
@@ -31,7 +31,7 @@ export type ImportSource = {
 type RowExclusion = { rowIndex: number; reason: string };
 
 /** A decision that blocks the import until the user makes it. */
-export type OpenDecision = 'duplicates' | 'channels' | Confirmation;
+export type OpenDecision = 'duplicates' | 'channels' | ImportConfirmation;
 
 export type ImportPlan = RowMatch & {
   rows: IndexedResultRow[];
@@ -39,10 +39,10 @@ export type ImportPlan = RowMatch & {
   duplicates: Duplicate[];
   format: PlateFormat;
   /** `null` if the plate already has a layout. */
-  newLayout: LayoutDraft | null;
+  newLayout: ImportLayoutDraft | null;
   /** Exclusions of the active import whose Cq is the same in this file. */
   unchangedExclusions: RowExclusion[];
-  requiredConfirmations: Confirmation[];
+  requiredConfirmations: ImportConfirmation[];
   openDecisions: OpenDecision[];
 };
 
@@ -69,10 +69,10 @@ export function countConflicts({ assignments, surplusRows }: RowMatch): number {
   return assignments.filter(({ hasNameConflict }) => hasNameConflict).length + surplusRows.length;
 }
 
-function listRequiredConfirmations(match: RowMatch, target: ImportTarget): Confirmation[] {
+function listRequiredConfirmations(match: RowMatch, target: ImportTarget): ImportConfirmation[] {
   const hasNames = match.assignments.some(({ row }) => row.sampleName ?? getGivenGeneName(row));
   const isNameless = target.wells.length > 0 && match.assignments.length > 0 && !hasNames;
-  const confirmations: Confirmation[] = [];
+  const confirmations: ImportConfirmation[] = [];
   if (isNameless || countConflicts(match) > 0) confirmations.push('wellOnly');
   if (match.missingWells.length > 0) confirmations.push('partialImport');
   if (target.activeImport) confirmations.push('replacement');
@@ -90,7 +90,10 @@ function listOpenQuestions(
   return decisions;
 }
 
-function listUnchangedExclusions(assignments: Assignment[], target: ImportTarget): RowExclusion[] {
+function listUnchangedExclusions(
+  assignments: RowAssignment[],
+  target: ImportTarget,
+): RowExclusion[] {
   const getKey = (
     { position, geneName }: Pick<NamedWell, 'position' | 'geneName'>,
     cq: number | null,
@@ -101,7 +104,7 @@ function listUnchangedExclusions(assignments: Assignment[], target: ImportTarget
   );
   return assignments.flatMap(({ well, row }) => {
     const reason = reasonsByKey.get(getKey(well, row.cq));
-    // Whether a well is omitted is for the new file to say.
+    // The new file determines whether a well is omitted.
     return reason && reason !== OMITTED_WELL_REASON ? [{ rowIndex: row.rowIndex, reason }] : [];
   });
 }

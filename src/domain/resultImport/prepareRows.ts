@@ -16,9 +16,9 @@ export type Duplicate = {
   chosenRowIndex: number | null;
 };
 
-export type DamagedName = Pick<NameCorrection, 'field' | 'oldName'>;
+export type CorruptName = Pick<NameCorrection, 'field' | 'oldName'>;
 
-/** Returns what tells the rows of one well apart: the gene, or else the dye. */
+/** Returns the name that distinguishes the rows of one well: the gene, or else the dye. */
 export function getChannelName(row: ResultRow): string {
   return row.geneName ?? row.dyeName ?? '';
 }
@@ -45,7 +45,7 @@ export function prepareRows(
 }
 
 /** Returns the names of `row` in which a character could not be decoded. */
-export function listDamagedNames(row: ResultRow): DamagedName[] {
+export function listCorruptNames(row: ResultRow): CorruptName[] {
   return (['sampleName', 'geneName'] as const)
     .map((field) => ({ field, oldName: row[field] ?? '' }))
     .filter(({ oldName }) => oldName.includes(REPLACEMENT_CHARACTER));

@@ -10,6 +10,6 @@ export type ResultRow = Omit<CqRow, 'assignedGeneName' | 'isDiscardedDuplicate'>
   groupName: string | null;
   /** The well was omitted in the instrument software. */
   isOmitted: boolean;
-  /** Tells plates apart in a file that holds several. Otherwise `null`. */
+  /** Distinguishes the plates of a file that holds several. Otherwise `null`. */
   plateName: string | null;
 };

@@ -31,7 +31,7 @@ test.each([
   expect(suggestGroupNames(sampleNames).size).toBe(0);
 });
 
-test('keeps groups apart whose samples differ only by case', () => {
+test('separates groups whose samples differ only by case', () => {
   const groupNames = suggestGroupNames(['AA 1', 'AA 2', 'aa 1', 'aa 2']);
 
   expect([...groupNames.values()]).toEqual(['AA', 'AA', 'aa (2)', 'aa (2)']);

@@ -1,4 +1,4 @@
-import { guessControlLevel } from '../analysis/guessControlLevel';
+import { inferControlLevel } from '../analysis/inferControlLevel';
 import { groupBy } from '../collections';
 import { getNameKey, reserveUniqueName } from '../names';
 
@@ -29,7 +29,7 @@ function groupReplicates(sampleNames: readonly string[]): Map<string, string> {
   const namesByStemKey = groupBy(new Set(sampleNames), (name) => getNameKey(getStem(name)));
   for (const [stemKey, names] of namesByStemKey) {
     if (stemKey === '' || names.some((name) => ZERO_SUFFIX_PATTERN.test(name))) continue;
-    // `AA 1` beside `aa 1` is another genotype, whereas `Ctrl 1` beside `ctrl 2` is a typing slip.
+    // `AA 1` beside `aa 1` is another genotype, whereas `Ctrl 1` beside `ctrl 2` is a typing error.
     const isCaseSignificant = new Set(names.map(getNameKey)).size < names.length;
     const groups = isCaseSignificant ? [...groupBy(names, getStem).values()] : [names];
     for (const memberNames of groups.filter((group) => group.length > 1)) {
@@ -50,7 +50,7 @@ export function suggestGroupNames(sampleNames: readonly string[]): Map<string, s
   const hasConditionNames =
     groupNames.size === 0 &&
     sampleNames.length <= MAX_SINGLE_SAMPLE_GROUP_COUNT &&
-    guessControlLevel(sampleNames) !== null;
+    inferControlLevel(sampleNames) !== null;
   return hasConditionNames ? createSingleSampleGroups(sampleNames) : groupNames;
 }
 

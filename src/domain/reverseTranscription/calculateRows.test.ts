@@ -125,7 +125,7 @@ describe('portions', () => {
 });
 
 describe('a no-RT row', () => {
-  test('is served before the automatic RT row of its sample', () => {
+  test('is allocated RNA before the automatic RT row of its sample', () => {
     const rows = calculateTestRows([
       { sampleId: 'shared', portions: null },
       { sampleId: 'shared', rowType: 'noRt' },
@@ -161,7 +161,7 @@ describe('remedies', () => {
     expect(findCommonRnaInputNg(rows, 1000)).toBe(625);
   });
 
-  test('offer no lower RNA input for a sample that is used up', () => {
+  test('offer no lower RNA input for a depleted sample', () => {
     const rows = calculateTestRows([{}, { remainingVolumeUl: 0.1 }]);
 
     expect(findCommonRnaInputNg(rows, 1000)).toBeNull();

@@ -135,7 +135,7 @@ function calculateRow(
 
 /**
  * Calculates every row of a run. A sample's RT and no-RT rows share its RNA: rows with typed
- * portions are served first, and an automatic row takes the remainder.
+ * portions are allocated first, and an automatic row takes the remainder.
  */
 export function calculateRows(settings: RunSettings, rows: readonly RowInput[]): CalculatedRow[] {
   const context = {

@@ -10,7 +10,7 @@ import {
   type ValidRow,
 } from './runRow';
 
-export type Confirmation = {
+export type RunConfirmation = {
   rnaInputNg: number;
   protocol: RtProtocol;
   dilutionFactor: number;
@@ -18,21 +18,21 @@ export type Confirmation = {
 };
 
 /** Returns the volume of the tube, or the volume entered earlier for a tube of the same size. */
-export function getDefaultProductVolumeUl(row: ValidRow, previous: Confirmation | null): number {
+export function getDefaultProductVolumeUl(row: ValidRow, previous: RunConfirmation | null): number {
   const { totalVolumeUl } = row.result.value;
   const { confirmedRow } = row;
   if (!previous || !confirmedRow || confirmedRow.isLeftOut) return totalVolumeUl;
-  const previousTotalUl = multiplyDecimals(
+  const previousTotalVolumeUl = multiplyDecimals(
     previous.protocol.reactionVolumeUl,
     confirmedRow.portions,
   );
-  return previousTotalUl === totalVolumeUl ? confirmedRow.productVolumeUl : totalVolumeUl;
+  return previousTotalVolumeUl === totalVolumeUl ? confirmedRow.productVolumeUl : totalVolumeUl;
 }
 
 /** Returns the rows of `previous` that are now removed, hidden or invalid. */
 export function listDroppedRows(
   rows: readonly CalculatedRow[],
-  previous: Confirmation | null,
+  previous: RunConfirmation | null,
 ): ConfirmedRow[] {
   const validKeys = new Set(rows.filter(isValidRow).map(getProductKey));
   return previous?.rows.filter((row) => !validKeys.has(getProductKey(row))) ?? [];
@@ -44,7 +44,7 @@ export function listDroppedRows(
  */
 export function createConfirmedRows(
   rows: readonly CalculatedRow[],
-  previous: Confirmation | null,
+  previous: RunConfirmation | null,
   productVolumesUl?: ReadonlyMap<string, number>,
 ): ConfirmedRow[] {
   const confirmedRows = rows.filter(isValidRow).map((row) => ({

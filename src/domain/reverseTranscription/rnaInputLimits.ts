@@ -21,7 +21,7 @@ export function calculateMaxRnaInputNg(input: {
   );
 }
 
-/** Returns the RNA input that uses up the sample of `sampleRows`, or `null` if it is used up. */
+/** Returns the RNA input that depletes the sample of `sampleRows`, or `null` if it is depleted. */
 function calculateStockLimitNg(sampleRows: readonly CalculatedRow[]): number | null {
   const { concentrationNgPerUl, remainingVolumeUl } = getElement(sampleRows, 0);
   const availableVolumeUl = sumDecimals([

@@ -1,5 +1,5 @@
 import { formatNameList } from '../names';
-import type { Confirmation } from './confirmation';
+import type { RunConfirmation } from './confirmation';
 import type { RtProtocol } from './rtProtocol';
 import { type CalculatedRow, getProductKey, type RunSettings } from './runRow';
 
@@ -41,7 +41,7 @@ function findRowChange(row: CalculatedRow): RunChange | null {
  */
 export function listRunChanges(
   current: RunSettings & { rows: readonly CalculatedRow[] },
-  confirmation: Confirmation,
+  confirmation: RunConfirmation,
   isSampleVisible: (sampleId: string) => boolean,
 ): RunChange[] {
   const changes = new Set<RunChange>();

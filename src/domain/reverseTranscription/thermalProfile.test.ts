@@ -1,4 +1,4 @@
-import { formatDuration, layOutThermalProfile } from './thermalProfile';
+import { formatDuration, layoutThermalProfile } from './thermalProfile';
 
 function listStepLevels(temperaturesC) {
   const program = temperaturesC.map((temperatureC) => ({
@@ -6,7 +6,7 @@ function listStepLevels(temperaturesC) {
     temperatureC,
     durationSeconds: 60,
   }));
-  return layOutThermalProfile(program, { width: 300, top: 10, bottom: 110 }).segments.map(
+  return layoutThermalProfile(program, { width: 300, top: 10, bottom: 110 }).segments.map(
     ({ y }) => y,
   );
 }

@@ -4,7 +4,7 @@ import type { ProgramStep } from './rtProtocol';
 const SECONDS_PER_MINUTE = 60;
 /** The share of the narrowest step that each half of a ramp takes. */
 const RAMP_FRACTION = 0.14;
-/** The longest step gets this much more spare width than a step without a duration. */
+/** The longest step gets this much more remaining width than a step without a duration. */
 const MAX_EXTRA_WEIGHT = 0.9;
 
 type ProfileFrame = { width: number; top: number; bottom: number };
@@ -42,24 +42,25 @@ function createLinePath(segments: readonly ProfileSegment[], frame: ProfileFrame
  * Lays out `program` between the `top` (hottest) and `bottom` (coldest) of `frame`. Longer steps
  * get more of the width that remains after every step has its `getMinWidth`.
  */
-export function layOutThermalProfile(
+export function layoutThermalProfile(
   program: readonly ProgramStep[],
   frame: ProfileFrame,
   getMinWidth: (step: ProgramStep) => number = () => 0,
 ) {
   const temperaturesC = program.map((step) => step.temperatureC);
-  const minC = Math.min(...temperaturesC);
-  const rangeC = Math.max(...temperaturesC) - minC;
-  const maxSeconds = Math.max(1, ...program.map((step) => step.durationSeconds ?? 0));
+  const minTemperatureC = Math.min(...temperaturesC);
+  const temperatureRangeC = Math.max(...temperaturesC) - minTemperatureC;
+  const maxDurationSeconds = Math.max(1, ...program.map((step) => step.durationSeconds ?? 0));
   const getWeight = (step: ProgramStep) =>
-    1 + (MAX_EXTRA_WEIGHT * (step.durationSeconds ?? 0)) / maxSeconds;
-  const spareWidth = program.reduce((width, step) => width - getMinWidth(step), frame.width);
-  const unitWidth = spareWidth / program.reduce((sum, step) => sum + getWeight(step), 0);
+    1 + (MAX_EXTRA_WEIGHT * (step.durationSeconds ?? 0)) / maxDurationSeconds;
+  const remainingWidth = program.reduce((width, step) => width - getMinWidth(step), frame.width);
+  const unitWidth = remainingWidth / program.reduce((sum, step) => sum + getWeight(step), 0);
 
   const segments: ProfileSegment[] = [];
   let left = 0;
   for (const step of program) {
-    const level = rangeC === 0 ? 0.5 : (step.temperatureC - minC) / rangeC;
+    const level =
+      temperatureRangeC === 0 ? 0.5 : (step.temperatureC - minTemperatureC) / temperatureRangeC;
     const width = getMinWidth(step) + getWeight(step) * unitWidth;
     segments.push({ step, left, width, y: frame.bottom - level * (frame.bottom - frame.top) });
     left += width;

@@ -27,10 +27,10 @@ export type ImportRules = {
 /** The user's decision for one row, which overrides `ImportRules`. */
 export type RowChoice = { kind: 'skip' | 'create' } | { kind: 'update'; sampleId: string };
 
-export type SkipReason = ReadingSkipReason | 'otherBatch' | 'otherRowChosen' | 'chosen';
+export type RowSkipReason = ReadingSkipReason | 'otherBatch' | 'otherRowChosen' | 'chosen';
 
 export type RowAction =
-  | { kind: 'skip'; reason: SkipReason }
+  | { kind: 'skip'; reason: RowSkipReason }
   | { kind: 'create'; name: string }
   /** `replace` overwrites a measured value of `sample`; `keep` declines to. */
   | { kind: 'update' | 'replace' | 'keep'; sample: ExistingSample };

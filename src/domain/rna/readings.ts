@@ -64,8 +64,10 @@ export function hasCaseVariants(readings: readonly Reading[]): boolean {
 /** Uses the last reading if all repeats agree. Otherwise the user has to choose. */
 export function getDefaultRepeatRule(readings: readonly Reading[]): RepeatRule {
   const isConsistent = listRepeats(readings, false).every((repeats) => {
-    const concentrations = repeats.map((reading) => reading.concentrationNgPerUl ?? 0);
-    return Math.max(...concentrations) <= Math.min(...concentrations) * MAX_REPEAT_RATIO;
+    const concentrationsNgPerUl = repeats.map((reading) => reading.concentrationNgPerUl ?? 0);
+    return (
+      Math.max(...concentrationsNgPerUl) <= Math.min(...concentrationsNgPerUl) * MAX_REPEAT_RATIO
+    );
   });
   return isConsistent ? 'last' : 'skip';
 }

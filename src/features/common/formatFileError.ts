@@ -12,7 +12,7 @@ const TITLES: Record<FileReadError['code'], string> = {
   inflatedPartTooLarge: 'This file holds too much data',
   tooManyRows: 'This table is too long',
   passwordProtectedFile: 'This file has a password',
-  damagedFile: 'This file is incomplete or damaged',
+  corruptFile: 'This file is incomplete or damaged',
   unsupportedFile: 'This kind of file can’t be read',
   tableNotFound: 'No table recognised',
   unknownConcentrationUnit: 'Unknown unit',
@@ -49,7 +49,7 @@ export function formatFileError(error: FileReadError): string {
       return `The limit is ${formatCount(error.maxRowCount, 'row')} per table. Export one plate or batch at a time.`;
     case 'passwordProtectedFile':
       return 'Open the workbook on a computer and save a copy without a password.';
-    case 'damagedFile':
+    case 'corruptFile':
       return 'Part of the file is missing or unreadable. Copy or export it again.';
     case 'unsupportedFile':
       return 'Choose an Excel, CSV or text export. Run files such as .eds, .pcrd, .rex and .ixo must first be exported from the instrument’s software.';

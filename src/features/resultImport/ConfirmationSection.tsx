@@ -1,7 +1,7 @@
 import { toggleElement } from '../../domain/collections';
 import { formatDate } from '../../domain/dates';
 import { formatCount } from '../../domain/formatNumber';
-import type { Confirmation } from '../../domain/resultImport/importChoices';
+import type { ImportConfirmation } from '../../domain/resultImport/importChoices';
 import type { ImportTarget } from '../../domain/resultImport/importTarget';
 import { countConflicts, type ImportPlan } from '../../domain/resultImport/planImport';
 import { useServices } from '../../services/Services';
@@ -13,7 +13,7 @@ import { formatTruncatedList } from './importText';
 import { PreviewSection, type JumpTargetProps } from './PreviewSection';
 import type { SectionProps } from './useImportDraft';
 
-const TITLES: Record<Confirmation, string> = {
+const TITLES: Record<ImportConfirmation, string> = {
   wellOnly: 'Match by well only',
   partialImport: 'Partial import',
   replacement: 'Replace old results',
@@ -55,7 +55,7 @@ export function ConfirmationSection({
       `The ${formatDate(target.activeImport.runDate, clock.getTimeMs())} import stays in Records`,
   };
 
-  function toggleConfirmation(name: Confirmation): void {
+  function toggleConfirmation(name: ImportConfirmation): void {
     draft.updateChoices({ confirmations: toggleElement(checkedConfirmations, name) });
   }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { listDamagedNames, type DamagedName } from '../../domain/resultImport/prepareRows';
+import { listCorruptNames, type CorruptName } from '../../domain/resultImport/prepareRows';
 import { ListRow } from '../../ui/content/ListRow';
 import { ListSection } from '../../ui/content/ListSection';
 import { SwitchRow } from '../../ui/controls/SwitchRow';
@@ -13,17 +13,17 @@ const MAX_LISTED_NAME_COUNT = 8;
 
 /** Corrects names with undecodable characters, and merges names that differ only by case. */
 export function NameSection({ plan, draft }: SectionProps) {
-  const [editedName, setEditedName] = useState<DamagedName | null>(null);
+  const [editedName, setEditedName] = useState<CorruptName | null>(null);
   const { isMergingCaseVariants } = draft.choices;
-  const damagedNames = new Map(
-    plan.rows.flatMap(listDamagedNames).map((name) => [`${name.field}:${name.oldName}`, name]),
+  const corruptNames = new Map(
+    plan.rows.flatMap(listCorruptNames).map((name) => [`${name.field}:${name.oldName}`, name]),
   );
   const caseVariants = plan.newLayout?.caseVariants ?? [];
-  if (damagedNames.size === 0 && caseVariants.length === 0) return null;
+  if (corruptNames.size === 0 && caseVariants.length === 0) return null;
   return (
     <PreviewSection title="Names to check">
       <ListSection>
-        {[...damagedNames].slice(0, MAX_LISTED_NAME_COUNT).map(([key, name]) => (
+        {[...corruptNames].slice(0, MAX_LISTED_NAME_COUNT).map(([key, name]) => (
           <ListRow
             key={key}
             title={name.oldName}

@@ -1,6 +1,6 @@
 import { formatCq } from '../../domain/formatNumber';
 import type { ImportPlan } from '../../domain/resultImport/planImport';
-import { listDamagedNames } from '../../domain/resultImport/prepareRows';
+import { listCorruptNames } from '../../domain/resultImport/prepareRows';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
 import type { RejectedResultRow } from '../../formats/results/resultFile';
 import { parseNumber } from '../../formats/tables/cellValues';
@@ -37,7 +37,7 @@ export function listFindings(
   rejectedRows: readonly RejectedResultRow[],
 ): Findings {
   const oddRows = plan.rows.filter(
-    (row) => row.oddValueText !== null || listDamagedNames(row).length > 0,
+    (row) => row.oddValueText !== null || listCorruptNames(row).length > 0,
   );
   return {
     Matched: plan.assignments

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocalValue, useQuery } from '../../data/hooks';
-import { sumConfirmedCdnaUl } from '../../data/queries/runSummary';
+import { sumConfirmedCdnaVolumeUl } from '../../data/queries/runSummary';
 import type { RtRun } from '../../data/records/rtRecords';
 import type { RecordReader } from '../../data/storage/recordReader';
 import { formatTrimmed } from '../../domain/formatNumber';
@@ -27,7 +27,7 @@ function getPrimaryAction({ calculation, openSheet }: RunPartProps): ButtonProps
   if (run.rnaInputNg === null)
     return { label: 'Set target', onPress: () => openSheet({ name: 'parameters' }) };
   if (confirmation && status === 'confirmed') {
-    const label = `${formatTrimmed(sumConfirmedCdnaUl(confirmation))} µL confirmed`;
+    const label = `${formatTrimmed(sumConfirmedCdnaVolumeUl(confirmation))} µL confirmed`;
     return { label, icon: Check, variant: 'tonal', onPress };
   }
   return {

@@ -1,11 +1,11 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { OpenError } from '../../data/repository';
+import type { DatabaseOpenError } from '../../data/repository';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Screen } from '../../ui/layout/Screen';
 
-function formatOpenError(error: OpenError): string {
+function formatOpenError(error: DatabaseOpenError): string {
   if (error.code === 'newerDatabase')
     return 'It was saved by a newer version. Update the app to open it.';
   if (error.isStorageFull) return 'Storage is full. Free some space, then try again.';
@@ -16,7 +16,7 @@ export function DatabaseErrorScreen({
   error,
   onRetry,
 }: {
-  error: OpenError;
+  error: DatabaseOpenError;
   onRetry: () => Promise<void>;
 }) {
   return (

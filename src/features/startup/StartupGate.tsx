@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect, useState } from 'react';
 import { RepositoryContext } from '../../data/hooks';
-import { type OpenError, openRepository, type Repository } from '../../data/repository';
+import { type DatabaseOpenError, openRepository, type Repository } from '../../data/repository';
 import type { Result } from '../../domain/result';
 import { useServices } from '../../services/Services';
 import { FONT_SOURCES } from '../../ui/theme/fonts';
@@ -12,7 +12,7 @@ import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 export function StartupGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [openResult, setOpenResult] = useState<Result<Repository, OpenError> | null>(null);
+  const [openResult, setOpenResult] = useState<Result<Repository, DatabaseOpenError> | null>(null);
   const isReady = openResult !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

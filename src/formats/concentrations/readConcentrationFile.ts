@@ -27,7 +27,7 @@ type Field = 'sample' | 'concentration' | 'a260A280Ratio' | 'a260A230Ratio';
 
 type ConcentrationFile = { rows: Reading[]; sheetName: string | null };
 
-const SCHEMA: TableSchema<Field> = {
+const CONCENTRATION_TABLE_SCHEMA: TableSchema<Field> = {
   kind: 'concentrations',
   aliasesByField: {
     sample: COLUMN_ALIASES.measuredSample,
@@ -116,7 +116,9 @@ function detectTableSeparator({ rows, columns }: Table<Field>): DecimalSeparator
 /** Some exports have an empty `Sample Name` column beside a filled `Sample ID` column. */
 function findNameColumn({ rows, columns, headerCells }: Table<Field>): number | undefined {
   const headerKeys = headerCells.map(getHeaderKey);
-  const aliasColumns = SCHEMA.aliasesByField.sample.map((alias) => findColumn(headerKeys, [alias]));
+  const aliasColumns = CONCENTRATION_TABLE_SCHEMA.aliasesByField.sample.map((alias) =>
+    findColumn(headerKeys, [alias]),
+  );
   return [columns.sample, ...aliasColumns].find((column) =>
     rows.some(({ cells }) => getCell(cells, column) !== ''),
   );
@@ -160,6 +162,8 @@ export function readConcentrationFile(
   options: TableOptions<Field> = {},
 ): Promise<Result<ConcentrationFile, FileError>> {
   return runReader(async () =>
-    readTable(await openWorkbook(content, options), SCHEMA, options, { parseTable }),
+    readTable(await openWorkbook(content, options), CONCENTRATION_TABLE_SCHEMA, options, {
+      parseTable,
+    }),
   );
 }

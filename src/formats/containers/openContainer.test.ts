@@ -63,7 +63,7 @@ function writeXlsWithWrongRecordLength() {
 }
 
 /** Overwrites each little-endian `sizeBytes` field of an archive with 1,000. */
-function understateSize(archiveBytes, sizeBytes) {
+function overwriteDeclaredSize(archiveBytes, sizeBytes) {
   const archive = Buffer.from(archiveBytes);
   const sizeField = Buffer.from(Uint32Array.of(sizeBytes).buffer);
   while (archive.includes(sizeField)) archive.writeUInt32LE(1000, archive.indexOf(sizeField));
@@ -111,14 +111,14 @@ test.each([
 test.each([
   ['no bytes', 'emptyFile', () => new Uint8Array()],
   ['blank pasted text', 'emptyFile', () => ' \n'],
-  ['a truncated xlsx', 'damagedFile', () => XLSX_BYTES.slice(0, -200)],
+  ['a truncated xlsx', 'corruptFile', () => XLSX_BYTES.slice(0, -200)],
   [
     'truncated SpreadsheetML',
-    'damagedFile',
+    'corruptFile',
     () => writeWorkbook({ Results: TABLE }, 'xlml').slice(0, -40),
   ],
-  ['text that ends within a row', 'damagedFile', () => strToU8('Well,Cq,Tm\nA1,24.81,80\nA2,2')],
-  ['an xls with a wrong record length', 'damagedFile', writeXlsWithWrongRecordLength],
+  ['text that ends within a row', 'corruptFile', () => strToU8('Well,Cq,Tm\nA1,24.81,80\nA2,2')],
+  ['an xls with a wrong record length', 'corruptFile', writeXlsWithWrongRecordLength],
   ['an encrypted workbook', 'passwordProtectedFile', () => writeCompoundFile('/EncryptedPackage')],
   ['a compound file without a workbook', 'unsupportedFile', () => writeCompoundFile('/Run')],
   ['a PDF', 'unsupportedFile', () => strToU8('%PDF-1.7\n')],
@@ -147,7 +147,7 @@ describe('limits', () => {
       { level: 1 },
     );
 
-    const result = await readResultFile(understateSize(bytes, sizeBytes));
+    const result = await readResultFile(overwriteDeclaredSize(bytes, sizeBytes));
 
     expect(result.error).toEqual({ code: 'inflatedPartTooLarge', maxSizeBytes: 16 * BYTES_PER_MB });
   });

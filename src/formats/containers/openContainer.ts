@@ -53,7 +53,7 @@ function openXml(xml: string): Container {
   }
   // Both XML parsers accept a document whose root element is not closed.
   if (!/<\/(\w+:)?(rdml|Workbook)>/.test(xml.slice(-TEXT_PREFIX_LENGTH))) {
-    throw new FileReadException({ code: 'damagedFile' });
+    throw new FileReadException({ code: 'corruptFile' });
   }
   if (isRdml) return { type: 'rdml', xml };
   checkPartSize(xml.length);
@@ -97,7 +97,7 @@ export async function openContainer(
   return openText(legacyHookDecode(content), options);
 }
 
-/** Opens `content` for a reader that has no use for RDML. */
+/** Opens `content` for a reader that does not support RDML. */
 export async function openWorkbook(content: FileContent, options: ReadOptions): Promise<Workbook> {
   const container = await openContainer(content, options);
   if (container.type === 'rdml') throw new FileReadException({ code: 'unsupportedFile' });

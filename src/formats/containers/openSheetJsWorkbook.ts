@@ -24,7 +24,7 @@ function parseWorkbook(content: FileContent): WorkBook {
   } catch (error) {
     // SheetJS has no error codes.
     const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
-    throw new FileReadException({ code: isEncrypted ? 'passwordProtectedFile' : 'damagedFile' });
+    throw new FileReadException({ code: isEncrypted ? 'passwordProtectedFile' : 'corruptFile' });
   }
 }
 

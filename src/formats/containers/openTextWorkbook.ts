@@ -90,7 +90,7 @@ async function findHeaderLine(
 }
 
 /** Without a known header, tabs and semicolons take precedence: a comma may be a decimal comma. */
-function guessDelimiter(lines: string[]): string {
+function inferDelimiter(lines: string[]): string {
   const filledLines = lines.slice(0, MAX_ROW_COUNT_ABOVE_HEADER).filter((line) => line !== '');
   const isCommon = (delimiter: string) =>
     filledLines.filter((line) => line.includes(delimiter)).length >= filledLines.length / 3;
@@ -110,7 +110,7 @@ export function openTextWorkbook(text: string, options: ReadOptions): Workbook {
         .split(LINE_BREAK_PATTERN, MAX_SCANNED_LINE_COUNT)
         .map((line) => line.slice(0, MAX_LINE_LENGTH));
       const headerLine = await findHeaderLine(lines, isHeader, options);
-      const delimiter = headerLine?.delimiter ?? guessDelimiter(lines);
+      const delimiter = headerLine?.delimiter ?? inferDelimiter(lines);
       const headerIndex = headerLine?.lineIndex ?? 0;
       const firstIndex = Math.max(0, headerIndex - MAX_ROW_COUNT_ABOVE_HEADER);
       return {

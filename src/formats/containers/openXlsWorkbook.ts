@@ -6,11 +6,11 @@ import { BYTES_PER_MB } from '../fileLimits';
 import { openSheetJsWorkbook, parseOnlySheet } from './openSheetJsWorkbook';
 import type { Workbook } from './workbook';
 
-type Container = object;
+type CompoundFile = object;
 /** SheetJS exports its compound file reader without types. */
 type CompoundFileReader = {
-  parse(bytes: Uint8Array): Container;
-  find(container: Container, path: string): { content: ArrayLike<number> } | null;
+  parse(bytes: Uint8Array): CompoundFile;
+  find(compoundFile: CompoundFile, path: string): { content: ArrayLike<number> } | null;
 };
 
 /** Without Node's `Buffer`, SheetJS copies the file into an array with one number per byte. */
@@ -33,7 +33,7 @@ function readUint16(bytes: Uint8Array, offset: number): number {
   return (bytes[offset] ?? 0) | ((bytes[offset + 1] ?? 0) << 8);
 }
 
-function isValidRecord(
+function isValidBiffRecord(
   stream: Uint8Array,
   dataOffset: number,
   type: number,
@@ -58,8 +58,8 @@ function splitSubstreams(stream: Uint8Array): Uint8Array[] {
     const type = readUint16(stream, offset);
     const sizeBytes = readUint16(stream, offset + 2);
     const dataOffset = offset + RECORD_HEADER_SIZE_BYTES;
-    if (!isValidRecord(stream, dataOffset, type, sizeBytes)) {
-      throw new FileReadException({ code: 'damagedFile' });
+    if (!isValidBiffRecord(stream, dataOffset, type, sizeBytes)) {
+      throw new FileReadException({ code: 'corruptFile' });
     }
     offset = dataOffset + sizeBytes;
     if (type === BOF_TYPE) depth += 1;
@@ -76,11 +76,11 @@ function readWorkbookStream(bytes: Uint8Array): Uint8Array {
     throw new FileReadException({ code: 'fileTooLarge', maxSizeBytes: MAX_XLS_SIZE_BYTES });
   }
   const reader = CFB as CompoundFileReader;
-  const container = reader.parse(bytes);
-  const stream = reader.find(container, '/Workbook') ?? reader.find(container, '/Book');
+  const compoundFile = reader.parse(bytes);
+  const stream = reader.find(compoundFile, '/Workbook') ?? reader.find(compoundFile, '/Book');
   if (!stream) {
     // An encrypted `.xlsx` file is a compound file too.
-    const isEncrypted = reader.find(container, '/EncryptedPackage') !== null;
+    const isEncrypted = reader.find(compoundFile, '/EncryptedPackage') !== null;
     throw new FileReadException({
       code: isEncrypted ? 'passwordProtectedFile' : 'unsupportedFile',
     });
@@ -91,7 +91,7 @@ function readWorkbookStream(bytes: Uint8Array): Uint8Array {
 /** Opens an `.xls` file. SheetJS parses every sheet that it is given, so it is given one at a time. */
 export function openXlsWorkbook(bytes: Uint8Array): Workbook {
   const [globals, ...sheets] = splitSubstreams(readWorkbookStream(bytes));
-  if (!globals) throw new FileReadException({ code: 'damagedFile' });
+  if (!globals) throw new FileReadException({ code: 'corruptFile' });
   return {
     sheetNames: openSheetJsWorkbook(globals).sheetNames,
     readSheet: async (sheetIndex) =>

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { strToU8, zipSync } from 'fflate';
 import { checkRowCount, MAX_TABLE_ROW_COUNT, MAX_WORKBOOK_PART_SIZE_BYTES } from '../fileLimits';
 import { parseOnlySheet } from './openSheetJsWorkbook';
-import { normalizeZipPath, type ZipArchive } from './openZipArchive';
+import { normaliseZipPath, type ZipArchive } from './openZipArchive';
 import {
   LEADING_LINE_COUNT,
   MAX_SHEET_ROW_COUNT,
@@ -33,7 +33,7 @@ function readXmlPart(archive: ZipArchive, path: string): XmlElement {
 }
 
 function getTargetPath(relationship: XmlElement | undefined): string {
-  const path = normalizeZipPath(getAttribute(relationship, 'Target'));
+  const path = normaliseZipPath(getAttribute(relationship, 'Target'));
   return path.startsWith('xl/') ? path : `xl/${path}`;
 }
 

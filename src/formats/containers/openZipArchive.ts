@@ -6,14 +6,14 @@ import { checkPartSize } from '../fileLimits';
 /** Deflate expands at most 1,032 times, so one chunk exceeds a size limit by about 8 MB at most. */
 const CHUNK_SIZE_BYTES = 8192;
 
-/** Paths are the results of `normalizeZipPath`. */
+/** Paths are the results of `normaliseZipPath`. */
 export type ZipArchive = {
   paths: string[];
   readEntry(path: string, maxSizeBytes: number): Uint8Array;
 };
 
 /** Bio-Rad writes entry names in lower case and with backslashes. */
-export function normalizeZipPath(path: string): string {
+export function normaliseZipPath(path: string): string {
   return path.replace(/\\/g, '/').replace(/^\//, '').toLowerCase();
 }
 
@@ -22,7 +22,7 @@ function readDeclaredSizes(bytes: Uint8Array): Map<string, number> {
   const sizesByPath = new Map<string, number>();
   unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
-      sizesByPath.set(normalizeZipPath(name), originalSize);
+      sizesByPath.set(normaliseZipPath(name), originalSize);
       return false;
     },
   });
@@ -50,7 +50,7 @@ export function openZipArchive(bytes: Uint8Array): ZipArchive {
   let scannedPath = '';
   let scanOffset = 0;
   const unzip = new Unzip((entry) => {
-    scannedPath = normalizeZipPath(entry.name);
+    scannedPath = normaliseZipPath(entry.name);
     entriesByPath.set(scannedPath, entry);
   });
   unzip.register(UnzipInflate);
@@ -65,7 +65,7 @@ export function openZipArchive(bytes: Uint8Array): ZipArchive {
       const entry = entriesByPath.get(path);
       const content = entry && inflateEntry(entry, maxSizeBytes);
       if (content && content.length === declaredSizes.get(path)) return content;
-      throw new FileReadException({ code: 'damagedFile' });
+      throw new FileReadException({ code: 'corruptFile' });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { MAX_TABLE_ROW_COUNT } from '../fileLimits';
 
-/** Leaves room for metadata above a table of the maximum length. */
+/** Reserves space for metadata above a table of the maximum length. */
 export const MAX_SHEET_ROW_COUNT = MAX_TABLE_ROW_COUNT + 1000;
 export const MAX_SHEET_COLUMN_COUNT = 256;
 

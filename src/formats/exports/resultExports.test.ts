@@ -60,7 +60,7 @@ describe('workbook', () => {
     expect(Wells['!autofilter'].ref).toBe(Wells['!ref']);
   });
 
-  test('never says Cq if the chosen term is Ct', () => {
+  test('contains no Cq if the chosen term is Ct', () => {
     const sheets = readSheets(createSimulatedResult(STUDY), 'Ct');
 
     expect(Object.values(sheets).map(listCellRows).join()).not.toContain('Cq');

@@ -10,10 +10,10 @@ const MAX_PREFERRED_PIXEL_COUNT = 10_000_000;
 /** Android refuses to draw a bitmap above 100 MB. */
 const MAX_PIXEL_COUNT = 20_000_000;
 
-const SIGNATURE_LENGTH = 8;
+const SIGNATURE_SIZE_BYTES = 8;
 /** The length, type and CRC fields of a chunk. */
-const CHUNK_OVERHEAD_LENGTH = 12;
-const WIDTH_OFFSET = 16;
+const CHUNK_OVERHEAD_BYTES = 12;
+const WIDTH_OFFSET_BYTES = 16;
 const UNIT_METER = 1;
 /** iOS records the screen's density in both. */
 const RESOLUTION_CHUNK_TYPES = ['pHYs', 'eXIf'];
@@ -37,9 +37,9 @@ export function getPngSize(page: { widthMm: number; heightMm: number }): PngSize
 function listChunks(png: Uint8Array): { type: string; bytes: Uint8Array }[] {
   const view = createView(png);
   const chunks = [];
-  let offset = SIGNATURE_LENGTH;
+  let offset = SIGNATURE_SIZE_BYTES;
   while (offset < png.length) {
-    const bytes = png.subarray(offset, offset + CHUNK_OVERHEAD_LENGTH + view.getUint32(offset));
+    const bytes = png.subarray(offset, offset + CHUNK_OVERHEAD_BYTES + view.getUint32(offset));
     chunks.push({ type: String.fromCharCode(...bytes.subarray(4, 8)), bytes });
     offset += bytes.length;
   }
@@ -59,11 +59,11 @@ function createResolutionChunk(pixelsPerMeter: number): Uint8Array {
 
 /** Returns `png` with the resolution at which it prints `widthMm` wide. */
 export function setPngPrintWidth(png: Uint8Array, widthMm: number): Uint8Array {
-  const widthPx = createView(png).getUint32(WIDTH_OFFSET);
+  const widthPx = createView(png).getUint32(WIDTH_OFFSET_BYTES);
   const chunks = listChunks(png)
     .filter(({ type }) => !RESOLUTION_CHUNK_TYPES.includes(type))
     .map(({ bytes }) => bytes);
   // IHDR must stay the first chunk.
   chunks.splice(1, 0, createResolutionChunk(Math.ceil((1000 * widthPx) / widthMm)));
-  return concatBytes(png.subarray(0, SIGNATURE_LENGTH), ...chunks);
+  return concatBytes(png.subarray(0, SIGNATURE_SIZE_BYTES), ...chunks);
 }

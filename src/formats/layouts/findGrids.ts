@@ -10,7 +10,7 @@ const MAX_GRID_GAP = 3;
 /** `rowIndex` and `columnIndex` are the sheet coordinates of well A01. */
 export type Grid = { rowIndex: number; columnIndex: number; format: PlateFormat };
 
-function listIndices(count: number): number[] {
+function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
@@ -28,10 +28,10 @@ function isLabelledGrid(rows: Cells[], { rowIndex, columnIndex, format }: Grid):
     getCell(rows[rowIndex + offset], columnIndex - 1).toUpperCase() === getRowLabel(offset);
   const hasColumnLabel = (offset: number) =>
     Number(getCell(rows[rowIndex - 1], columnIndex + offset)) === offset + 1;
-  if (hasColumnLabel(0) && listIndices(columnCount).every(hasColumnLabel)) {
+  if (hasColumnLabel(0) && listIndexes(columnCount).every(hasColumnLabel)) {
     return hasRowLabel(0) || (rows[rowIndex + rowCount - 1]?.length ?? 0) > MAX_TITLE_CELL_COUNT;
   }
-  if (!hasRowLabel(0) || !listIndices(rowCount).every(hasRowLabel)) return false;
+  if (!hasRowLabel(0) || !listIndexes(rowCount).every(hasRowLabel)) return false;
   const gridRows = rows.slice(rowIndex, rowIndex + rowCount);
   return hasColumnLabel(0) || gridRows.some((cells) => cells.length >= columnIndex + columnCount);
 }
@@ -39,7 +39,7 @@ function isLabelledGrid(rows: Cells[], { rowIndex, columnIndex, format }: Grid):
 function findLabelledGrids(rows: Cells[]): Grid[] {
   const grids: Grid[] = [];
   rows.forEach((cells, rowIndex) => {
-    for (const columnIndex of listIndices(cells.length + 1)) {
+    for (const columnIndex of listIndexes(cells.length + 1)) {
       if (grids.some((grid) => containsCell(grid, rowIndex, columnIndex))) continue;
       // The last row of a grid is not the label row of another one.
       const isBelowGrid = grids.some((grid) => containsCell(grid, rowIndex - 1, columnIndex));

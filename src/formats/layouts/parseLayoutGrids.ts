@@ -8,7 +8,7 @@ const MAX_SEARCHED_ROW_COUNT = 200;
 const SAMPLE_TITLE_PATTERN = /^samples?([ _]?(names?|ids?))?:?$/i;
 const GENE_TITLE_PATTERN = /^(gene|target|primer|probe|assay)s?( names?)?:?$/i;
 
-/** Looks at the two rows above the grid, from its row labels to its first column. */
+/** Searches the two rows above the grid, from its row labels to its first column. */
 function hasTitle(rows: Cells[], { rowIndex, columnIndex }: Grid, pattern: RegExp): boolean {
   return rows
     .slice(Math.max(0, rowIndex - 2), rowIndex)
@@ -22,7 +22,7 @@ function getWellName(rows: Cells[], grid: Grid | undefined, position: string): s
   return parseLayoutName(getCell(rows[grid.rowIndex + rowIndex], grid.columnIndex + columnIndex));
 }
 
-/** The first grid holds samples and the second genes, unless their titles say otherwise. */
+/** The first grid holds samples and the second genes, unless their titles identify them. */
 export function parseLayoutGrids(sheet: Sheet): LayoutFile | null {
   const grids = findGrids(sheet.rows.slice(0, MAX_SEARCHED_ROW_COUNT));
   const hasGeneTitle = (grid: Grid) => hasTitle(sheet.rows, grid, GENE_TITLE_PATTERN);

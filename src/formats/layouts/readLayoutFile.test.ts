@@ -132,7 +132,7 @@ describe('grids', () => {
 });
 
 test('returns the entries of writeLayoutFile unchanged', async () => {
-  const awkwardNames = [
+  const edgeCaseNames = [
     '=A1',
     "'=x",
     "''+x",
@@ -152,7 +152,7 @@ test('returns the entries of writeLayoutFile unchanged', async () => {
     '[Results]',
   ];
   const name = fc.oneof(
-    fc.constantFrom(...awkwardNames),
+    fc.constantFrom(...edgeCaseNames),
     fc
       .string({ unit: 'grapheme' })
       .map((text) => text.trim())

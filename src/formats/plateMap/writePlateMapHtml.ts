@@ -23,7 +23,7 @@ export const PLATE_MAP_PAGE_SIZE = { widthPt: 595, heightPt: 842 };
 // Lengths are percentages of the page width (vw), because print engines differ in their pixel size.
 const CONTENT_WIDTH_VW = 90;
 const TABLES_HEIGHT_VW = 39;
-/** Leaves room for a low estimate of the line count, and prevents a second page. */
+/** Reserves space for a low estimate of the line count, and prevents a second page. */
 const TABLES_FRAME_HEIGHT_VW = 48;
 const MAX_FONT_SIZE_VW = 1.55;
 const FONT_SIZE_REDUCTION_FACTOR = 0.96;

@@ -15,18 +15,18 @@ import {
   WELL_PITCH,
   type WellAppearance,
 } from '../../domain/plates/wellPaths';
-import { listRowRuns, type PlateSamplesById } from '../../domain/plates/wellText';
+import { listAdjacentRanges, type PlateSamplesById } from '../../domain/plates/wellText';
 import { escapeMarkup } from '../escapeMarkup';
 
-/** Rows are further apart than columns, to leave room for the gene names above the wells. */
+/** Rows are further apart than columns, to reserve space for the gene names above the wells. */
 const ROW_PITCH = 126;
 const GENE_BAND_HEIGHT = ROW_PITCH - WELL_PITCH;
 const AXIS_SIZE = 50;
-const CENTER = WELL_PITCH / 2;
+const WELL_CENTER = WELL_PITCH / 2;
 const TEXT_COLOR = '#101A1A';
 const GENE_FONT_SIZES = { 96: 21, 384: 27 };
 /** An upper estimate of the mean glyph width, as a fraction of the font size. */
-const GLYPH_WIDTH = 0.62;
+const GLYPH_WIDTH_EM = 0.62;
 
 function writeText(
   text: string,
@@ -52,7 +52,7 @@ function writeWell({
     createShapePath(shape, 'A01') + createMarkPath('strikeThrough', isStruckThrough ? ['A01'] : []);
   const path = `<path d="${pathData}" fill="${fill}" stroke="${stroke}" stroke-width="3" stroke-dasharray="${isDashed ? '11 8' : 'none'}"/>`;
   return label
-    ? path + writeText(label, CENTER, CENTER, getLabelFontSize(label), labelColor)
+    ? path + writeText(label, WELL_CENTER, WELL_CENTER, getLabelFontSize(label), labelColor)
     : path;
 }
 
@@ -64,10 +64,10 @@ function getWellOrigin(position: string): { x: number; y: number } {
 function writeAxes(format: PlateFormat): string[] {
   const { rowCount, columnCount } = PLATE_DIMENSIONS[format];
   const columnLabels = Array.from({ length: columnCount }, (_, index) =>
-    writeText(String(index + 1), index * WELL_PITCH + CENTER, -AXIS_SIZE / 2, 32),
+    writeText(String(index + 1), index * WELL_PITCH + WELL_CENTER, -AXIS_SIZE / 2, 32),
   );
   const rowLabels = Array.from({ length: rowCount }, (_, index) =>
-    writeText(getRowLabel(index), -AXIS_SIZE / 2, (index + 1) * ROW_PITCH - CENTER, 32),
+    writeText(getRowLabel(index), -AXIS_SIZE / 2, (index + 1) * ROW_PITCH - WELL_CENTER, 32),
   );
   return [...columnLabels, ...rowLabels];
 }
@@ -80,10 +80,10 @@ function writeGeneLabels({ format, wells }: Layout): string[] {
     formatGenes(wellsByPosition.get(position)),
   );
   return [...positionsByLabel].flatMap(([label, positions]) =>
-    listRowRuns(positions).map(({ start, end }) => {
+    listAdjacentRanges(positions).map(({ start, end }) => {
       const { x, y } = getWellOrigin(start);
       const width = getWellOrigin(end).x - x + WELL_PITCH - 16;
-      const fontSize = Math.min(GENE_FONT_SIZES[format], width / (label.length * GLYPH_WIDTH));
+      const fontSize = Math.min(GENE_FONT_SIZES[format], width / (label.length * GLYPH_WIDTH_EM));
       const line = `<path d="M${x + 8} ${y + 10}v-8h${width}v8" fill="none" stroke="#7C8989" stroke-width="1.5"/>`;
       return `${line}<text x="${x + 10}" y="${y - 4}" font-size="${fontSize}" font-style="italic">${escapeMarkup(label)}</text>`;
     }),

@@ -48,7 +48,7 @@ function checkLastRow({ sheet }: Table<ResultField>, wellRows: WellRow[]): void 
   const isShortest = otherRows.every(({ cells }) =>
     cells.slice(lastRow.cells.length).some(Boolean),
   );
-  if (otherRows.length > 0 && isShortest) throw new FileReadException({ code: 'damagedFile' });
+  if (otherRows.length > 0 && isShortest) throw new FileReadException({ code: 'corruptFile' });
 }
 
 /** Returns the rows of `table` that describe a well, with their positions. */

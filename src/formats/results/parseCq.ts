@@ -1,8 +1,8 @@
 import type { CqRow } from '../../domain/resultImport/cqRow';
 import { parseNumber } from '../tables/cellValues';
 
-const MIN_USUAL_CQ = 5;
-const MAX_USUAL_CQ = 45;
+const MIN_EXPECTED_CQ = 5;
+const MAX_EXPECTED_CQ = 45;
 const NO_CQ_VALUE = -1;
 const NO_CQ_PATTERN =
   /^(|undetermined|undet\.?|not detected|nan|n\/?a|n\.?d\.?|no ?c[tqp]|n\. ?def\.|[-–—]+)$/i;
@@ -16,6 +16,6 @@ export function parseCq(text: string, statusText = ''): Pick<CqRow, 'cq' | 'oddV
     return { cq: null, oddValueText: oddStatusText };
   }
   if (value === null || value <= 0) return { cq: null, oddValueText: text };
-  const isUsual = value >= MIN_USUAL_CQ && value <= MAX_USUAL_CQ;
-  return { cq: value, oddValueText: oddStatusText ?? (isUsual ? null : text) };
+  const isInExpectedRange = value >= MIN_EXPECTED_CQ && value <= MAX_EXPECTED_CQ;
+  return { cq: value, oddValueText: oddStatusText ?? (isInExpectedRange ? null : text) };
 }

@@ -90,7 +90,7 @@ describe('table extent', () => {
     ]);
   });
 
-  test('tells the plates of a study apart', async () => {
+  test('distinguishes the plates of a study', async () => {
     expect(await readField(['Plate,Pos,Ct', 'P1,A1,20', 'P2,A1,21'], 'plateName')).toEqual([
       'P1',
       'P2',
@@ -140,7 +140,7 @@ describe('manual choice', () => {
     Daten: [['Lauf 7'], ['Messwert', 'Kavität', 'Gen'], [24.5, 'C3', 'IL6']],
   });
 
-  test('suggests the first of the fullest rows as the header', async () => {
+  test('suggests the first row with the most filled cells as the header', async () => {
     const preview = await readSheetPreview(bytes, { sheetIndex: 1 });
 
     expect(preview.value).toMatchObject({

@@ -15,11 +15,11 @@ export type SheetPreview = {
   /** The first rows, including those below a recognised header. */
   rows: Cells[];
   firstRowNumber: number;
-  /** A recognised header, or else the first of the fullest rows. */
+  /** A recognised header, or else the first row with the most filled cells. */
   suggestedHeaderRowIndex: number;
 };
 
-function findFullestRowIndex(rows: Cells[]): number {
+function findDensestRowIndex(rows: Cells[]): number {
   const cellCounts = rows.map((cells) => cells.filter(Boolean).length);
   return cellCounts.indexOf(Math.max(...cellCounts));
 }
@@ -41,7 +41,7 @@ export function readSheetPreview(
       sheetIndex,
       rows,
       firstRowNumber: sheet.firstRowNumber,
-      suggestedHeaderRowIndex: headerRowIndex === -1 ? findFullestRowIndex(rows) : headerRowIndex,
+      suggestedHeaderRowIndex: headerRowIndex === -1 ? findDensestRowIndex(rows) : headerRowIndex,
     };
   });
 }

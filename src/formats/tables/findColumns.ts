@@ -3,7 +3,7 @@ import type { ColumnAliases } from './columnAliases';
 
 const MAX_HEADER_LENGTH = 60;
 
-/** Zero-based column indices. */
+/** Zero-based column indexes. */
 export type Columns<Field extends string> = Partial<Record<Field, number>>;
 
 /**

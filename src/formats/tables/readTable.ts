@@ -64,7 +64,7 @@ export function isRepeatedHeader(cells: Cells, headerCells: Cells): boolean {
   return headerCells.every((header, columnIndex) => header === (cells[columnIndex] ?? ''));
 }
 
-/** Returns the indices of `sheetNames`, likeliest sheet first. */
+/** Returns the indexes of `sheetNames`, likeliest sheet first. */
 export function rankSheets(sheetNames: Workbook['sheetNames']): number[] {
   return sheetNames
     .map((name, sheetIndex) => ({
@@ -81,8 +81,10 @@ function listRowsBelow(sheet: Sheet, headerRowIndex: number): TableRow[] {
     .slice(headerRowIndex + 1)
     .filter(({ cells }) => cells.some((cell) => cell !== ''));
   // Empty rows count if the table continues up to the row at which reading stopped.
-  const isCutOff = sheet.rows.slice(MAX_SHEET_ROW_COUNT - 2).some((cells) => cells.some(Boolean));
-  checkRowCount(isCutOff ? sheet.rows.length : rows.length);
+  const isTruncated = sheet.rows
+    .slice(MAX_SHEET_ROW_COUNT - 2)
+    .some((cells) => cells.some(Boolean));
+  checkRowCount(isTruncated ? sheet.rows.length : rows.length);
   return rows;
 }
 
@@ -111,9 +113,9 @@ export async function readTable<Field extends string, Value>(
     });
   }
 
-  const sheetIndices = location ? [location.sheetIndex] : rankSheets(workbook.sheetNames);
-  for (const [attemptIndex, sheetIndex] of sheetIndices.entries()) {
-    await reportProgress(options, 0.5 + (0.5 * attemptIndex) / sheetIndices.length);
+  const sheetIndexes = location ? [location.sheetIndex] : rankSheets(workbook.sheetNames);
+  for (const [attemptIndex, sheetIndex] of sheetIndexes.entries()) {
+    await reportProgress(options, 0.5 + (0.5 * attemptIndex) / sheetIndexes.length);
     const value = parseSheet(await workbook.readSheet(sheetIndex, isHeader), sheetIndex);
     if (value !== null) return value;
   }

@@ -5,7 +5,7 @@ import type { ProgramStep } from '../../domain/reverseTranscription/rtProtocol';
 import {
   formatDuration,
   formatTemperature,
-  layOutThermalProfile,
+  layoutThermalProfile,
 } from '../../domain/reverseTranscription/thermalProfile';
 import { MAX_CONTROL_FONT_SCALE, Text } from '../content/Text';
 import { createStylesHook, useTheme } from '../theme/theme';
@@ -46,7 +46,7 @@ export function ThermalProfileThumbnail({
 }: ProgramProps & { width?: number; height?: number }) {
   if (program.length === 0) return null;
   const frame = { width, top: THUMBNAIL_PADDING, bottom: height - 2 * THUMBNAIL_PADDING };
-  const { linePath } = layOutThermalProfile(program, frame);
+  const { linePath } = layoutThermalProfile(program, frame);
   return <ProfileShape linePath={linePath} width={width} height={height} strokeWidth={1.5} />;
 }
 
@@ -69,7 +69,7 @@ export function ThermalProfileChart({ program }: ProgramProps) {
   const getMinWidth = (step: ProgramStep) => estimateStepWidth(step) * fontScale;
   const minWidth = program.reduce((sum, step) => sum + getMinWidth(step), 0);
   const width = Math.max(viewportWidth, minWidth);
-  const { segments, linePath } = layOutThermalProfile(
+  const { segments, linePath } = layoutThermalProfile(
     program,
     { ...PLOT_RANGE, width },
     getMinWidth,

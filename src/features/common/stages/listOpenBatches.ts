@@ -1,4 +1,4 @@
-import { listBatches, listRuns } from '../../../data/queries/catalog';
+import { listBatches, listRtRuns } from '../../../data/queries/catalog';
 import { getConsumedRnaVolumesUl } from '../../../data/queries/rnaStock';
 import { listSamples } from '../../../data/queries/samples';
 import type { RnaBatch, RnaSample } from '../../../data/records/rnaRecords';
@@ -25,7 +25,7 @@ export function listOpenBatches(reader: RecordReader, experimentId: string): Ope
       .flatMap((plating) => plating.usedVolumes.map((volume) => volume.sampleId)),
   );
   const runSampleIds = new Set(
-    listRuns(reader, experimentId)
+    listRtRuns(reader, experimentId)
       .filter((run) => !run.isArchived)
       .flatMap((run) => reader.listScopedRecords('rtRow', run.id).map((row) => row.sampleId)),
   );

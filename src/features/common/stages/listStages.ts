@@ -1,4 +1,4 @@
-import { listPlates, listRuns } from '../../../data/queries/catalog';
+import { listPlates, listRtRuns } from '../../../data/queries/catalog';
 import { listActiveImports } from '../../../data/queries/importMeasurements';
 import type { RecordReader } from '../../../data/storage/recordReader';
 import { getAnalysisStage } from './analysisStage';
@@ -10,7 +10,7 @@ import type { Stage } from './stage';
 
 export function listStages(reader: RecordReader, experimentId: string): Stage[] {
   const items = [
-    ...listRuns(reader, experimentId),
+    ...listRtRuns(reader, experimentId),
     ...listPlates(reader, experimentId),
     ...listActiveImports(reader, experimentId),
   ];

@@ -1,4 +1,4 @@
-import { listRuns } from '../../../data/queries/catalog';
+import { listRtRuns } from '../../../data/queries/catalog';
 import { canEnterRun } from '../../../data/queries/runCandidates';
 import { getRunSummary, type RunSummary } from '../../../data/queries/runSummary';
 import type { RecordReader } from '../../../data/storage/recordReader';
@@ -71,7 +71,7 @@ function getStageWithoutRuns(reader: RecordReader, experimentId: string): Stage 
 }
 
 export function getRtStage(reader: RecordReader, experimentId: string): Stage {
-  const summaries = listRuns(reader, experimentId).flatMap(
+  const summaries = listRtRuns(reader, experimentId).flatMap(
     (run) => getRunSummary(reader, run.id) ?? [],
   );
   const newestRun = summaries.at(-1)?.run;

@@ -5,7 +5,7 @@ import {
   isImported,
   type PlannedRow,
   type RowAction,
-  type SkipReason,
+  type RowSkipReason,
 } from '../../../domain/rna/planConcentrationImport';
 import { getReadingName } from '../../../domain/rna/readings';
 import { type ConcentrationUnit, formatConcentration } from '../../../domain/units';
@@ -14,7 +14,7 @@ import { MetricValue } from '../../../ui/content/MetricValue';
 import { Span, Text } from '../../../ui/content/Text';
 import type { ColorName } from '../../../ui/theme/tokens';
 
-const SKIP_TEXTS: Record<SkipReason, string> = {
+const SKIP_TEXTS: Record<RowSkipReason, string> = {
   noValue: 'Left out: no value',
   notPositive: 'Left out: not above 0',
   noName: 'Left out: no name',

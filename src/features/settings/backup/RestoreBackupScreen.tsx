@@ -19,7 +19,7 @@ const ERROR_TEXTS: Record<PreviewErrorCode, { title: string; message: string }> 
     title: 'This isn’t a backup',
     message: 'Choose a file that this app made. Its name ends in .qpcrbackup.',
   },
-  damagedBackup: {
+  corruptBackup: {
     title: 'This backup is damaged',
     message: 'It is incomplete or has been changed. Copy it again, or use an earlier one.',
   },

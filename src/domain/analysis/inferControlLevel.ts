@@ -14,7 +14,7 @@ function scoreControlName(levelName: string): number {
 }
 
 /** Returns the level that is named most like a control, or `null` if none is or several tie. */
-export function guessControlLevel(levelNames: readonly string[]): string | null {
+export function inferControlLevel(levelNames: readonly string[]): string | null {
   const scores = levelNames.map(scoreControlName);
   const maxScore = Math.max(...scores);
   const [bestName, tiedName] = levelNames.filter((_, index) => scores[index] === maxScore);
