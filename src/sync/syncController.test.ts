@@ -19,14 +19,20 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('an edit reaches the other device within 2 seconds, with progress on the way', async () => {
+test('an edit reaches the other device within 2 seconds', async () => {
+  await putPrimer(phone, 'a', 'Il6');
+  await advanceSeconds(2);
+
+  expect(await listPrimerNames(tablet)).toEqual(['Il6']);
+});
+
+test('the receiver reports its progress until the sync completes', async () => {
   const activities = [];
   tablet.controller.subscribe(() => activities.push(getActivity(tablet)));
 
   await putPrimer(phone, 'a', 'Il6');
   await advanceSeconds(2);
 
-  expect(await listPrimerNames(tablet)).toEqual(['Il6']);
   const progress = { direction: 'receiving', transferredCount: 1, totalCount: 1 };
   expect(activities).toContainEqual({ type: 'syncing', progress });
   expect(getActivity(tablet)).toEqual({ type: 'completed' });

@@ -17,13 +17,18 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('the network is unused until the user pairs, and again after cancelling', async () => {
+test('the network is unused until the user pairs', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
-  expect(network.listStartedHosts()).toEqual([]);
 
+  expect(network.listStartedHosts()).toEqual([]);
+});
+
+test('the network stops after a cancelled pairing', async () => {
   await showCode(phone);
   await enterCode(tablet, WRONG_CODE);
+
   phone.controller.withdrawCode();
+
   expect(network.listStartedHosts()).toEqual([]);
 });
 
@@ -123,29 +128,47 @@ test('unpairing one device also unpairs a peer that is reachable', async () => {
   expect(network.listStartedHosts()).toEqual([]);
 });
 
-test('unpairing offline keeps the data and stops sync until the devices pair again', async () => {
-  await enterCode(tablet, await showCode(phone));
+describe('after unpairing offline', () => {
+  beforeEach(async () => {
+    await enterCode(tablet, await showCode(phone));
+    network.setConditions({ isOffline: true });
+    await phone.controller.unpair();
+    network.setConditions({ isOffline: false });
+    await putPrimer(tablet, 'c', 'Actb');
+    await jest.advanceTimersByTimeAsync(120_000);
+  });
 
-  network.setConditions({ isOffline: true });
-  await phone.controller.unpair();
-  network.setConditions({ isOffline: false });
-  await putPrimer(tablet, 'c', 'Actb');
-  await jest.advanceTimersByTimeAsync(120_000);
-  expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf']);
-  expect(network.listStartedHosts()).toEqual(['192.0.2.2']);
+  test('the device keeps its data and receives no edits', async () => {
+    expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf']);
+  });
 
-  await enterCode(phone, await showCode(tablet));
-  expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf', 'Actb']);
+  test('the device does not use the network', () => {
+    expect(network.listStartedHosts()).toEqual(['192.0.2.2']);
+  });
+
+  test('pairing again resumes sync', async () => {
+    await enterCode(phone, await showCode(tablet));
+
+    expect(await listPrimerNames(phone)).toEqual(['Il6', 'Tnf', 'Actb']);
+  });
 });
 
-test('a reinstalled app ignores the key left in its secure store, and can pair again', async () => {
-  await enterCode(tablet, await showCode(phone));
-  phone.deactivate();
+describe('a reinstalled app', () => {
+  let reinstalledPhone;
+  beforeEach(async () => {
+    await enterCode(tablet, await showCode(phone));
+    phone.deactivate();
+    reinstalledPhone = launchDevice({ ...phone, ...(await openReplica()) });
+    await jest.advanceTimersByTimeAsync(120_000);
+  });
 
-  const reinstalledPhone = launchDevice({ ...phone, ...(await openReplica()) });
-  await jest.advanceTimersByTimeAsync(120_000);
-  expect(await listPrimerNames(reinstalledPhone)).toEqual([]);
+  test('ignores the key left in its secure store', async () => {
+    expect(await listPrimerNames(reinstalledPhone)).toEqual([]);
+  });
 
-  await enterCode(reinstalledPhone, await showCode(tablet));
-  expect(await listPrimerNames(reinstalledPhone)).toEqual(['Il6', 'Tnf']);
+  test('can pair again', async () => {
+    await enterCode(reinstalledPhone, await showCode(tablet));
+
+    expect(await listPrimerNames(reinstalledPhone)).toEqual(['Il6', 'Tnf']);
+  });
 });

@@ -147,15 +147,20 @@ test('trash restored on a new device does not trash an item that the peer has ta
   expect([await listTrash(tablet), await listTrash(newPhone)]).toEqual([[], []]);
 });
 
-test("an undone plating stays undone unless the user prefers the backup's versions", async () => {
-  const backup = await backUpPlatedPlate();
-  await removeRecord(phone, 'plating', PLATING);
+test.each([
+  ['device', []],
+  ['backup', [PLATING]],
+])(
+  'preferredVersion %s decides whether an undone plating is restored',
+  async (preferredVersion, expectedPlatings) => {
+    const backup = await backUpPlatedPlate();
+    await removeRecord(phone, 'plating', PLATING);
 
-  await restoreBackup(phone, backup);
-  expect(await listPlatings(phone)).toEqual([]);
-  await restoreBackup(phone, backup, 'backup');
-  expect(await listPlatings(phone)).toEqual([PLATING]);
-});
+    await restoreBackup(phone, backup, preferredVersion);
+
+    expect(await listPlatings(phone)).toEqual(expectedPlatings);
+  },
+);
 
 test('a plating is restored with its purged plate', async () => {
   const backup = await backUpPlatedPlate();

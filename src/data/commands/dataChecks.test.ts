@@ -52,13 +52,20 @@ test('restoring a well reopens its flag', async () => {
   expect(await listOpenFlagNames()).toEqual(['B05 replicateOutlier', 'G05 amplifiedControl']);
 });
 
-test('a kept flag stays closed until it is reopened', async () => {
+test('keeping a well closes its flag', async () => {
   const { repository, resultImport, listOpenFlagNames } = await openFlaggedPlate();
 
   await keepWells(repository, resultImport.id, [B05_ROW_INDEX]);
+
   expect(await listOpenFlagNames()).toEqual(['G05 amplifiedControl']);
+});
+
+test('a kept flag can be reopened', async () => {
+  const { repository, resultImport, listOpenFlagNames } = await openFlaggedPlate();
+  await keepWells(repository, resultImport.id, [B05_ROW_INDEX]);
 
   await reopenFlags(repository, resultImport.id, [B05_ROW_INDEX]);
+
   expect(await listOpenFlagNames()).toEqual(['B05 replicateOutlier', 'G05 amplifiedControl']);
 });
 
