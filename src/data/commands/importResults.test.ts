@@ -9,11 +9,13 @@ import {
   seedRecords,
   unwrapResult,
 } from '../../../test/support/testRepository';
-import { listBatches, listImports } from '../queries/catalog';
+import { listBatches, listImports, listVisibleItems } from '../queries/catalog';
 import { getActiveImport, listWellMeasurements } from '../queries/importMeasurements';
 import { listSamples } from '../queries/samples';
 import { suggestDestination } from '../queries/suggestDestination';
 import { excludeWell } from './dataChecks';
+import { savePrimerEfficiency } from './savePrimerEfficiency';
+import { trashItems } from './trash';
 
 const ROWS = [
   { position: 'A01', sampleName: 'Ctrl 1', geneName: 'GAPDH', cq: 18 },
@@ -62,6 +64,21 @@ test('reuses the samples of the experiment for a second plate', async () => {
 
   expect(await readQuery(repository, listSamples, experimentId)).toHaveLength(2);
   expect(await readQuery(repository, listBatches, experimentId)).toHaveLength(1);
+});
+
+test('a trashed primer template does not make its gene a reference', async () => {
+  await savePrimerEfficiency(repository, {
+    geneName: 'IL6',
+    efficiencyPercent: 95,
+    isReference: true,
+  });
+  const primers = await readQuery(repository, listVisibleItems, 'primerTemplate');
+  await trashItems(repository, 'primerTemplate', primers);
+
+  const { plateId } = unwrapResult(await importRows(repository, ROWS));
+
+  const { wells } = await readScopedRecord('plateLayout', plateId);
+  expect(wells[1]).toMatchObject({ geneName: 'IL6', role: 'target' });
 });
 
 test('fills the layout of an empty plate', async () => {

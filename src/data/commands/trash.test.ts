@@ -7,7 +7,7 @@ import { getRemainingRnaVolumeUl } from '../queries/rnaStock';
 import { listSamples } from '../queries/samples';
 import { listTrashEntries } from '../queries/trash';
 import { DEFAULT_RT_TEMPLATE } from '../records/shippedTemplates';
-import { insertSamples } from './insertSamples';
+import { insertBatch, insertSamples } from './insertSamples';
 import { renameItem } from './listItems';
 import { purgeExpiredItems, purgeItems } from './purgeItems';
 import { saveTemplate } from './templates';
@@ -62,6 +62,23 @@ describe('trashing and restoring', () => {
 
     const [restoredSample] = await readQuery(repository, listSamples, experiment.id);
     expect(restoredSample.name).toBe('Control 1 restored');
+  });
+
+  test('a renamed sample does not take the name of another restored sample', async () => {
+    const { repository, experiment, batch } = await openExampleStorage();
+    await seedRecords(repository, (transaction) =>
+      insertSamples(transaction, batch, [{ name: 'Control 1 restored' }]),
+    );
+    await trashItems(repository, 'rnaBatch', [batch]);
+    await seedRecords(repository, (transaction) => {
+      const newBatch = insertBatch(transaction, { experimentId: experiment.id, name: 'Repeat' });
+      insertSamples(transaction, newBatch, [{ name: 'Control 1' }]);
+    });
+
+    await restoreItems(repository, [batch.id]);
+
+    const [restoredSample] = await readQuery(repository, listSamples, experiment.id);
+    expect(restoredSample.name).toBe('Control 1 restored (2)');
   });
 
   test('a restored protocol is renamed if its name was reused', async () => {

@@ -1,4 +1,9 @@
-import { collectNameKeys, createUniqueName, getNameKey } from '../../domain/names';
+import {
+  collectNameKeys,
+  createUniqueName,
+  getNameKey,
+  reserveUniqueName,
+} from '../../domain/names';
 import { listAncestorIds, listVisibleItems } from '../queries/catalog';
 import { listSamples } from '../queries/samples';
 import {
@@ -56,11 +61,13 @@ function renameRestoredSamples(
 ): void {
   const previousIds = new Set(previousSamples.map((sample) => sample.id));
   const previousKeys = collectNameKeys(previousSamples);
-  for (const sample of listSamples(transaction, experimentId)) {
+  const samples = listSamples(transaction, experimentId);
+  const usedKeys = collectNameKeys(samples);
+  for (const sample of samples) {
     if (previousIds.has(sample.id) || !previousKeys.has(getNameKey(sample.name))) continue;
     transaction.putRecord('rnaSample', {
       ...sample,
-      name: createUniqueName(`${sample.name} restored`, previousKeys),
+      name: reserveUniqueName(`${sample.name} restored`, usedKeys),
     });
   }
 }

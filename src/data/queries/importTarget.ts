@@ -20,7 +20,7 @@ function collectGeneRoles(reader: RecordReader, experimentId: string | null): Ma
     .flatMap((plate) => getPlateLayout(reader, plate.id).wells)
     .filter((well) => isMeasurementRole(well.role))
     .map((well) => ({ name: well.geneName, isReference: well.role === 'reference' }));
-  const genes = [...reader.listRecords('primerTemplate'), ...plateGenes];
+  const genes = [...listVisibleItems(reader, 'primerTemplate'), ...plateGenes];
   return new Map(genes.map(({ name, isReference }) => [getNameKey(name), isReference]));
 }
 
