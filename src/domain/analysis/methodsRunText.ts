@@ -38,14 +38,16 @@ function describeRepeatedRuns(
   { measurements, samples, settings }: ResultContent,
   cqTerm: CqTerm,
 ): string[] {
-  const repeatedMeasurements = [
-    ...groupBy(
-      measurements.filter(
-        ({ sampleIndex }) => getElement(samples, sampleIndex).role === 'analysed',
-      ),
-      ({ sampleIndex, geneName }) => `${sampleIndex}:${geneName}`,
-    ).values(),
-  ].flatMap((sampleMeasurements) => sampleMeasurements.slice(1));
+  const analysedMeasurements = measurements.filter(
+    ({ sampleIndex }) => getElement(samples, sampleIndex).role === 'analysed',
+  );
+  const measurementsBySampleAndGene = groupBy(
+    analysedMeasurements,
+    ({ sampleIndex, geneName }) => `${sampleIndex}:${geneName}`,
+  );
+  const repeatedMeasurements = [...measurementsBySampleAndGene.values()].flatMap((group) =>
+    group.slice(1),
+  );
   const geneNames = listDistinctNames(repeatedMeasurements.map(({ geneName }) => geneName));
   const referenceNames = geneNames.filter((name) => settings.referenceGeneNames.includes(name));
   const targetNames = geneNames.filter((name) => !referenceNames.includes(name));

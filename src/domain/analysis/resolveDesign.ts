@@ -118,9 +118,10 @@ function listResultSamples(
 export function resolveDesign(design: SampleDesign, settings: PlanSettings): ResolvedDesign {
   const samples = listAnalysedSamples(design.samples, settings);
   const factors = settings.factors.map((factor) => resolveFactor({ ...design, samples }, factor));
-  const cells = [
-    ...groupBy(samples, (sample) => getConditionKey(sample, settings.factors)).values(),
-  ]
+  const samplesByCondition = groupBy(samples, (sample) =>
+    getConditionKey(sample, settings.factors),
+  );
+  const cells = [...samplesByCondition.values()]
     .map((cellSamples) => ({
       cellSamples,
       condition: createCondition(getElement(cellSamples, 0), factors),

@@ -81,6 +81,12 @@ function listSegments(columns: PositionedColumn[], area: PlotArea, style: ChartS
   );
 }
 
+function createSegmentLine({ start, end, color }: Segment, style: ChartStyle): Shape {
+  const strokeWidth = LINE_WIDTH_FACTOR * style.strokeWidth;
+  const paint = createStroke(style, { stroke: color, strokeWidth });
+  return createPath('line', formatLine(start.x, start.y, end.x, end.y), paint);
+}
+
 /** Approximates a sloping line by steps that are at most `stepWidth` wide. */
 function listSegmentObstacles({ start, end }: Segment, stepWidth: number): Obstacle[] {
   const stepCount = Math.ceil((end.x - start.x) / stepWidth);
@@ -132,16 +138,11 @@ export function layoutTimePlot(panel: Panel, area: PlotArea, style: ChartStyle):
   );
   const columns = panel.columns.map((column) => ({ ...column, x: getX(getTimeHours(column)) }));
   const segments = listSegments(columns, area, style);
-  const strokeWidth = LINE_WIDTH_FACTOR * style.strokeWidth;
-  const lines = segments.map(({ start, end, color }) => {
-    const paint = createStroke(style, { stroke: color, strokeWidth });
-    return createPath('line', formatLine(start.x, start.y, end.x, end.y), paint);
-  });
   const axis = layoutTimeAxis(ticks, area, style);
   return {
     shapes: [
       ...axis.shapes,
-      ...lines,
+      ...segments.map((segment) => createSegmentLine(segment, style)),
       ...layoutReplicates(panel, { columns, ticks }, area, style),
       ...columns.flatMap((column) => createMeanShapes(column, area, style)),
     ],

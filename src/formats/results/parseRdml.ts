@@ -1,4 +1,9 @@
-import { formatPosition, parsePosition, PLATE_DIMENSIONS } from '../../domain/plates/positions';
+import {
+  formatPosition,
+  parsePosition,
+  PLATE_DIMENSIONS,
+  type PlateFormat,
+} from '../../domain/plates/positions';
 import type { ResultRow } from '../../domain/resultImport/resultRow';
 import {
   getAttribute,
@@ -105,20 +110,8 @@ function getRunName(run: XmlElement, runIndex: number): string {
   return UUID_PATTERN.test(getId(run)) ? String(runIndex + 1) : `${runIndex + 1}: ${getId(run)}`;
 }
 
-/** Returns one row per `react/data` element. */
-export function parseRdml(xml: string): ResultFile {
-  const [root] = listElements(parseXml(removeCurvePoints(xml)), 'rdml');
-  const definitions = {
-    samplesById: indexElements(listElements(root, 'sample')),
-    targetsById: indexElements(listElements(root, 'target')),
-  };
-  const runs = listElements(root, 'experiment', 'run');
-  const tubeIds = runs
-    .filter((run) => getDeclaredColumnCount(run) === null)
-    .flatMap((run) => listElements(run, 'react').map(getId))
-    .filter((id) => parseWellNumber(id) !== null);
-  const tubeFormat = selectNumericPositionFormat(tubeIds);
-
+/** `tubeFormat` applies to runs that declare no column count. */
+function parseRuns(runs: XmlElement[], definitions: Definitions, tubeFormat: PlateFormat) {
   const rows: ResultRow[] = [];
   const rejectedRows: ResultFile['rejectedRows'] = [];
   runs.forEach((run, runIndex) => {
@@ -135,6 +128,24 @@ export function parseRdml(xml: string): ResultFile {
       );
     }
   });
+  return { rows, rejectedRows };
+}
+
+/** Returns one row per `react/data` element. */
+export function parseRdml(xml: string): ResultFile {
+  const [root] = listElements(parseXml(removeCurvePoints(xml)), 'rdml');
+  const definitions = {
+    samplesById: indexElements(listElements(root, 'sample')),
+    targetsById: indexElements(listElements(root, 'target')),
+  };
+  const runs = listElements(root, 'experiment', 'run');
+  const tubeIds = runs
+    .filter((run) => getDeclaredColumnCount(run) === null)
+    .flatMap((run) => listElements(run, 'react').map(getId))
+    .filter((id) => parseWellNumber(id) !== null);
+  const tubeFormat = selectNumericPositionFormat(tubeIds);
+
+  const { rows, rejectedRows } = parseRuns(runs, definitions, tubeFormat);
   checkRowCount(rows.length);
   if (rows.length === 0)
     throw new FileReadException({ code: 'tableNotFound', tableKind: 'results' });
