@@ -9,6 +9,7 @@ import { insertFilledPlate, insertSampledExperiment } from '../support/simulated
 import {
   openTestRepository,
   readQuery,
+  readQueryAfterRestart,
   seedRecords,
   unwrapResult,
 } from '../support/testRepository';
@@ -39,8 +40,7 @@ function openEditor({ storage, plate }) {
 
 /** Reads the wells of every visible plate as they are after a restart. */
 async function readStoredWells({ database }) {
-  const { repository } = await openTestRepository({ database });
-  return readQuery(repository, (reader) =>
+  return readQueryAfterRestart(database, (reader) =>
     listVisibleItems(reader, 'plate').flatMap(({ id }) => getPlateLayout(reader, id).wells),
   );
 }
@@ -237,17 +237,23 @@ describe('files', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
   });
 
-  test('exports the plate list and the plate map', async () => {
+  async function exportPlate(actionLabel) {
     const { files } = await openEditor(await seedPlate());
+    await pressButton('More');
+    await pressButton('Export');
+    await pressButton(actionLabel);
+    return files.exportedFiles[0];
+  }
 
-    for (const label of ['Share plate list as CSV', /^Plate map as PDF/]) {
-      await pressButton('More');
-      await pressButton('Export');
-      await pressButton(label);
-    }
+  test('exports the plate list', async () => {
+    const csvFile = await exportPlate('Share plate list as CSV');
 
-    const [csvFile, pdfDocument] = files.exportedFiles;
     expect(strFromU8(csvFile.bytes)).toContain('A02,Control 1,Il6,target,1,2,,');
+  });
+
+  test('exports the plate map', async () => {
+    const pdfDocument = await exportPlate(/^Plate map as PDF/);
+
     expect(pdfDocument.name).toBe('Plate_1_LPS_response_in_BMDM.pdf');
   });
 });

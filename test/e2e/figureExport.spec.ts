@@ -1,5 +1,5 @@
-import { expect, shareFile, tapButton, tapControl, test } from '../support/browser';
-import { insertNamedAnalysis, openResult, seedPreview } from '../support/resultBrowser';
+import { expect, seedPreview, shareFile, tapButton, tapControl, test } from '../support/browser';
+import { insertNamedAnalysis, openResult } from '../support/resultBrowser';
 
 const QUESTIONS = ['twoGroups', 'severalGroups', 'time', 'mainEffect', 'interaction', 'paired'];
 const METERS_PER_INCH = 0.0254;

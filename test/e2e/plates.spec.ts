@@ -3,6 +3,7 @@ import {
   fillField,
   getVisibleText,
   loadRecords,
+  seedPreview,
   tapButton,
   tapControl,
   test,
@@ -204,9 +205,7 @@ test('lets the page scroll over an unzoomed plate that is not selecting', async 
 });
 
 test('keeps the zoom of the heatmap on rotation', async ({ page }) => {
-  const storage = await openTestRepository();
-  await seedRecords(storage.repository, insertFlaggedPlate);
-  await loadRecords(page, storage);
+  await seedPreview(page, insertFlaggedPlate);
   await tapControl(page, 'tab', 'Plates');
   await tapButton(page, /^Plate 1/);
   await tapButton(page, 'Plate QC');

@@ -1,9 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { getChartOptions } from '../../src/data/queries/chartOptions';
 import { createGroupRows, createStandardRows } from '../support/analysisRows';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { insertSimulatedExperiment } from '../support/simulatedAnalysis';
-import { openTestRepository, readQuery, seedRecords } from '../support/testRepository';
-import { getChartOptions } from '../../src/data/queries/chartOptions';
+import { openTestRepository, readQueryAfterRestart, seedRecords } from '../support/testRepository';
 
 const CONTROL_ROWS = createGroupRows('Control', [4, 5, 6]);
 const ROWS = [...CONTROL_ROWS, ...createGroupRows('LPS', [7, 7.5, 8])];
@@ -17,11 +17,6 @@ async function openEditor(rows = ROWS) {
     storage,
     route: { name: 'PlanEditor', params: { experimentId: experiment.id } },
   });
-}
-
-async function readSaved(database, query) {
-  const { repository } = await openTestRepository({ database });
-  return readQuery(repository, query);
 }
 
 const getRunButton = () => screen.getByRole('button', { name: 'Run analysis' });
@@ -45,11 +40,18 @@ test('a jump link opens the missing input', async () => {
 });
 
 describe('efficiency correction', () => {
-  test('needs every gene, and one tap fills in 100%', async () => {
+  test('needs an efficiency for every gene', async () => {
     await openEditor();
     await pressControl('switch', 'Correct for efficiency');
     await fillField('Il6 efficiency', '95');
+
     expect(getRunButton()).toBeDisabled();
+  });
+
+  test('fills only the blank efficiencies with 100%', async () => {
+    await openEditor();
+    await pressControl('switch', 'Correct for efficiency');
+    await fillField('Il6 efficiency', '95');
 
     await pressButton('Fill blanks with 100 %');
 
@@ -102,7 +104,7 @@ test('saves the choice of an earlier run', async () => {
 
   const getChosenPlate = (reader) =>
     reader.getRecord('plate', getPlan(reader).settings.runChoices[0].plateId);
-  expect(await readSaved(database, getChosenPlate)).toMatchObject({ name: 'Plate 1' });
+  expect(await readQueryAfterRestart(database, getChosenPlate)).toMatchObject({ name: 'Plate 1' });
 });
 
 test('a failed run keeps the values for another save', async () => {
@@ -116,9 +118,11 @@ test('a failed run keeps the values for another save', async () => {
   database.allowWrites();
   await pressButton('Save plan');
 
-  const plan = await readSaved(database, getPlan);
+  const plan = await readQueryAfterRestart(database, getPlan);
   expect(plan.name).toBe('Figure 2');
-  expect(await readSaved(database, (reader) => getChartOptions(reader, plan.id))).toMatchObject({
+  expect(
+    await readQueryAfterRestart(database, (reader) => getChartOptions(reader, plan.id)),
+  ).toMatchObject({
     errorBarType: 'SEM',
   });
 });

@@ -114,13 +114,16 @@ test('chart options survive a restart and do not make the result stale', async (
   expect(screen.queryByText('This result is out of date')).toBeNull();
 });
 
-test('a stale result names the change and still exports', async () => {
+test('a stale result names the change', async () => {
+  await renderStaleResult();
+
+  expect(await screen.findByText(/^A well was excluded on Plate 1/)).toBeOnTheScreen();
+});
+
+test('a stale result still exports', async () => {
   const { files } = await renderStaleResult();
 
-  const rows = await exportCsvRows(files);
-
-  expect(screen.getByText(/^A well was excluded on Plate 1/)).toBeOnTheScreen();
-  expect(rows).toHaveLength(8);
+  expect(await exportCsvRows(files)).toHaveLength(8);
 });
 
 test('a result whose current data fail to load does not look current', async () => {

@@ -68,14 +68,14 @@ async function expireTrashedPrimer() {
   phone.clock.advanceTime(31 * MS_PER_DAY);
 }
 
-test('a new installation is not paired and has no waiting changes', async () => {
+test('a new installation is not paired and has no pending changes', async () => {
   await renderApp({ route: { name: 'Settings' } });
 
   expect(screen.getByText('Not paired')).toBeOnTheScreen();
   expect(screen.getByText('0 changes')).toBeOnTheScreen();
 });
 
-test('counts the waiting changes before pairing and after the first sync', async () => {
+test('counts the pending changes before pairing and after the first sync', async () => {
   await renderSettings();
   expect(screen.getByText('1 change')).toBeOnTheScreen();
 
@@ -108,17 +108,25 @@ test('shows no code when the device cannot listen', async () => {
   expect(screen.queryByLabelText(/^Pairing code/)).toBeNull();
 });
 
-test('shows Sync paused without a network, and unpairing keeps the data', async () => {
+test('shows Sync paused without a network', async () => {
   await renderSettings();
   await pairWithTablet();
 
   await act(async () => network.setConditions({ isOffline: true }));
   await pressButton('Sync now');
+
   expect(await screen.findByText('Sync paused')).toBeOnTheScreen();
+});
+
+test('unpairing without a network keeps the data', async () => {
+  await renderSettings();
+  await pairWithTablet();
+  await act(async () => network.setConditions({ isOffline: true }));
 
   await pressButton(/^Paired device/);
   await pressButton('Unpair');
   await pressButton('Unpair');
+
   expect(screen.getByText('Not paired')).toBeOnTheScreen();
   expect(await listSavedPrimerNames()).toEqual(['Il6']);
 });
@@ -242,7 +250,7 @@ test('a backup opened from another app changes nothing until it is confirmed', a
   expect(await listSavedPrimerNames()).toEqual(['Il6', 'Tnf']);
 });
 
-test('a foreign file is refused with the reason', async () => {
+test('a foreign file is rejected with the reason', async () => {
   const { files } = await renderSettings();
   files.setPickedFile('Results.csv', new Uint8Array(100));
 
@@ -251,15 +259,23 @@ test('a foreign file is refused with the reason', async () => {
   expect(await screen.findByText('This isn’t a backup')).toBeOnTheScreen();
 });
 
-test('a unit is saved, and a failed save is shown', async () => {
+test('a chosen unit is saved', async () => {
   await renderSettings();
   await pressButton(/^Units/);
 
   await pressControl('radio', 'Ct');
+  await pressButton('Close');
+
+  expect(screen.getByText('ng, ng/µL, Ct')).toBeOnTheScreen();
+});
+
+test('a unit that fails to save shows the error instead of changing', async () => {
+  await renderSettings();
+  await pressButton(/^Units/);
   phone.database.failWrites();
+
   await pressControl('radio', 'µg');
 
   expect(screen.getByText('Storage is full.')).toBeOnTheScreen();
-  await pressButton('Close');
-  expect(screen.getByText('ng, ng/µL, Ct')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'ng' })).toBeChecked();
 });

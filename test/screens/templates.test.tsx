@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listVisibleItems } from '../../src/data/queries/catalog';
 import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { openTestRepository, readQuery } from '../support/testRepository';
+import { readQueryAfterRestart } from '../support/testRepository';
 
 let database;
 
@@ -10,8 +10,7 @@ beforeEach(async () => {
 });
 
 async function findTemplate(type, name) {
-  const { repository } = await openTestRepository({ database });
-  const templates = await readQuery(repository, listVisibleItems, type);
+  const templates = await readQueryAfterRestart(database, listVisibleItems, type);
   return templates.find((template) => template.name === name);
 }
 

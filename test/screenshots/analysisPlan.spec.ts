@@ -1,15 +1,16 @@
 import { createStandardRows } from '../support/analysisRows';
 import {
+  captureScreen,
   expect,
   fillField,
   getVisibleText,
   saveScreenshot,
+  seedPreview,
   setFault,
   tapButton,
   tapControl,
   test,
 } from '../support/browser';
-import { seedPreview } from '../support/resultBrowser';
 import { createSimulatedRows, insertSimulatedExperiment } from '../support/simulatedAnalysis';
 
 const LONG_NAME =
@@ -38,8 +39,7 @@ test('a two-group plan with efficiencies', async ({ page }) => {
 
   await tapControl(page, 'switch', 'Correct for efficiency');
   await tapButton(page, 'Standard curves');
-  await expect(getVisibleText(page, 'Save to primer')).toBeVisible();
-  await saveScreenshot(page, 'standard-curves');
+  await captureScreen(page, 'Save to primer', 'standard-curves');
   await tapButton(page, 'Il6: Save to primer');
   await expect(getVisibleText(page, 'Saved to primer')).toBeVisible();
   await tapButton(page, 'Back');
@@ -55,8 +55,7 @@ test('a two-group plan with efficiencies', async ({ page }) => {
   await tapControl(page, 'switch', 'Correct for efficiency');
   await setFault(page, 'storageFull');
   await tapButton(page, 'Run analysis');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'plan-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'plan-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Run analysis');
   await expect(getVisibleText(page, 'LPS vs Control')).toBeVisible();
@@ -79,8 +78,7 @@ test('a time × group plan over several runs', async ({ page }) => {
   await tapButton(page, 'Control group');
   await saveScreenshot(page, 'plan-control-group');
   await tapControl(page, 'radio', 'Medium');
-  await expect(getVisibleText(page, 'No test will run for Il6 and 1 other gene')).toBeVisible();
-  await saveScreenshot(page, 'plan-confounded-runs');
+  await captureScreen(page, 'No test will run for Il6 and 1 other gene', 'plan-confounded-runs');
 
   await getVisibleText(page, 'Plan name').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'plan-runs');
@@ -89,14 +87,12 @@ test('a time × group plan over several runs', async ({ page }) => {
   await tapButton(page, 'Done');
 
   await tapButton(page, 'Standard curves');
-  await expect(getVisibleText(page, 'No standard curves yet')).toBeVisible();
-  await saveScreenshot(page, 'standard-curves-empty');
+  await captureScreen(page, 'No standard curves yet', 'standard-curves-empty');
 });
 
 test('a plan before any import', async ({ page }) => {
   await seedPreview(page, (transaction) => insertSimulatedExperiment(transaction, { rows: [] }));
   await tapButton(page, /^LPS response in BMDM/);
   await tapButton(page, /^Analysis:/);
-  await expect(getVisibleText(page, 'Nothing to analyse yet')).toBeVisible();
-  await saveScreenshot(page, 'plan-empty');
+  await captureScreen(page, 'Nothing to analyse yet', 'plan-empty');
 });

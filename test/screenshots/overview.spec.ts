@@ -5,6 +5,7 @@ import { archiveItems, renameItem } from '../../src/data/commands/listItems';
 import { trashItems } from '../../src/data/commands/trash';
 import { MS_PER_DAY } from '../../src/domain/dates';
 import {
+  captureScreen,
   expect,
   fillField,
   getVisibleText,
@@ -50,8 +51,7 @@ async function createStorage() {
 
 test('overview and experiment home', async ({ page }) => {
   await loadRecords(page, await createStorage());
-  await expect(getVisibleText(page, 'Next steps')).toBeVisible();
-  await saveScreenshot(page, 'overview');
+  await captureScreen(page, 'Next steps', 'overview');
   await tapButton(page, /^LPS response in BMDM/);
   await saveScreenshot(page, 'experiment-home');
   await tapButton(page, /^Notes/);
@@ -88,15 +88,13 @@ test('list tools and trash', async ({ page }) => {
   await tapControl(page, 'tab', 'Overview');
   await tapButton(page, 'Settings');
   await tapButton(page, /^Trash/);
-  await expect(getVisibleText(page, 'Plate 1 copy')).toBeVisible();
-  await saveScreenshot(page, 'trash');
+  await captureScreen(page, 'Plate 1 copy', 'trash');
   await tapButton(page, 'Restore Plate 1 copy');
   await saveScreenshot(page, 'trash-restored');
   await tapButton(page, 'Empty trash');
   await saveScreenshot(page, 'trash-confirm');
   await tapButton(page, 'Delete for good');
-  await expect(getVisibleText(page, 'The trash is empty')).toBeVisible();
-  await saveScreenshot(page, 'trash-empty');
+  await captureScreen(page, 'The trash is empty', 'trash-empty');
 });
 
 test('deleting the item that is open beside the list', async ({ page }) => {

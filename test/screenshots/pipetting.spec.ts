@@ -1,5 +1,6 @@
 import { confirmRtRun } from '../../src/data/commands/rtConfirmations';
 import {
+  captureScreen,
   expect,
   fillField,
   getVisibleText,
@@ -49,8 +50,7 @@ test('qPCR mixes and pipetting', async ({ page }) => {
   await tapButton(page, 'Use recipe');
 
   await tapButton(page, /^cDNA demand/);
-  await expect(getVisibleText(page, '6 µL short')).toBeVisible();
-  await saveScreenshot(page, 'cdna-demand');
+  await captureScreen(page, '6 µL short', 'cdna-demand');
   await tapButton(page, 'Back');
 
   await tapButton(page, 'Pipetting guide');
@@ -63,8 +63,7 @@ test('qPCR mixes and pipetting', async ({ page }) => {
 
   await tapButton(page, 'Next: Gapdh');
   await tapButton(page, 'Next: S1');
-  await expect(getVisibleText(page, 'Pipette S1')).toBeVisible();
-  await saveScreenshot(page, 'guide-sample');
+  await captureScreen(page, 'Pipette S1', 'guide-sample');
 
   await tapButton(page, 'Steps');
   await saveScreenshot(page, 'guide-steps');

@@ -1,12 +1,13 @@
 import { putPlating } from '../../src/data/commands/plating';
 import { createWell } from '../../src/domain/plates/well';
 import {
+  captureScreen,
   chooseFile,
   expect,
   fillField,
   getVisibleText,
-  loadRecords,
   saveScreenshot,
+  seedPreview,
   setFault,
   tapButton,
   tapControl,
@@ -18,7 +19,6 @@ import {
   insertSampledExperiment,
   STUDY_GENE_NAMES,
 } from '../support/simulatedPlates';
-import { openTestRepository, seedRecords } from '../support/testRepository';
 
 const LAYOUT_CSV = `Well,Sample,Gene,Role
 A1,Fed 1,Pck1,target
@@ -63,19 +63,15 @@ function waitForSnackbarTimeout(page) {
 }
 
 test('plate list and editor', async ({ page }) => {
-  const storage = await openTestRepository();
-  await seedRecords(storage.repository, insertPlates);
-  await loadRecords(page, storage);
+  await seedPreview(page, insertPlates);
   await tapControl(page, 'tab', 'Plates');
   await expect(page.getByText(/^Plated/)).toBeVisible();
   await saveScreenshot(page, 'plates-list');
 
   await tapButton(page, /^Plate 1/);
-  await expect(getVisibleText(page, /^cDNA demand/)).toBeVisible();
-  await saveScreenshot(page, 'plate-editor');
+  await captureScreen(page, /^cDNA demand/, 'plate-editor');
   await dragOverWells(page, 'D04', 'D06');
-  await expect(getVisibleText(page, 'D04–D06')).toBeVisible();
-  await saveScreenshot(page, 'plate-editor-selection');
+  await captureScreen(page, 'D04–D06', 'plate-editor-selection');
 
   await tapControl(page, 'radio', 'Standard');
   await tapButton(page, /^Quantity/);
@@ -84,8 +80,7 @@ test('plate list and editor', async ({ page }) => {
   await tapButton(page, 'Done');
   await setFault(page, 'storageFull');
   await tapButton(page, 'Assign 3 wells');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'plate-editor-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'plate-editor-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Assign 3 wells');
   await expect(getVisibleText(page, 'Replaced D04–D06')).toBeVisible();
@@ -145,8 +140,7 @@ test('auto layout and layout import', async ({ page }) => {
   await tapButton(page, 'More');
   await tapButton(page, 'Import layout');
   await chooseFile(page, 'Choose a file', { name: 'notes.csv', bytes: 'No layout here' });
-  await expect(getVisibleText(page, 'No table recognised')).toBeVisible();
-  await saveScreenshot(page, 'layout-import-error');
+  await captureScreen(page, 'No table recognised', 'layout-import-error');
   await chooseFile(page, 'Choose another file', { name: 'liver.csv', bytes: LAYOUT_CSV });
   await tapButton(page, 'Create');
   await saveScreenshot(page, 'layout-import-preview');

@@ -1,9 +1,9 @@
 import {
-  expect,
+  captureScreen,
   fillField,
   getVisibleText,
-  loadRecords,
   saveScreenshot,
+  seedPreview,
   setFault,
   tapButton,
   tapControl,
@@ -14,21 +14,13 @@ import {
   insertMultiplexPlate,
   insertReplacement,
 } from '../support/simulatedRecords';
-import { openTestRepository, seedRecords } from '../support/testRepository';
 
 const LONG_NAME =
   'Interferon response of bone-marrow-derived macrophages to LPS and IL-4, repeat 3';
 
 async function openRecords(page, insertRecords) {
-  const storage = await openTestRepository();
-  await seedRecords(storage.repository, insertRecords);
-  await loadRecords(page, storage);
+  await seedPreview(page, insertRecords);
   await tapControl(page, 'tab', 'Records');
-}
-
-async function captureScreen(page, expectedText, name) {
-  await expect(getVisibleText(page, expectedText)).toBeVisible();
-  await saveScreenshot(page, name);
 }
 
 test('reviewing the flags of a plate', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { excludeWell } from '../../src/data/commands/dataChecks';
 import {
+  captureScreen,
   chooseFile,
   expect,
   fillField,
@@ -27,11 +28,6 @@ async function openFile(page, name, bytes) {
   await chooseFile(page, 'Import results', { name, bytes });
 }
 
-async function saveScreenshotWithText(page, text, name) {
-  await expect(getVisibleText(page, text)).toBeVisible();
-  await saveScreenshot(page, name);
-}
-
 test('start from a file', async ({ page }) => {
   await setFault(page, 'fileAccessDenied');
   await openFile(
@@ -46,10 +42,10 @@ test('start from a file', async ({ page }) => {
       `4;${'Long name '.repeat(8)};GAPDH;Fehler`,
     ]),
   );
-  await saveScreenshotWithText(page, 'Couldn’t open the file', 'import-denied');
+  await captureScreen(page, 'Couldn’t open the file', 'import-denied');
   await setFault(page, null);
   await tapButton(page, 'Try again');
-  await saveScreenshotWithText(page, 'No table recognised', 'import-unknown-format');
+  await captureScreen(page, 'No table recognised', 'import-unknown-format');
   await tapButton(page, 'Choose columns');
   for (const [field, column] of [
     [/^Well/, /^Nr/],
@@ -62,25 +58,25 @@ test('start from a file', async ({ page }) => {
   }
   await saveScreenshot(page, 'import-columns');
   await tapButton(page, 'Use these columns');
-  await saveScreenshotWithText(page, 'Names to check', 'import-odd-names');
+  await captureScreen(page, 'Names to check', 'import-odd-names');
   await tapButton(page, /^Well lists/);
-  await saveScreenshotWithText(page, 'Wells', 'import-odd-values');
+  await captureScreen(page, 'Wells', 'import-odd-values');
   await tapButton(page, 'Close');
   await tapButton(page, 'Cancel');
 
   await openFile(page, 'run.xlsx', writeSimulatedWorkbook().slice(0, 2000));
-  await saveScreenshotWithText(page, 'This file is incomplete or damaged', 'import-damaged');
+  await captureScreen(page, 'This file is incomplete or damaged', 'import-damaged');
   await chooseFile(page, 'Choose another file', {
     name: 'LPS pilot.xlsx',
     bytes: writeSimulatedWorkbook(),
   });
-  await saveScreenshotWithText(page, 'Wells found', 'import-new-plate');
+  await captureScreen(page, 'Wells found', 'import-new-plate');
   await setFault(page, 'storageFull');
   await tapButton(page, 'Import 36 wells');
-  await saveScreenshotWithText(page, 'Couldn’t save', 'import-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'import-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Try again');
-  await saveScreenshotWithText(page, '36 wells imported', 'import-done');
+  await captureScreen(page, '36 wells imported', 'import-done');
 });
 
 test('import to a plate', async ({ page }) => {
@@ -101,7 +97,7 @@ test('import to a plate', async ({ page }) => {
   await openFileOnPlate(
     writeSimulatedWorkbook(WELLS.slice(0, -3).map(({ position, cq }) => ({ position, cq }))),
   );
-  await saveScreenshotWithText(page, 'Wells matched', 'import-preview');
+  await captureScreen(page, 'Wells matched', 'import-preview');
   await tapButton(page, 'Partial import');
   await tapControl(page, 'checkbox', /^Match by well only/);
   await saveScreenshot(page, 'import-confirmations');
@@ -120,7 +116,7 @@ test('import to a plate', async ({ page }) => {
       ...repeatedRows,
     ]),
   );
-  await saveScreenshotWithText(page, 'Wells matched', 'import-conflicts');
+  await captureScreen(page, 'Wells matched', 'import-conflicts');
   await tapButton(page, 'Duplicates');
   await saveScreenshot(page, 'import-duplicates');
 });
@@ -128,13 +124,13 @@ test('import to a plate', async ({ page }) => {
 test('reading, file errors and a file without genes', async ({ page }) => {
   await setFault(page, 'stalledFileRead');
   await openFile(page, 'LPS pilot.xlsx', writeSimulatedWorkbook());
-  await saveScreenshotWithText(page, 'Reading the file', 'import-reading');
+  await captureScreen(page, 'Reading the file', 'import-reading');
   await tapButton(page, 'Stop reading');
-  await saveScreenshotWithText(page, 'Choose a result file', 'import-no-file');
+  await captureScreen(page, 'Choose a result file', 'import-no-file');
   await setFault(page, null);
 
   await chooseFile(page, 'Choose a file', { name: 'run.csv', bytes: writeLines([]) });
-  await saveScreenshotWithText(page, 'There is nothing to read', 'import-empty');
+  await captureScreen(page, 'There is nothing to read', 'import-empty');
   for (const [name, title, bytes] of [
     ['password', 'This file has a password', writeCompoundFile('/EncryptedPackage')],
     ['unsupported', 'This kind of file can’t be read', writeLines(['%PDF-1.7'])],
@@ -146,7 +142,7 @@ test('reading, file errors and a file without genes', async ({ page }) => {
     ],
   ]) {
     await chooseFile(page, 'Choose another file', { name, bytes });
-    await saveScreenshotWithText(page, title, `import-${name}`);
+    await captureScreen(page, title, `import-${name}`);
   }
 
   await chooseFile(page, 'Choose another file', {
@@ -166,5 +162,5 @@ test('reading, file errors and a file without genes', async ({ page }) => {
   await fillField(page, 'Name', 'Actb');
   await tapButton(page, 'Done');
   await expect(page.getByRole('button', { name: 'Rename Lung' })).toBeVisible();
-  await saveScreenshotWithText(page, 'Reference genes', 'import-named-gene');
+  await captureScreen(page, 'Reference genes', 'import-named-gene');
 });

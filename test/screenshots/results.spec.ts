@@ -1,14 +1,15 @@
 import { insertWellExclusion } from '../../src/data/commands/dataChecks';
 import {
+  captureScreen,
   expect,
-  getVisibleText,
   saveScreenshot,
+  seedPreview,
   setFault,
   tapButton,
   tapControl,
   test,
 } from '../support/browser';
-import { insertNamedAnalysis, openResult, seedPreview } from '../support/resultBrowser';
+import { insertNamedAnalysis, openResult } from '../support/resultBrowser';
 import { createSimulatedRows } from '../support/simulatedAnalysis';
 
 const LONG_NAME = 'Lipopolysaccharide 100 ng/mL after dexamethasone pretreatment for 2 h, repeat 3';
@@ -93,8 +94,7 @@ test('a two-group result', async ({ page }) => {
   await saveScreenshot(page, 'result-chart-options');
   await setFault(page, 'storageFull');
   await tapControl(page, 'radio', 'SEM');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'result-chart-options-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'result-chart-options-failed-save');
   await tapButton(page, 'Done');
   await saveScreenshot(page, 'result-facets');
 
@@ -122,23 +122,20 @@ test('a stale time course and its history', async ({ page }) => {
     insertWellExclusion(transaction, { importId: imports[0].id, rowIndex: 4, reason: 'Bubble' });
   });
   await openResult(page, 'LPS time course');
-  await expect(getVisibleText(page, 'This result is out of date')).toBeVisible();
-  await saveScreenshot(page, 'result-stale');
+  await captureScreen(page, 'This result is out of date', 'result-stale');
 
   await tapButton(page, 'Rerun');
   await expect(page.getByRole('button', { name: 'Rerun', exact: true })).toBeHidden();
   await tapButton(page, 'More');
   await tapButton(page, 'All plans and results');
-  await expect(getVisibleText(page, 'Out of date')).toBeVisible();
-  await saveScreenshot(page, 'result-history');
+  await captureScreen(page, 'Out of date', 'result-history');
 
   await page
     .getByRole('button', { name: /^More for plan/ })
     .last()
     .tap();
   await tapButton(page, /^Delete plan/);
-  await expect(getVisibleText(page, 'No analyses yet')).toBeVisible();
-  await saveScreenshot(page, 'result-history-empty');
+  await captureScreen(page, 'No analyses yet', 'result-history-empty');
 });
 
 test('other designs and extremes', async ({ page }) => {
@@ -156,6 +153,5 @@ test('other designs and extremes', async ({ page }) => {
 
   await openResult(page, STUDIES.descriptive.planName);
   await tapButton(page, 'Review');
-  await expect(getVisibleText(page, 'Samples left out')).toBeVisible();
-  await saveScreenshot(page, 'result-review');
+  await captureScreen(page, 'Samples left out', 'result-review');
 });

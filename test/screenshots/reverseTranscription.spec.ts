@@ -1,6 +1,7 @@
 import { updateRtRow } from '../../src/data/commands/rtRows';
 import { updateRunParameters } from '../../src/data/commands/rtRuns';
 import {
+  captureScreen,
   expect,
   fillField,
   getVisibleText,
@@ -46,13 +47,11 @@ async function seedRuns() {
 
 test('RT runs', async ({ page }) => {
   await tapControl(page, 'tab', 'RT');
-  await expect(getVisibleText(page, 'No RT runs yet')).toBeVisible();
-  await saveScreenshot(page, 'rt-empty');
+  await captureScreen(page, 'No RT runs yet', 'rt-empty');
 
   await loadRecords(page, await seedRuns());
   await tapControl(page, 'tab', 'RT');
-  await expect(getVisibleText(page, 'Reconfirm stock')).toBeVisible();
-  await saveScreenshot(page, 'rt-list');
+  await captureScreen(page, 'Reconfirm stock', 'rt-list');
 
   await tapButton(page, 'New RT run');
   await saveScreenshot(page, 'rt-new-run');
@@ -102,16 +101,14 @@ test('RT runs', async ({ page }) => {
   await fillField(page, 'Target RNA', '700');
   await setFault(page, 'storageFull');
   await tapButton(page, 'Save');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'rt-parameters-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'rt-parameters-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Try again');
   await expect(page.getByRole('button', { name: 'Reconfirm product' })).toBeVisible();
   await saveScreenshot(page, 'rt-stale');
 
   await tapControl(page, 'checkbox', 'RNA, all samples');
-  await expect(getVisibleText(page, '8.00 µL added, 2.40 µL too much')).toBeVisible();
-  await saveScreenshot(page, 'rt-review-marks');
+  await captureScreen(page, '8.00 µL added, 2.40 µL too much', 'rt-review-marks');
 });
 
 test('RT draft with long names', async ({ page }) => {
@@ -147,11 +144,9 @@ test('runs of an experiment after a merge, in µg', async ({ page }) => {
 
   await tapButton(page, /^Fasted liver/);
   await tapButton(page, /^RT:/);
-  await expect(getVisibleText(page, '1 sample to fix')).toBeVisible();
-  await saveScreenshot(page, 'rt-experiment-runs');
+  await captureScreen(page, '1 sample to fix', 'rt-experiment-runs');
   await tapButton(page, /^RT run 1/);
-  await expect(getVisibleText(page, 'More RNA used than there was')).toBeVisible();
-  await saveScreenshot(page, 'rt-overdrawn');
+  await captureScreen(page, 'More RNA used than there was', 'rt-overdrawn');
   await tapButton(page, /^Parameters: Target 1 µg/);
   await expect(page.getByRole('textbox', { name: 'Target RNA' })).toHaveValue('1');
 });

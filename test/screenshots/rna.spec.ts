@@ -1,5 +1,6 @@
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
 import {
+  captureScreen,
   expect,
   fillField,
   getVisibleText,
@@ -54,8 +55,7 @@ test('batch, sample entry and import', async ({ page }) => {
   });
   await loadRecords(page, storage);
   await tapControl(page, 'tab', 'RNA');
-  await expect(getVisibleText(page, '1 to check')).toBeVisible();
-  await saveScreenshot(page, 'rna-list');
+  await captureScreen(page, '1 to check', 'rna-list');
 
   await tapButton(page, /^Liver, cohort 1/);
   await saveScreenshot(page, 'rna-batch');
@@ -63,14 +63,12 @@ test('batch, sample entry and import', async ({ page }) => {
   await tapButton(page, /^Fed 2/);
   await fillField(page, 'Usable volume', '400');
   await tapButton(page, 'Done');
-  await expect(getVisibleText(page, 'Usable volume can’t exceed the 50 µL eluted.')).toBeVisible();
-  await saveScreenshot(page, 'rna-sample-invalid');
+  await captureScreen(page, 'Usable volume can’t exceed the 50 µL eluted.', 'rna-sample-invalid');
 
   await setFault(page, 'storageFull');
   await fillField(page, 'Usable volume', '45');
   await tapButton(page, 'Done');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'rna-sample-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'rna-sample-failed-save');
   await setFault(page, null);
   await tapButton(page, 'Done');
 
@@ -79,8 +77,7 @@ test('batch, sample entry and import', async ({ page }) => {
   await saveScreenshot(page, 'rna-import');
   await page.evaluate((text) => navigator.clipboard.writeText(text), PASTED_TABLE);
   await tapButton(page, 'Paste a table');
-  await expect(getVisibleText(page, 'Import 3 samples')).toBeVisible();
-  await saveScreenshot(page, 'rna-import-preview');
+  await captureScreen(page, 'Import 3 samples', 'rna-import-preview');
 });
 
 test('new batch and design table', async ({ page }) => {
@@ -90,18 +87,15 @@ test('new batch and design table', async ({ page }) => {
   await tapButton(page, /^Experiment/);
   await fillField(page, 'Name', 'Dexamethasone in knockouts');
   await tapButton(page, 'Create experiment');
-  await expect(getVisibleText(page, 'Create batch')).toBeVisible();
-  await saveScreenshot(page, 'rna-new-batch');
+  await captureScreen(page, 'Create batch', 'rna-new-batch');
   await tapButton(page, 'Create batch');
-  await expect(getVisibleText(page, 'No samples yet')).toBeVisible();
-  await saveScreenshot(page, 'rna-batch-empty');
+  await captureScreen(page, 'No samples yet', 'rna-batch-empty');
 
   await tapButton(page, 'Add many samples');
   await fillField(page, 'Groups, separated by commas', 'WT Veh, WT Dex, KO Veh, KO Dex');
   await saveScreenshot(page, 'rna-add-samples');
   await tapButton(page, 'Add 12 samples');
-  await expect(getVisibleText(page, '12 samples without a volume')).toBeVisible();
-  await saveScreenshot(page, 'rna-batch-not-measured');
+  await captureScreen(page, '12 samples without a volume', 'rna-batch-not-measured');
 
   await tapButton(page, 'Design table');
   await tapButton(page, 'New factor');
@@ -116,6 +110,5 @@ test('new batch and design table', async ({ page }) => {
 
   await tapButton(page, 'More');
   await tapButton(page, /^Order the groups/);
-  await expect(getVisibleText(page, 'Group order')).toBeVisible();
-  await saveScreenshot(page, 'rna-group-order');
+  await captureScreen(page, 'Group order', 'rna-group-order');
 });

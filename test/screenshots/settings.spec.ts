@@ -2,10 +2,9 @@ import { insertExperiment } from '../../src/data/commands/experiments';
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
 import { createBackupBytes } from '../support/backupFiles';
 import {
+  captureScreen,
   chooseFile,
-  expect,
   fillField,
-  getVisibleText,
   loadRecords,
   saveScreenshot,
   setFault,
@@ -16,11 +15,6 @@ import {
 import { enterCodeOnTablet, operateTablet, showCodeOnTablet } from '../support/simulatedTablet';
 import { purgePrimer, putPrimer, putRecord, trashPrimer } from '../support/syncRecords';
 import { createFakeClock, openTestRepository, seedRecords } from '../support/testRepository';
-
-async function captureState(page, text, name) {
-  await expect(getVisibleText(page, text)).toBeVisible();
-  await saveScreenshot(page, name);
-}
 
 /** Returns a device on which a sample was edited and primers were deleted after the backup. */
 async function createDeviceWithBackup() {
@@ -47,33 +41,33 @@ async function createDeviceWithBackup() {
 
 test('pairing and sync status', async ({ page }) => {
   await tapButton(page, 'Settings');
-  await captureState(page, 'Not paired', 'settings');
+  await captureScreen(page, 'Not paired', 'settings');
   await tapButton(page, 'Pair a device');
-  await captureState(page, 'New code', 'pairing-code');
+  await captureScreen(page, 'New code', 'pairing-code');
 
   await showCodeOnTablet(page);
   await tapButton(page, 'Enter a code instead');
   await fillField(page, 'Pairing code', 'K7QM 4XD9');
   await tapButton(page, 'Pair');
-  await captureState(page, /^That code doesn’t match/, 'pairing-wrong-code');
+  await captureScreen(page, /^That code doesn’t match/, 'pairing-wrong-code');
 
   await tapButton(page, 'Show a code instead');
   await enterCodeOnTablet(page);
   await saveScreenshot(page, 'sync-up-to-date');
   await tapButton(page, /^Paired device/);
-  await captureState(page, 'Unpair', 'sync-paired-device');
+  await captureScreen(page, 'Unpair', 'sync-paired-device');
   await tapButton(page, 'Close');
 
   await operateTablet(page, 'Older app version');
-  await captureState(page, 'Update needed', 'sync-update-needed');
+  await captureScreen(page, 'Update needed', 'sync-update-needed');
   await operateTablet(page, 'No network');
   await tapButton(page, 'Try again');
-  await captureState(page, 'Sync paused', 'sync-paused');
+  await captureScreen(page, 'Sync paused', 'sync-paused');
   await tapButton(page, 'Connect by address');
-  await captureState(page, 'Connect', 'sync-address');
+  await captureScreen(page, 'Connect', 'sync-address');
   await tapButton(page, 'Close');
   await operateTablet(page, 'Permission denied');
-  await captureState(page, 'Local network access is off', 'sync-permission-denied');
+  await captureScreen(page, 'Local network access is off', 'sync-permission-denied');
 });
 
 test('units, backup, restore and overwritten edits', async ({ page }) => {
@@ -82,27 +76,27 @@ test('units, backup, restore and overwritten edits', async ({ page }) => {
   await loadRecords(page, storage);
   await tapButton(page, 'Settings');
   await tapButton(page, /^Units/);
-  await captureState(page, 'RNA mass', 'settings-units');
+  await captureScreen(page, 'RNA mass', 'settings-units');
   await tapButton(page, 'Close');
   await tapButton(page, /^Back up to a file/);
-  await captureState(page, 'Share backup', 'backup');
+  await captureScreen(page, 'Share backup', 'backup');
   await tapButton(page, 'Share backup');
-  await captureState(page, 'Did you save or send it?', 'backup-shared');
+  await captureScreen(page, 'Did you save or send it?', 'backup-shared');
   await tapButton(page, 'Yes');
 
   await chooseFile(page, 'Restore from a backup', { name, bytes: bytes.subarray(0, 200) });
-  await captureState(page, 'This backup is damaged', 'restore-damaged');
+  await captureScreen(page, 'This backup is damaged', 'restore-damaged');
   await chooseFile(page, 'Choose a file', { name, bytes });
-  await captureState(page, 'Newer on this device', 'restore-preview');
+  await captureScreen(page, 'Newer on this device', 'restore-preview');
   await tapControl(page, 'radio', /^Use the backup’s versions/);
   await setFault(page, 'storageFull');
   await tapButton(page, 'Restore backup');
-  await captureState(page, 'Couldn’t restore', 'restore-failed');
+  await captureScreen(page, 'Couldn’t restore', 'restore-failed');
   await setFault(page, null);
   await tapButton(page, 'Try again');
 
   await tapButton(page, /^Overwritten edits/);
-  await captureState(page, 'Fed 1', 'overwritten-edits');
+  await captureScreen(page, 'Fed 1', 'overwritten-edits');
   await tapButton(page, /^Fed 1/);
-  await captureState(page, '262.4 ng/µL', 'overwritten-edit');
+  await captureScreen(page, '262.4 ng/µL', 'overwritten-edit');
 });

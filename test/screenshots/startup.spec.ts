@@ -1,7 +1,7 @@
 import {
+  captureScreen,
   expect,
   fillField,
-  getVisibleText,
   loadRecords,
   saveScreenshot,
   setFault,
@@ -11,19 +11,16 @@ import {
 import { seedRun } from '../support/rtRecords';
 
 test('first run', async ({ page }) => {
-  await expect(getVisibleText(page, 'From RNA to figure')).toBeVisible();
-  await saveScreenshot(page, 'overview-empty');
+  await captureScreen(page, 'From RNA to figure', 'overview-empty');
 
   await tapButton(page, 'New experiment');
   await tapButton(page, 'Create experiment');
-  await expect(getVisibleText(page, 'Enter a name.')).toBeVisible();
-  await saveScreenshot(page, 'new-experiment-invalid');
+  await captureScreen(page, 'Enter a name.', 'new-experiment-invalid');
 
   await setFault(page, 'storageFull');
   await fillField(page, 'Name', 'Fasted liver');
   await tapButton(page, 'Create experiment');
-  await expect(getVisibleText(page, 'Couldn’t save')).toBeVisible();
-  await saveScreenshot(page, 'new-experiment-failed-save');
+  await captureScreen(page, 'Couldn’t save', 'new-experiment-failed-save');
 
   await tapButton(page, 'Close');
   await saveScreenshot(page, 'discard-changes');
@@ -32,8 +29,7 @@ test('first run', async ({ page }) => {
 test('database error', async ({ page }) => {
   await setFault(page, 'databaseUnavailable');
   await page.reload();
-  await expect(getVisibleText(page, 'Couldn’t open your data')).toBeVisible();
-  await saveScreenshot(page, 'startup-error');
+  await captureScreen(page, 'Couldn’t open your data', 'startup-error');
 });
 
 test('slow storage', async ({ page }) => {
@@ -53,6 +49,5 @@ test('rendering error', async ({ page }) => {
   // React logs the error that its boundary catches.
   page.removeAllListeners('console');
   await loadRecords(page, storage);
-  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
-  await saveScreenshot(page, 'screen-error');
+  await captureScreen(page, 'Something went wrong', 'screen-error');
 });

@@ -1,8 +1,7 @@
 import { saveTemplate } from '../../src/data/commands/templates';
 import {
-  expect,
+  captureScreen,
   fillField,
-  getVisibleText,
   loadRecords,
   saveScreenshot,
   tapButton,
@@ -28,8 +27,7 @@ test('template library', async ({ page }) => {
   await loadRecords(page, storage);
   await tapButton(page, 'Settings');
   await tapButton(page, /^Templates/);
-  await expect(getVisibleText(page, 'Reference genes')).toBeVisible();
-  await saveScreenshot(page, 'templates-primers');
+  await captureScreen(page, 'Reference genes', 'templates-primers');
   await tapButton(page, 'Search');
   await fillField(page, 'Search primers', 'gap');
   await saveScreenshot(page, 'templates-search');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
 import { RECORD_ROW_COLUMNS } from '../../src/data/storage/recordRows';
+import { openTestRepository, seedRecords } from './testRepository';
 
 export { expect };
 
@@ -82,6 +83,13 @@ export async function loadRecords(page, storage) {
   await insertPreviewRows(page, await selectLocalRows(storage));
 }
 
+/** Commits the writes of `insertRecords(transaction)` to the preview and restarts it. */
+export async function seedPreview(page, insertRecords) {
+  const storage = await openTestRepository();
+  await seedRecords(storage.repository, insertRecords);
+  await loadRecords(page, storage);
+}
+
 export async function insertPreviewRows(page, rows) {
   // The first screen appears after the migrations have created the tables.
   await page.getByRole('heading').first().waitFor({ state: 'attached' });
@@ -108,4 +116,10 @@ export async function saveScreenshot(page, name) {
     path: `screenshots/${directoryName}/${name}.png`,
     style: '#simulation-panel { display: none }',
   });
+}
+
+/** Like `saveScreenshot`, once `expectedText` is visible. */
+export async function captureScreen(page, expectedText, name) {
+  await expect(getVisibleText(page, expectedText)).toBeVisible();
+  await saveScreenshot(page, name);
 }

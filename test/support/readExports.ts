@@ -1,11 +1,10 @@
 import { read, utils } from '@e965/xlsx';
-import { parse } from 'papaparse';
 import { writeResultCsv } from '../../src/formats/exports/writeResultCsv';
 import { writeResultWorkbook } from '../../src/formats/exports/writeResultWorkbook';
+import { parseCsv } from './parseCsv';
 
 export function readCsvRows(content) {
-  const text = new TextDecoder().decode(writeResultCsv(content, 'Cq'));
-  return parse(text, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
+  return parseCsv(writeResultCsv(content, 'Cq'));
 }
 
 export function readSheets(content, cqTerm = 'Cq') {

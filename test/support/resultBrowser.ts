@@ -1,7 +1,6 @@
 import { putChartOptions } from '../../src/data/commands/chartOptions';
-import { expect, loadRecords, tapButton, tapControl } from './browser';
+import { expect, tapButton, tapControl } from './browser';
 import { createSimulatedRows, insertSimulatedAnalysis } from './simulatedAnalysis';
-import { openTestRepository, seedRecords } from './testRepository';
 
 /** Like `insertSimulatedAnalysis`, with `chartOptions` and with plates named after `planName`. */
 export function insertNamedAnalysis(transaction, { chartOptions, ...options }) {
@@ -12,12 +11,6 @@ export function insertNamedAnalysis(transaction, { chartOptions, ...options }) {
   const records = insertSimulatedAnalysis(transaction, { ...options, rows });
   putChartOptions(transaction, records.result.planId, chartOptions);
   return records;
-}
-
-export async function seedPreview(page, insertRecords) {
-  const storage = await openTestRepository();
-  await seedRecords(storage.repository, insertRecords);
-  await loadRecords(page, storage);
 }
 
 /** Restarts the app and opens the newest result of an `insertNamedAnalysis` experiment. */

@@ -1,7 +1,7 @@
 import { insertExperiment } from '../../src/data/commands/experiments';
 import { insertBatch, insertSamples } from '../../src/data/commands/insertSamples';
 import { listSamples } from '../../src/data/queries/samples';
-import { openTestRepository, readQuery, seedRecords } from './testRepository';
+import { openTestRepository, readQueryAfterRestart, seedRecords } from './testRepository';
 
 export const MEASURED_VALUES = {
   elutionVolumeUl: 50,
@@ -21,11 +21,8 @@ export async function openBatchRepository(newSamples = []) {
     return { experimentId, batch, samples: insertSamples(transaction, batch, newSamples) };
   });
 
-  /** Reads from SQLite, so that it includes what a rendered app has saved. */
-  async function readSamples() {
-    const { repository } = await openTestRepository(storage);
-    return readQuery(repository, listSamples, records.experimentId);
-  }
+  const readSamples = () =>
+    readQueryAfterRestart(storage.database, listSamples, records.experimentId);
 
   return { ...storage, ...records, readSamples };
 }

@@ -1,16 +1,11 @@
 // Reads the tables that test/e2e/studies/generate.R writes.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import Papa from 'papaparse';
 import { getPositionAtIndex } from '../../src/domain/plates/positions';
 import { expect, shareFile, tapButton, tapControl } from './browser';
+import { parseCsv } from './parseCsv';
 
 const DATA_DIRECTORY = path.join(__dirname, '../e2e/studies/data');
-
-function parseCsv(bytes) {
-  const options = { header: true, dynamicTyping: true, skipEmptyLines: true };
-  return Papa.parse(new TextDecoder().decode(bytes), options).data;
-}
 
 function readTable(fileName) {
   return parseCsv(readFileSync(path.join(DATA_DIRECTORY, fileName)));

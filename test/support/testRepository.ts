@@ -40,6 +40,12 @@ export async function readQuery(repository, query, ...queryArguments) {
   return unwrapResult(await repository.runQuery((reader) => query(reader, ...queryArguments)));
 }
 
+/** Like `readQuery` on a reopened `database`, so that it includes what a rendered app has saved. */
+export async function readQueryAfterRestart(database, query, ...queryArguments) {
+  const { repository } = await openTestRepository({ database });
+  return readQuery(repository, query, ...queryArguments);
+}
+
 /** Commits the writes of `insertRecords(transaction)` and returns its value. */
 export async function seedRecords(repository, insertRecords) {
   return unwrapResult(

@@ -14,7 +14,8 @@ const POLYGONS = {
 /** No marker extends further from its center than this multiple of its radius. */
 export const MAX_MARKER_EXTENT_RADII = 1.3;
 
-function formatMarker(marker: Series['marker'], { x, y }: Point, radius: number): string {
+/** Returns the SVG path data of one marker, so that many can share a path. */
+export function formatMarker(marker: Series['marker'], { x, y }: Point, radius: number): string {
   if (marker === 'circle') {
     const arc = `A${formatPoint(radius, radius)} 0 1 1 `;
     const top = formatPoint(x, y - radius);

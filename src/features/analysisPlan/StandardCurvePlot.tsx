@@ -1,10 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
+import { formatMarker } from '../../domain/charts/markers';
 import { formatTrimmed } from '../../domain/formatNumber';
 import type { StandardCurveFit, StandardPoint } from '../../domain/statistics/standardCurve';
 import type { CqTerm } from '../../domain/units';
-import { createCirclePath } from '../../ui/charts/createCirclePath';
 import { getFontFamily } from '../../ui/theme/fonts';
 import { useTheme } from '../../ui/theme/theme';
 
@@ -44,7 +44,7 @@ export function StandardCurvePlot({ points, fit, cqTerm, width }: StandardCurveP
   const gridPath = cqTicks.map((cq) => `M${MARGIN.left} ${scaleY(cq)}H${right}`).join('');
   const pointsPath = points
     .map(({ quantity, cq }) =>
-      createCirclePath(scaleX(Math.log10(quantity)), scaleY(cq), POINT_RADIUS),
+      formatMarker('circle', { x: scaleX(Math.log10(quantity)), y: scaleY(cq) }, POINT_RADIUS),
     )
     .join('');
   const lineEnds =

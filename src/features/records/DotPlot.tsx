@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { createCirclePath } from '../../ui/charts/createCirclePath';
+import { formatMarker } from '../../domain/charts/markers';
 import { Text } from '../../ui/content/Text';
 import { createStylesHook, useTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
@@ -84,7 +84,9 @@ function PlotRow({
         {row.values.length > 0 && (
           <Path
             d={row.values
-              .map((value) => createCirclePath(scale(value), ROW_HEIGHT / 2, radius))
+              .map((value) =>
+                formatMarker('circle', { x: scale(value), y: ROW_HEIGHT / 2 }, radius),
+              )
               .join('')}
             fill={colors[fill]}
             stroke={colors[stroke]}

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { type Control, type DefaultValues, type Path, useForm } from 'react-hook-form';
 import {
   duplicateTemplate,

@@ -15,7 +15,6 @@ type ScrollContentProps = {
   children: ReactNode;
   /** Removes the margins, the gap and the maximum width, for plates and tables. */
   isFullWidth?: boolean;
-  isScrollEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<ScrollContentHandle>;
 };
@@ -24,13 +23,7 @@ type ScrollContentProps = {
 const FIELD_ERROR_CLEARANCE = 48;
 
 /** The scrolling body of a `Screen`. It keeps the focused field above the keyboard and the footer. */
-export function ScrollContent({
-  children,
-  isFullWidth = false,
-  isScrollEnabled = true,
-  style,
-  ref,
-}: ScrollContentProps) {
+export function ScrollContent({ children, isFullWidth = false, style, ref }: ScrollContentProps) {
   const { isTablet, isListPane } = usePane();
   const footerHeight = useContext(FooterHeightContext);
   const keyboardGap = useIsCompactHeight() ? SPACING.sm : FIELD_ERROR_CLEARANCE;
@@ -56,7 +49,6 @@ export function ScrollContent({
       keyboardShouldPersistTaps="handled"
       // Lets a hardware keyboard scroll a screen that has no control.
       tabIndex={0}
-      scrollEnabled={isScrollEnabled}
     >
       <View
         ref={contentRef}

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useTheme } from './theme';
 
 /** What a component is drawn on: a grey screen, a white screen or sheet, or a card. */
-export type Surface = 'background' | 'surface' | 'card';
+type Surface = 'background' | 'surface' | 'card';
 
 export const SurfaceContext = createContext<Surface>('background');
 

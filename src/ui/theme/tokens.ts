@@ -104,7 +104,6 @@ export const TEXT_STYLES = {
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const RADIUS = {
-  heatmapCell: 5,
   badge: 8,
   tableCell: 10,
   control: 14,
@@ -130,7 +129,6 @@ export const SIZE = {
 };
 
 export const DURATION_MS = {
-  press: 100,
   toggle: 160,
   sheet: 280,
   skeletonDelay: 300,
