@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import Papa from 'papaparse';
 import { insertWellExclusion } from '../../src/data/commands/dataChecks';
 import { formatCq, formatFoldChange, formatPValue } from '../../src/domain/formatNumber';
 import { createDeltaCqRows } from '../support/chartInput';
+import { parseCsv } from '../support/parseCsv';
 import { flushPendingWork, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { insertSimulatedAnalysis } from '../support/simulatedAnalysis';
 import { openTestRepository, seedRecords } from '../support/testRepository';
@@ -36,8 +36,7 @@ async function shareCsv() {
 async function exportCsvRows(files) {
   await shareCsv();
   await pressButton('Close');
-  const text = Buffer.from(files.exportedFiles[0].bytes).toString();
-  return Papa.parse(text, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
+  return parseCsv(files.exportedFiles[0].bytes);
 }
 
 test('a card shows the fold change, its 95% CI, p and the direction', async () => {
