@@ -14,7 +14,7 @@ import { createRecordStore, type RecordStore } from './storage/recordStore';
 import { runSqlTransaction } from './storage/runSqlTransaction';
 import { createStorageError, type StorageError } from './storage/storageError';
 import { createStorageSession, type StorageSession } from './storage/storageSession';
-import { createTransaction, type Transaction } from './storage/transaction';
+import { createTransaction, InvalidRecordError, type Transaction } from './storage/transaction';
 
 /** The outcome of a repository call, which can always fail with a `StorageError`. */
 export type StorageResult<Value, Failure = never> = Promise<Result<Value, Failure | StorageError>>;
@@ -99,6 +99,8 @@ function createRepository(
     try {
       return { ok: true, value: read() };
     } catch (error) {
+      if (error instanceof InvalidRecordError)
+        return { ok: false, error: createStorageError(error) };
       if (!(error instanceof ScopesNotLoadedError)) throw error;
       const loadResult = await loadScopes(error.scopeIds);
       return loadResult.ok ? runWithScopes(read) : loadResult;

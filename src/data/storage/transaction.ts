@@ -14,11 +14,14 @@ import {
 export interface Transaction extends RecordReader {
   readonly timeMs: number;
   createId(): string;
-  /** Inserts or replaces `record`. Throws if it does not match the schema of `type`. */
+  /** Inserts or replaces `record`. Throws `InvalidRecordError` if it violates its schema. */
   putRecord<Type extends RecordType>(type: Type, record: RecordOf<Type>): void;
   /** Replaces `record` with a tombstone. This is permanent; see `trashItems` for the trash. */
   removeRecord<Type extends RecordType>(type: Type, record: RecordOf<Type>): void;
 }
+
+/** `runTransaction` reports this as a failed save, so that the form keeps its values. */
+export class InvalidRecordError extends Error {}
 
 type PendingEntry = RecordEntry & RecordRow;
 
@@ -68,7 +71,8 @@ export function createTransaction(store: RecordStore, timeMs: number, createUuid
       return id;
     },
     putRecord(type, record) {
-      getCompiledSchema(type).parse(record);
+      const { error } = getCompiledSchema(type).safeParse(record);
+      if (error) throw new InvalidRecordError(`Invalid ${type} ${record.id}: ${error.message}`);
       writeEntry(type, getScopeId(type, record), record.id, record);
     },
     removeRecord(type, record) {

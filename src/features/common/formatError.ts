@@ -18,7 +18,7 @@ export function formatError(
     case 'ambiguousNumber':
       return `“${error.text}” can be read two ways. Type ${error.text.replace(',', '')}, or ${error.text}0 for the decimal.`;
     case 'storageFailed':
-      return error.isStorageFull ? 'Storage is full.' : 'The device’s storage didn’t respond.';
+      return error.isStorageFull ? 'Storage is full.' : 'There was a storage error.';
   }
 }
 

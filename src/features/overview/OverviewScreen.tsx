@@ -7,6 +7,7 @@ import { Button } from '../../ui/controls/Button';
 import { FloatingActionButton } from '../../ui/controls/FloatingActionButton';
 import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ErrorBoundary } from '../../ui/feedback/ErrorBoundary';
 import { LargeTitleHeader } from '../../ui/layout/LargeTitleHeader';
 import { Screen } from '../../ui/layout/Screen';
 import { useListNavigation } from '../common/listNavigation';
@@ -34,7 +35,10 @@ export function OverviewScreen() {
       }
     >
       {hasExperiments ? (
-        <RecentExperiments />
+        // Its own boundary keeps Settings, and thereby backup and the trash, reachable.
+        <ErrorBoundary>
+          <RecentExperiments />
+        </ErrorBoundary>
       ) : (
         <EmptyState
           title={isListPane ? 'No experiments yet' : 'From RNA to figure'}

@@ -89,7 +89,10 @@ function EmptyRun({ openSheet }: RunPartProps) {
 function RunContent({ calculation }: { calculation: RunCalculation }) {
   const [sheet, openSheet] = useState<RunSheet | null>(null);
   const { isWide } = usePane();
-  const isFooterInHeader = useWindowDimensions().height < MIN_HEIGHT_FOR_FOOTER && isWide;
+  const isConfirmed = calculation.status === 'confirmed';
+  // A confirmed run keeps its footer, because the header has no room for the next step.
+  const isFooterInHeader =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_FOOTER && isWide && !isConfirmed;
   useKeepScreenAwake();
   const { run, rows } = calculation;
   const hasRows = rows.length > 0;
@@ -100,7 +103,7 @@ function RunContent({ calculation }: { calculation: RunCalculation }) {
       <RunMenu {...partProps} />
     </>
   );
-  const nextStepButton = calculation.status === 'confirmed' && (
+  const nextStepButton = isConfirmed && (
     <ConfirmedRunAction run={run} flex={isWide ? 1 : undefined} />
   );
   const footer = (
