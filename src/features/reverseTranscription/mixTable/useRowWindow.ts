@@ -9,6 +9,8 @@ import { SIZE } from '../../../ui/theme/tokens';
 import type { PositionedRow } from './tableLayout';
 
 const OVERSCAN_HEIGHT = 8 * SIZE.mixTableRowHeight;
+/** About the share of the window that the rows fill. The first render mounts no more. */
+const INITIAL_HEIGHT_FRACTION = 0.6;
 /** The window moves in steps of this height, so that most scroll events render nothing. */
 const STEP_HEIGHT = 4 * SIZE.mixTableRowHeight;
 
@@ -24,10 +26,12 @@ export function useRowWindow(rows: readonly PositionedRow[]) {
     scrollStep * STEP_HEIGHT,
     Math.max((rows.at(-1)?.top ?? 0) - windowHeight, 0),
   );
-  const overscanHeight = useIsAfterFirstRender() ? OVERSCAN_HEIGHT : 0;
+  const mountedHeight = useIsAfterFirstRender()
+    ? windowHeight + OVERSCAN_HEIGHT
+    : windowHeight * INITIAL_HEIGHT_FRACTION;
   const windowRows = rows.filter(
     ({ top, height }) =>
-      top + height > scrollTop - overscanHeight && top < scrollTop + windowHeight + overscanHeight,
+      top + height > scrollTop - OVERSCAN_HEIGHT && top < scrollTop + mountedHeight,
   );
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
