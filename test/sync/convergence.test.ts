@@ -111,3 +111,18 @@ test(
   },
   TIMEOUT_MS,
 );
+
+test('a plate that is purged before its layout has synced is not recovered', async () => {
+  const steps = [
+    { type: 'rename', deviceIndex: 1 },
+    { type: 'addPlate', deviceIndex: 1 },
+    { type: 'failWrite', deviceIndex: 0, count: 3, isAlternative: true },
+    { type: 'trash', deviceIndex: 1 },
+    { type: 'rename', deviceIndex: 0 },
+    { type: 'purge', deviceIndex: 1 },
+  ];
+
+  await runHistory(steps.map((step) => ({ itemType: 'experiment', count: 0, ...step })));
+
+  expect(listIncompleteRows(await dumpRecords(devices[0]))).toEqual([]);
+});

@@ -3,6 +3,7 @@
 // knowledge is then written back whole, into the trash.
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import { isItemType, ITEM_TYPES, type ItemType, type TrashEntry } from '../records/listRecords';
+import type { RecordType } from '../records/recordSchemas';
 import { CATALOG_SCOPE_ID } from '../records/scopes';
 import { createRecordReader, type RecordReader } from '../storage/recordReader';
 import {
@@ -23,6 +24,13 @@ import {
 } from './recordReference';
 
 type ItemRow = RecordRow & { type: ItemType };
+
+/** The records without which an item cannot be opened. Each has the item's id. */
+const CONTENT_TYPES: Partial<Record<ItemType, RecordType[]>> = {
+  plate: ['plateLayout', 'plateRecipe'],
+  resultImport: ['cqTable'],
+  analysisResult: ['analysisResultContent'],
+};
 
 /** Call it before tombstones replace `rows`. */
 export async function copyDeletedRows(
@@ -69,6 +77,30 @@ async function selectEditedIds(database: SqlDatabase, reconciledSequence: number
 
 function collectIdsWithOwners(rows: readonly RecordRow[]): Set<string> {
   return new Set(rows.flatMap((row) => [row.id, ...listOwnerIds(row)]));
+}
+
+/** Omits each unedited item that was purged before its content had arrived, and its children. */
+async function omitIncompleteItems(
+  database: SqlDatabase,
+  purgedItems: ItemRow[],
+  editedIds: Set<string>,
+): Promise<ItemRow[]> {
+  const contentRows = await database.getAllAsync<{ key: string }>(
+    `SELECT type || '/' || id AS key
+     FROM (SELECT * FROM records UNION ALL SELECT * FROM deleted_records)
+     WHERE type IN (SELECT value FROM json_each(?)) AND json IS NOT NULL`,
+    [JSON.stringify(Object.values(CONTENT_TYPES).flat())],
+  );
+  const contentKeys = new Set(contentRows.map(({ key }) => key));
+  const incompleteIds = purgedItems
+    .filter(({ type, id }) =>
+      CONTENT_TYPES[type]?.some((contentType) => !contentKeys.has(`${contentType}/${id}`)),
+    )
+    .map(({ id }) => id)
+    .filter((id) => !editedIds.has(id));
+  return purgedItems.filter((item) =>
+    [item.id, ...listOwnerIds(item)].every((id) => !incompleteIds.includes(id)),
+  );
 }
 
 /** Returns the outermost of `purgedItems` that contain an edit. */
@@ -143,10 +175,11 @@ export async function recoverEditedItems(
   let editedItems: ItemRow[] = [];
   if (purgedItems.length > 0) {
     const editedIds = await selectEditedIds(database, reconciledSequence);
-    editedItems = findEditedItems(createRecordReader(store), purgedItems, editedIds);
+    const recoverableItems = await omitIncompleteItems(database, purgedItems, editedIds);
+    editedItems = findEditedItems(createRecordReader(store), recoverableItems, editedIds);
     // Trash entries sync first, so that the peer never shows a part of an item.
     const trashEntries = editedItems.map((item) => createTrashEntryRow(item, nowMs));
-    const containedRows = await selectContainedRows(database, purgedItems, editedItems);
+    const containedRows = await selectContainedRows(database, recoverableItems, editedItems);
     await writeMissingRows(session, [...trashEntries, ...containedRows], nowMs);
   }
   await database.runAsync('DELETE FROM deleted_records', []);
