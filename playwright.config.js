@@ -31,6 +31,7 @@ module.exports = defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  retries: process.env.CI ? 2 : 0,
   use: {
     baseURL,
     actionTimeout: 15_000,

@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium then drops the next tap. */
+const STEP_DELAY_MS = 100;
 
 export function getPlateCanvas(page) {
   return page.getByTestId('plate-canvas').filter({ visible: true });
@@ -32,6 +34,7 @@ export async function performTouch(page, paths, beforeRelease = async () => {}) 
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints,
     });
+    await page.waitForTimeout(STEP_DELAY_MS);
   }
   await beforeRelease();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
