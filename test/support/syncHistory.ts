@@ -57,14 +57,26 @@ function listCandidates(reader, type) {
   return listVisibleItems(reader, 'experiment').flatMap(({ id }) => listSamples(reader, id));
 }
 
+/** Purging an item also discards its children that were waiting in `deleted_records`. */
+async function listRecoverableChildIds({ database }, ownerIds) {
+  const rows = await database.getAllAsync('SELECT id, json FROM deleted_records');
+  return rows
+    .filter(({ json }) => {
+      const { experimentId, batchId, plateId } = JSON.parse(json) ?? {};
+      return [experimentId, batchId, plateId].some((ownerId) => ownerIds.includes(ownerId));
+    })
+    .map(({ id }) => id);
+}
+
 /** Removes the texts that a command replaced, and the overwritten edits of the items it purged. */
 async function updateExpectedTexts({ history, device, peer, text }, previousRows) {
   const rows = await dumpRecords(device);
-  const texts = listEditTexts(rows);
   const liveKeys = new Set(rows.filter(({ json }) => json).map(({ type, id }) => `${type}/${id}`));
   const purgedIds = previousRows
     .filter(({ type, id, json }) => isItemType(type) && json && !liveKeys.has(`${type}/${id}`))
     .map(({ id }) => id);
+  purgedIds.push(...(await listRecoverableChildIds(device, purgedIds)));
+  const texts = listEditTexts(rows.filter((row) => !purgedIds.includes(row.scope_id)));
   const purgedEdits = [...(await listEdits(device)), ...(await listEdits(peer))].filter(
     ({ id, scopeId }) => purgedIds.includes(id) || purgedIds.includes(scopeId),
   );
