@@ -32,7 +32,8 @@ export const TABS: Record<TabName, Tab> = {
     getList: () => OverviewScreen,
     placeholder: {
       title: 'From RNA to figure',
-      message: 'Choose an experiment to see where it stands and what comes next.',
+      message:
+        'Plan the mix, lay out the plate and analyse the run. No account, no network needed.',
     },
   },
   RNA: {

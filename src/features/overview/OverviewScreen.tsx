@@ -25,40 +25,41 @@ export function OverviewScreen() {
       onPress={() => openDetail({ name: 'Settings', params: undefined })}
     />
   );
+  const header = <LargeTitleHeader title="Overview" actions={settingsButton} />;
+  // After a rendering error, the header keeps Settings, and thereby backup and the trash, reachable.
   return (
-    <Screen
-      header={<LargeTitleHeader title="Overview" actions={settingsButton} />}
-      floatingAction={
-        hasExperiments && (
-          <FloatingActionButton label="New experiment" onPress={openNewExperimentSheet} />
-        )
-      }
-    >
-      {hasExperiments ? (
-        // Its own boundary keeps Settings, and thereby backup and the trash, reachable.
-        <ErrorBoundary>
+    <ErrorBoundary errorHeader={header}>
+      <Screen
+        header={header}
+        floatingAction={
+          hasExperiments && (
+            <FloatingActionButton label="New experiment" onPress={openNewExperimentSheet} />
+          )
+        }
+      >
+        {hasExperiments ? (
           <RecentExperiments />
-        </ErrorBoundary>
-      ) : (
-        <EmptyState
-          title={isListPane ? 'No experiments yet' : 'From RNA to figure'}
-          message={
-            isListPane
-              ? 'Start with your samples, or with a finished run.'
-              : 'Plan the mix, lay out the plate and analyse the run. No account, no network needed.'
-          }
-        >
-          <Button label="New experiment" icon={Plus} onPress={openNewExperimentSheet} />
-          <Button
-            variant="tonal"
-            label="Start from a result file"
-            icon={FileInput}
-            onPress={() => openDetail({ name: 'ResultImport', params: {} })}
-          />
-          <Button variant="tonal" label="Open the example experiment" onPress={openExample} />
-        </EmptyState>
-      )}
-      {newExperimentSheet}
-    </Screen>
+        ) : (
+          <EmptyState
+            title={isListPane ? 'No experiments yet' : 'From RNA to figure'}
+            message={
+              isListPane
+                ? 'Start with your samples, or with a finished run.'
+                : 'Plan the mix, lay out the plate and analyse the run. No account, no network needed.'
+            }
+          >
+            <Button label="New experiment" icon={Plus} onPress={openNewExperimentSheet} />
+            <Button
+              variant="tonal"
+              label="Start from a result file"
+              icon={FileInput}
+              onPress={() => openDetail({ name: 'ResultImport', params: {} })}
+            />
+            <Button variant="tonal" label="Open the example experiment" onPress={openExample} />
+          </EmptyState>
+        )}
+        {newExperimentSheet}
+      </Screen>
+    </ErrorBoundary>
   );
 }

@@ -50,7 +50,13 @@ export function RecentExperiments() {
       </View>
     );
   }
-  if (query.status === 'error') return <LoadErrorState error={query.error} onRetry={query.retry} />;
+  if (query.status === 'error') {
+    return (
+      <View style={{ flex: 1, paddingBottom: FLOATING_ACTION_CLEARANCE }}>
+        <LoadErrorState error={query.error} onRetry={query.retry} />
+      </View>
+    );
+  }
   const { experimentCount, shownExperiments, nextSteps } = query.value;
   const listAction = {
     label:

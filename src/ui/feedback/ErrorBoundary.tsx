@@ -6,8 +6,10 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { EmptyState } from './EmptyState';
 
+type ErrorBoundaryProps = { children: ReactNode; errorHeader?: ReactNode };
+
 /** Replaces `children` with an error screen when rendering them throws. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
@@ -17,7 +19,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={this.props.errorHeader ?? <ScreenHeader />}>
         <EmptyState
           tone="error"
           icon={TriangleAlert}
