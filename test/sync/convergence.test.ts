@@ -31,6 +31,12 @@ const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 200);
 const TIMEOUT_MS = HISTORY_COUNT * 2000;
 const USER_STEP_GROUPS = [EDIT_STEPS, EDIT_STEPS, TRASH_STEPS, SYNC_STEPS, DEVICE_STEPS];
 
+/** Items that the responder recovers at the end of the first sync are sent in the second. */
+async function syncTwice({ device, peer }) {
+  await syncReplicas(device, peer);
+  await syncReplicas(device, peer);
+}
+
 function createHistoryArbitrary(stepGroups) {
   const step = fc.record({
     type: fc.oneof(...stepGroups.map((steps) => fc.constantFrom(...Object.keys(steps)))),
@@ -60,7 +66,7 @@ beforeAll(async () => {
 
 /** Runs `steps` on two reset devices, and expects them to converge once they can sync. */
 async function runHistory(steps) {
-  const stepRunners = Object.assign({}, ...USER_STEP_GROUPS, ROLLBACK_STEPS);
+  const stepRunners = Object.assign({}, ...USER_STEP_GROUPS, ROLLBACK_STEPS, { syncTwice });
   const history = { expectedTexts: new Set(), backup: initialBackup, databaseCopies: new Map() };
   for (const [deviceIndex, device] of devices.entries()) {
     device.clock = createFakeClock();
@@ -73,9 +79,7 @@ async function runHistory(steps) {
     await stepRunners[step.type]({ ...step, history, device, peer, text: `Edit ${stepIndex}` });
   }
   const [phone, tablet] = devices;
-  // Items that the responder recovers at the end of the first sync are sent in the second.
-  await syncReplicas(phone, tablet);
-  await syncReplicas(phone, tablet);
+  await syncTwice({ device: phone, peer: tablet });
   expect(await dumpRecords(tablet)).toEqual(await dumpRecords(phone));
   expect([await getPendingCount(phone), await getPendingCount(tablet)]).toEqual([0, 0]);
   return history;
@@ -112,15 +116,9 @@ test(
 );
 
 test(
-  'every item is whole after a history without an interrupted sync',
+  'every item is whole if each sync transfers all pending changes',
   async () => {
-    const stepGroups = [
-      EDIT_STEPS,
-      EDIT_STEPS,
-      TRASH_STEPS,
-      { sync: SYNC_STEPS.sync },
-      DEVICE_STEPS,
-    ];
+    const stepGroups = [EDIT_STEPS, EDIT_STEPS, TRASH_STEPS, { syncTwice }, DEVICE_STEPS];
     const property = fc.asyncProperty(createHistoryArbitrary(stepGroups), async (steps) => {
       await runHistory(steps);
 
