@@ -29,7 +29,7 @@ const ANCESTOR_FIELDS = [
 
 const experimentIndexesByTable = new WeakMap<readonly Item[], Map<string, Item[]>>();
 
-export function isTrashed(reader: RecordReader, itemId: string): boolean {
+function isTrashed(reader: RecordReader, itemId: string): boolean {
   return reader.getRecord('trashEntry', itemId) !== null;
 }
 
